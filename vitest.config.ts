@@ -1,0 +1,15 @@
+import { configDefaults, defineConfig } from "vitest/config";
+
+export default defineConfig({
+	test: {
+		include: ["{packages,server,front,dev,test}/**/*.spec.ts"],
+		exclude: [
+			...configDefaults.exclude,
+			"**/*.long.spec.ts",
+			"test/browser/**",
+			"test/native/**",
+		],
+		testTimeout: 60_000,
+		hookTimeout: 90_000,
+	},
+});
