@@ -1,0 +1,77 @@
+import type { Mix } from "@cratewell/models/mix";
+import type { PlayEvent } from "@cratewell/models/play";
+import type {
+	Playlist,
+	PlaylistEdit,
+	PlaylistEntriesEdit,
+} from "@cratewell/models/playlist";
+import type {
+	SearchEntry,
+	SearchEvent,
+} from "@cratewell/models/search-history";
+import {
+	MAX_SYNC_WAIT_SECONDS,
+	type SyncPage,
+	type SyncQuery,
+} from "@cratewell/models/sync";
+import type { TrackDetail, TrackEdit } from "@cratewell/models/track";
+import type { TrackBatch, TrackBatchEdit } from "@cratewell/models/track-batch";
+import type { HttpClient } from "../http-client";
+
+const SYNC_TIMEOUT_MS = (MAX_SYNC_WAIT_SECONDS + 15) * 1_000;
+const ARTWORK_TIMEOUT_MS = 300_000;
+
+export function createLibraryEndpoints(http: HttpClient) {
+	return {
+		getChanges: (params: SyncQuery, signal?: AbortSignal) =>
+			http.sendRequest<SyncPage>("GET", "/tracks", {
+				params,
+				signal,
+				timeout: SYNC_TIMEOUT_MS,
+			}),
+		getTrack: (trackId: string) =>
+			http.sendRequest<TrackDetail>("GET", `/tracks/${trackId}`),
+		editTrack: (trackId: string, data: TrackEdit) =>
+			http.sendRequest<TrackDetail>("PATCH", `/tracks/${trackId}`, {
+				data,
+			}),
+		editTracks: (data: TrackBatchEdit) =>
+			http.sendRequest("POST", "/tracks/batch-edit", { data }),
+		deleteTracks: (data: TrackBatch) =>
+			http.sendRequest("POST", "/tracks/batch-delete", { data }),
+		replaceArtwork: (
+			trackId: string,
+			image: ArrayBuffer,
+			editedAt: string,
+		) =>
+			http.sendRequest<TrackDetail>("PUT", `/tracks/${trackId}/artwork`, {
+				data: image,
+				params: { editedAt },
+				headers: { "Content-Type": "application/octet-stream" },
+				timeout: ARTWORK_TIMEOUT_MS,
+			}),
+		recordPlay: (trackId: string, data: PlayEvent) =>
+			http.sendRequest("POST", `/play/${trackId}`, { data }),
+		savePlaylist: (playlistId: string, data: PlaylistEdit) =>
+			http.sendRequest<Playlist>("PUT", `/playlists/${playlistId}`, {
+				data,
+			}),
+		editPlaylistEntries: (playlistId: string, data: PlaylistEntriesEdit) =>
+			http.sendRequest<Playlist>(
+				"PATCH",
+				`/playlists/${playlistId}/entries`,
+				{ data },
+			),
+		deletePlaylist: (playlistId: string) =>
+			http.sendRequest("DELETE", `/playlists/${playlistId}`),
+		getMixes: () => http.sendRequest<Mix[]>("GET", "/mixes"),
+		getSearchHistory: () =>
+			http.sendRequest<SearchEntry[]>("GET", "/search-history"),
+		recordSearch: (data: SearchEvent) =>
+			http.sendRequest("POST", "/search-history", { data }),
+		clearSearchHistory: (before: string) =>
+			http.sendRequest("DELETE", "/search-history", {
+				params: { before },
+			}),
+	};
+}

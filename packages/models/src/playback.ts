@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { countSchema, idSchema, timestampSchema } from "./fields";
+import { LIMITS } from "./limits";
+
+const repeatModeSchema = z.enum(["off", "all", "one"]);
+export type RepeatMode = z.infer<typeof repeatModeSchema>;
+
+const trackIdsSchema = z.array(idSchema).max(LIMITS.entriesPerList);
+
+export const playbackReportSchema = z.object({
+	trackId: idSchema,
+	positionMs: countSchema,
+	isPlaying: z.boolean(),
+	/** Omitted while the server has acknowledged the same queue. */
+	queueTrackIds: trackIdsSchema.optional(),
+	/** Track ids in the order that turning shuffle off restores. */
+	originalOrder: trackIdsSchema.nullish(),
+	queueIndex: countSchema,
+	shuffle: z.boolean(),
+	repeat: repeatModeSchema,
+	updatedAt: timestampSchema,
+});
+export type PlaybackReport = z.infer<typeof playbackReportSchema>;
+
+export const playbackStateSchema = playbackReportSchema.extend({
+	userId: idSchema,
+	deviceId: z.string(),
+	deviceName: z.string(),
+	queueTrackIds: trackIdsSchema,
+	originalOrder: trackIdsSchema.nullable(),
+});
+export type PlaybackState = z.infer<typeof playbackStateSchema>;

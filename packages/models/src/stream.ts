@@ -1,0 +1,29 @@
+import { z } from "zod";
+import { byteCountSchema, sha256Schema, timestampSchema } from "./fields";
+import { type AudioFormat, audioFormatSchema } from "./track";
+
+export const AUDIO_FILE_TYPES: Record<
+	AudioFormat,
+	{ contentType: string; extension: string }
+> = {
+	mp3: { contentType: "audio/mpeg", extension: "mp3" },
+	aac: { contentType: "audio/aac", extension: "aac" },
+	m4a: { contentType: "audio/mp4", extension: "m4a" },
+	alac: { contentType: "audio/mp4", extension: "m4a" },
+	flac: { contentType: "audio/flac", extension: "flac" },
+	wav: { contentType: "audio/wav", extension: "wav" },
+	aiff: { contentType: "audio/aiff", extension: "aiff" },
+};
+
+export const audioCopySchema = z.enum(["playable", "original", "small"]);
+export type AudioCopy = z.infer<typeof audioCopySchema>;
+
+/** `format`, `sizeBytes` and `contentHash` describe the bytes at `url`. */
+export const streamLinkSchema = z.object({
+	url: z.url(),
+	expiresAt: timestampSchema,
+	format: audioFormatSchema,
+	sizeBytes: byteCountSchema,
+	contentHash: sha256Schema,
+});
+export type StreamLink = z.infer<typeof streamLinkSchema>;
