@@ -1,0 +1,18 @@
+import { setTimeout } from "node:timers/promises";
+
+/** Polls `check` until it returns a truthy value, and returns that value. */
+export async function waitUntil<Value>(
+	description: string,
+	check: () => Value | false | undefined | Promise<Value | false | undefined>,
+	timeoutMs = 60_000,
+): Promise<Value> {
+	const deadline = Date.now() + timeoutMs;
+	while (Date.now() < deadline) {
+		const value = await check();
+		if (value) return value;
+		await setTimeout(25);
+	}
+	throw new Error(
+		`Timed out after ${timeoutMs} ms waiting until ${description}`,
+	);
+}

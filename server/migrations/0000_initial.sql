@@ -1,0 +1,125 @@
+CREATE TABLE "artworks" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"content_hash" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"is_counted" boolean DEFAULT false NOT NULL,
+	"blurhash" text NOT NULL,
+	"colors" text[] NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_id" text NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"purchase_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"tier" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tracks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"title" text NOT NULL,
+	"artist" text NOT NULL,
+	"album_artist" text,
+	"album" text NOT NULL,
+	"album_key" text NOT NULL,
+	"track_no" integer,
+	"disc_no" integer,
+	"year" integer,
+	"genre" text,
+	"composer" text,
+	"duration_ms" integer NOT NULL,
+	"format" text NOT NULL,
+	"playable_format" text NOT NULL,
+	"codec" text NOT NULL,
+	"sample_rate" integer,
+	"bit_depth" integer,
+	"channel_count" integer,
+	"bitrate" integer,
+	"replay_gain" jsonb,
+	"size_bytes" bigint NOT NULL,
+	"file_key" text NOT NULL,
+	"file_name" text NOT NULL,
+	"folder" text,
+	"content_hash" text NOT NULL,
+	"artwork_key" uuid,
+	"lyrics" text,
+	"lyric_timings" integer[],
+	"chapters" jsonb,
+	"detail_version" integer DEFAULT 0 NOT NULL,
+	"is_favorite" boolean DEFAULT false NOT NULL,
+	"play_count" integer DEFAULT 0 NOT NULL,
+	"last_played_at" timestamp (3) with time zone,
+	"resume_position_ms" integer,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"added_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"folder" text,
+	"size_bytes" bigint NOT NULL,
+	"content_hash" text NOT NULL,
+	"received_bytes" bigint DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'uploading' NOT NULL,
+	"error" jsonb,
+	"last_active_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"used_bytes" bigint DEFAULT 0 NOT NULL,
+	"track_count" integer DEFAULT 0 NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"ownership_accepted_at" timestamp (3) with time zone,
+	"suspended_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "artworks" ADD CONSTRAINT "artworks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_artwork_key_artworks_key_fk" FOREIGN KEY ("artwork_key") REFERENCES "public"."artworks"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "artworks_hash_index" ON "artworks" USING btree ("user_id","content_hash");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tracks_revision_index" ON "tracks" USING btree ("user_id","revision","id");--> statement-breakpoint
+CREATE INDEX "tracks_artwork_index" ON "tracks" USING btree ("artwork_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "tracks_hash_index" ON "tracks" USING btree ("user_id","content_hash") WHERE "tracks"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "uploads_hash_index" ON "uploads" USING btree ("user_id","content_hash");

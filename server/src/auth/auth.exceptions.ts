@@ -1,0 +1,13 @@
+import { ApiException } from "../exceptions/api.exception";
+
+export class SignInRequiredException extends ApiException {
+	constructor() {
+		super("unauthorized", "Sign in to continue.");
+	}
+}
+
+export class InvalidCodeException extends ApiException {
+	constructor() {
+		super("invalid_code", "That code is wrong or has expired.");
+	}
+}

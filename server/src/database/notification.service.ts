@@ -1,0 +1,77 @@
+import { EventEmitter } from "node:events";
+import {
+	Inject,
+	Injectable,
+	Logger,
+	type OnModuleDestroy,
+	type OnModuleInit,
+} from "@nestjs/common";
+import { type SQL, sql } from "drizzle-orm";
+import { Client } from "pg";
+import { SETTINGS, type Settings } from "../settings/settings";
+
+const CHANNEL = "account_changed";
+const RECONNECT_DELAY_MS = 500;
+
+/** An SQL expression that notifies every server process when its transaction commits. */
+export function buildAccountNotification(userId: string): SQL {
+	return sql`pg_notify(${CHANNEL}, ${userId})`;
+}
+
+interface NotificationEvents {
+	accountChanged: [userId: string];
+	/** The LISTEN connection opened or closed, so notifications may have been missed. */
+	connectionChanged: [isConnected: boolean];
+}
+
+@Injectable()
+export class NotificationService implements OnModuleInit, OnModuleDestroy {
+	readonly events = new EventEmitter<NotificationEvents>();
+	private readonly logger = new Logger(NotificationService.name);
+	private client?: Client;
+	private reconnectTimer?: NodeJS.Timeout;
+	private isStopped = false;
+
+	constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
+
+	async onModuleInit(): Promise<void> {
+		await this.openConnection();
+	}
+
+	async onModuleDestroy(): Promise<void> {
+		this.isStopped = true;
+		clearTimeout(this.reconnectTimer);
+		await this.client?.end();
+	}
+
+	private async openConnection(): Promise<void> {
+		const client = new Client({
+			connectionString: this.settings.DATABASE_URL,
+			keepAlive: true,
+			connectionTimeoutMillis: 10_000,
+		});
+		this.client = client;
+		client.on("notification", ({ payload = "" }) =>
+			this.events.emit("accountChanged", payload),
+		);
+		client.on("error", (error) =>
+			this.logger.warn("LISTEN connection failed", error),
+		);
+		client.once("end", () => {
+			this.events.emit("connectionChanged", false);
+			if (!this.isStopped)
+				this.reconnectTimer = setTimeout(
+					() => this.openConnection(),
+					RECONNECT_DELAY_MS,
+				);
+		});
+		try {
+			await client.connect();
+			await client.query(`LISTEN ${CHANNEL}`);
+			this.events.emit("connectionChanged", true);
+		} catch (error) {
+			this.logger.warn("LISTEN connection could not be opened", error);
+			await client.end();
+		}
+	}
+}

@@ -1,0 +1,30 @@
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { createBigintColumn, createTimestampColumn } from "../columns";
+import { createOwnerColumn } from "./users";
+
+export const signInCodes = pgTable("sign_in_codes", {
+	email: text().primaryKey(),
+	codeHash: text().notNull(),
+	attemptCount: integer().notNull(),
+	expiresAt: createTimestampColumn().notNull(),
+});
+
+export const sessions = pgTable(
+	"sessions",
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		userId: createOwnerColumn(),
+		tokenHash: text().notNull().unique(),
+		deviceId: text().notNull(),
+		deviceName: text().notNull(),
+		createdAt: createTimestampColumn().notNull().defaultNow(),
+	},
+	(table) => [index("sessions_user_index").on(table.userId)],
+);
+
+/** The columns that rate-limiter-flexible's PostgreSQL store expects, in its order. */
+export const rateLimits = pgTable("rate_limits", {
+	key: text().primaryKey(),
+	points: integer().notNull().default(0),
+	expire: createBigintColumn(),
+});

@@ -1,0 +1,27 @@
+import type { ErrorBody } from "@cratewell/models/errors";
+import type { TrackStatus } from "@cratewell/models/track";
+import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { createBigintColumn, createTimestampColumn } from "../columns";
+import { createOwnerColumn } from "./users";
+
+/** A row reserves `sizeBytes` of quota while its status is `uploading` or `processing`. */
+export const uploads = pgTable(
+	"uploads",
+	{
+		/** Becomes the track's id. */
+		id: uuid().primaryKey().defaultRandom(),
+		userId: createOwnerColumn(),
+		fileName: text().notNull(),
+		folder: text(),
+		sizeBytes: createBigintColumn().notNull(),
+		contentHash: text().notNull(),
+		receivedBytes: createBigintColumn().notNull().default(0),
+		status: text().$type<TrackStatus>().notNull().default("uploading"),
+		error: jsonb().$type<ErrorBody>(),
+		lastActiveAt: createTimestampColumn().notNull().defaultNow(),
+	},
+	(table) => [
+		index("uploads_hash_index").on(table.userId, table.contentHash),
+	],
+);
+export type UploadRow = typeof uploads.$inferSelect;

@@ -1,0 +1,46 @@
+import { Injectable } from "@nestjs/common";
+import { secondsInHour } from "date-fns/constants";
+import { getTableName } from "drizzle-orm";
+import { RateLimiterPostgres } from "rate-limiter-flexible";
+import { Database } from "../database/database";
+import { rateLimits } from "../database/schema/auth";
+import { ApiException } from "../exceptions/api.exception";
+import { SigningService } from "../signing/signing.service";
+
+@Injectable()
+export class RateLimitService {
+	private readonly counter: RateLimiterPostgres;
+
+	constructor(
+		database: Database,
+		private readonly signingService: SigningService,
+	) {
+		this.counter = new RateLimiterPostgres({
+			storeClient: database.pool,
+			storeType: "pool",
+			tableName: getTableName(rateLimits),
+			tableCreated: true,
+			points: 0,
+			duration: secondsInHour,
+		});
+	}
+
+	/** Counts one `action` by `subject`, and throws once the hour's count exceeds `maxPerHour`. */
+	async enforceHourlyLimit(
+		action: string,
+		subject: string,
+		maxPerHour: number,
+	): Promise<void> {
+		// Hashed, so that the table holds no email or IP address.
+		const key = this.signingService.createSignature("rate-limit", [
+			action,
+			subject,
+		]);
+		const { consumedPoints } = await this.counter.penalty(key);
+		if (consumedPoints > maxPerHour)
+			throw new ApiException(
+				"rate_limited",
+				"Too many tries. Wait an hour, then try again.",
+			);
+	}
+}

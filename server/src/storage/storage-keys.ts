@@ -1,0 +1,32 @@
+import type { ArtworkSize } from "@cratewell/models/artwork";
+import type { AudioCopy } from "@cratewell/models/stream";
+
+// Keys consist of server-made ids only, so user text never reaches a path.
+
+export function getAccountPrefix(userId: string): string {
+	return `${userId}/`;
+}
+
+export function getTrackPrefix(userId: string, trackId: string): string {
+	return `${getAccountPrefix(userId)}tracks/${trackId}/`;
+}
+
+export function getAudioKey(
+	userId: string,
+	trackId: string,
+	copy: AudioCopy,
+): string {
+	return `${getTrackPrefix(userId, trackId)}${copy}`;
+}
+
+export function getArtworkPrefix(userId: string, artworkKey: string): string {
+	return `${getAccountPrefix(userId)}artwork/${artworkKey}/`;
+}
+
+export function getImageKey(
+	userId: string,
+	artworkKey: string,
+	size: ArtworkSize | "original",
+): string {
+	return `${getArtworkPrefix(userId, artworkKey)}${size}`;
+}

@@ -1,0 +1,56 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { fileURLToPath } from "node:url";
+import { waitUntil } from "@cratewell/dev-server/wait-until";
+
+export const REPOSITORY_DIRECTORY = fileURLToPath(
+	new URL("../..", import.meta.url),
+);
+
+const NODE_ARGUMENTS = {
+	/** What `npm start` runs. Needs `npm run build`. */
+	production: ["server/dist/main.js"],
+	/** The entry in dev/, with sandbox billing. */
+	sandbox: [
+		"--import",
+		"@swc-node/register/esm-register",
+		"dev/server/src/main.ts",
+	],
+};
+
+export type ServerEntry = keyof typeof NODE_ARGUMENTS;
+
+/** Starts the server as a child process, and waits until it is healthy. */
+export async function startServerProcess(
+	variables: Record<string, string>,
+	entry: ServerEntry = "production",
+) {
+	const child = spawn(process.execPath, NODE_ARGUMENTS[entry], {
+		cwd: REPOSITORY_DIRECTORY,
+		env: {
+			PATH: process.env.PATH,
+			PGPASSWORD: process.env.PGPASSWORD,
+			PGUSER: process.env.PGUSER,
+			...variables,
+		},
+		stdio: ["ignore", "inherit", "inherit"],
+	});
+	const exitEvent = once(child, "exit");
+	const url = `http://127.0.0.1:${variables.PORT}`;
+	await waitUntil(`the server at ${url} is healthy`, async () => {
+		if (child.exitCode !== null)
+			throw new Error(`The server exited with code ${child.exitCode}`);
+		const response = await fetch(`${url}/api/health`).catch(
+			() => undefined,
+		);
+		return response?.ok;
+	});
+	return {
+		url,
+		pid: child.pid,
+		async stop(signal: NodeJS.Signals = "SIGTERM") {
+			child.kill(signal);
+			await exitEvent;
+		},
+	};
+}
