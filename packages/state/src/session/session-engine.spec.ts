@@ -1,0 +1,107 @@
+import { createEmail } from "@cratewell/test/support/accounts";
+import {
+	createMemoryDevice,
+	signInSession,
+	startSession,
+} from "@cratewell/test/support/memory-device";
+import { useTestServer } from "@cratewell/test/support/test-server";
+import { describe, expect, it, vi } from "vitest";
+
+const server = useTestServer();
+
+function startApp(device) {
+	return startSession(device, (context) => context);
+}
+
+async function startSignedInApp() {
+	const device = createMemoryDevice(server.url);
+	const app = await startApp(device);
+	const email = createEmail();
+	const context = await signInSession(app, server, email);
+	await context.storage.writeEntries([["edit", "unsent"]]);
+	return { device, app, email, context };
+}
+
+async function expireSession(context) {
+	await server.runQuery("DELETE FROM sessions WHERE user_id = $1", [
+		context.userId,
+	]);
+	await expect(context.api.account.getUser()).rejects.toMatchObject({
+		code: "unauthorized",
+	});
+}
+
+describe("SessionEngine", () => {
+	it("opens the stored account while the server is unreachable", async () => {
+		const { device, app, context } = await startSignedInApp();
+		app.stop();
+		device.serverUrl = `${server.url}/not-the-api`;
+		const restartedApp = await startApp(device);
+		await expect(
+			restartedApp.getAccount().api.account.getUser(),
+		).rejects.toThrow();
+		expect(restartedApp.getAccount().userId).toBe(context.userId);
+	});
+
+	it("closes the account on a 401", async () => {
+		const { app, context } = await startSignedInApp();
+		await expireSession(context);
+		expect(app.getAccount()).toBeNull();
+	});
+
+	it("keeps an expired account's data for its next sign-in", async () => {
+		const { app, email, context } = await startSignedInApp();
+		await expireSession(context);
+		const nextContext = await signInSession(app, server, email);
+		expect(await nextContext.storage.readValue("edit")).toBe("unsent");
+	});
+
+	it("hides an expired account's data from another account", async () => {
+		const { app, context } = await startSignedInApp();
+		await expireSession(context);
+		const otherContext = await signInSession(app, server, createEmail());
+		expect(await otherContext.storage.readValue("edit")).toBeUndefined();
+	});
+
+	it("sends no request of a closed account with the next account's token", async () => {
+		const { app, context } = await startSignedInApp();
+		await signInSession(app, server, createEmail());
+		await expect(context.api.account.getUser()).rejects.toMatchObject({
+			code: "unauthorized",
+		});
+	});
+
+	it("leaves only the device id after sign-out", async () => {
+		const { device, app } = await startSignedInApp();
+		await app.session.signOut();
+		expect(
+			device
+				.listStoredKeys()
+				.filter((key) => !key.includes("preference:")),
+		).toEqual(["device/deviceId"]);
+		expect(device.token).toBeNull();
+	});
+
+	it("stays signed in when the token store cannot be read", async () => {
+		const { device, app } = await startSignedInApp();
+		app.stop();
+		const restartedApp = await startApp(device);
+		vi.spyOn(
+			restartedApp.device.platform.tokenStore,
+			"readToken",
+		).mockRejectedValueOnce(new Error("Locked"));
+		await expect(
+			restartedApp.getAccount().api.account.getUser(),
+		).rejects.toMatchObject({ code: "unreachable" });
+		await expect(
+			restartedApp.getAccount().api.account.getUser(),
+		).resolves.toMatchObject({ plan: "free" });
+	});
+
+	it("signs out a second tab", async () => {
+		const { device, app } = await startSignedInApp();
+		const secondTab = await startApp(device);
+		await app.session.signOut();
+		await expect.poll(secondTab.getAccount).toBeNull();
+	});
+});

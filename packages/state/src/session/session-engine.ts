@@ -1,0 +1,188 @@
+import type { Api } from "@cratewell/api/api";
+import type { User } from "@cratewell/models/user";
+import { atom } from "jotai/vanilla";
+import { createDeviceApi, type DeviceContext } from "../device/device-context";
+import { unsubscribeOnAbort } from "../store";
+import {
+	type AccountContext,
+	createAccountContext,
+	formatStoredToken,
+	openAccountStorage,
+} from "./account-context";
+
+const ACTIVE_USER_ID_KEY = "activeUserId";
+/** Followed by a user id. The value is the email of an account that has data on this device. */
+const KNOWN_ACCOUNT_PREFIX = "account:";
+/** Followed by a user id. Lets the next launch finish an interrupted erasure. */
+const PENDING_ERASURE_PREFIX = "erase:";
+const USER_KEY = "user";
+const SESSION_TOPIC = "session";
+
+export interface AccountLifecycle<Account> {
+	startAccount(context: AccountContext): Account;
+	/** Removes the account's files and caches. Its key-value store is emptied separately. */
+	eraseAccountFiles(userId: string): Promise<void>;
+}
+
+/** Signs in and out, and runs the engines of the signed-in account. */
+export class SessionEngine<Account> {
+	/** Null while signed out. */
+	readonly accountAtom = atom<Account | null>(null);
+	/** Set when the server ended the session. That account's edits and downloads stay on the device. */
+	readonly expiredEmailAtom = atom<string | null>(null);
+	private readonly device: DeviceContext;
+	private readonly lifecycle: AccountLifecycle<Account>;
+	private readonly anonymousApi: Api;
+	private active?: { context: AccountContext; controller: AbortController };
+
+	constructor(device: DeviceContext, lifecycle: AccountLifecycle<Account>) {
+		this.device = device;
+		this.lifecycle = lifecycle;
+		this.anonymousApi = createDeviceApi(device, {
+			getToken: async () => null,
+		});
+	}
+
+	/** Opens the stored account without waiting for the server. */
+	async restoreSession(): Promise<void> {
+		const { platform, deviceStorage, signal, reportError } = this.device;
+		const unsubscribe = platform.instances.onMessage(SESSION_TOPIC, () =>
+			this.openStoredAccount().catch(reportError),
+		);
+		unsubscribeOnAbort(signal, () => {
+			unsubscribe();
+			this.closeAccount();
+		});
+		const pendingErasures = await deviceStorage.readEntries<string>(
+			PENDING_ERASURE_PREFIX,
+		);
+		for (const userId of pendingErasures.values())
+			await this.eraseAccount(userId).catch(reportError);
+		await this.openStoredAccount();
+	}
+
+	requestCode(email: string, intent: "signUp" | "signIn"): Promise<void> {
+		return this.anonymousApi.auth[intent]({ email });
+	}
+
+	async verifyCode(email: string, code: string): Promise<void> {
+		const { deviceId, deviceStorage, platform, store } = this.device;
+		const { token, user } = await this.anonymousApi.auth.verifyCode({
+			email,
+			code,
+			deviceId,
+			deviceName: platform.deviceName,
+		});
+		await this.eraseDeletedAccounts(user);
+		await platform.tokenStore.writeToken(formatStoredToken(user.id, token));
+		await openAccountStorage(platform, user.id).writeEntries([
+			[USER_KEY, user],
+		]);
+		await deviceStorage.writeEntries([
+			[PENDING_ERASURE_PREFIX + user.id, undefined],
+			[KNOWN_ACCOUNT_PREFIX + user.id, user.email],
+			[ACTIVE_USER_ID_KEY, user.id],
+		]);
+		store.set(this.expiredEmailAtom, null);
+		this.openAccount(user);
+		platform.instances.broadcastMessage(SESSION_TOPIC, null);
+	}
+
+	/** Revokes the token if the server is reachable, then removes the account from this device, unsent edits included. */
+	async signOut(): Promise<void> {
+		const context = this.active?.context;
+		if (!context) return;
+		await context.api.auth.signOut().catch(() => undefined);
+		await this.endSession([
+			[PENDING_ERASURE_PREFIX + context.userId, context.userId],
+		]);
+		this.device.store.set(this.expiredEmailAtom, null);
+		await this.eraseAccount(context.userId);
+	}
+
+	private async openStoredAccount(): Promise<void> {
+		const userId =
+			await this.device.deviceStorage.readValue<string>(
+				ACTIVE_USER_ID_KEY,
+			);
+		const user = userId
+			? await openAccountStorage(
+					this.device.platform,
+					userId,
+				).readValue<User>(USER_KEY)
+			: undefined;
+		if (user) this.openAccount(user);
+		else this.closeAccount();
+	}
+
+	private openAccount(user: User): void {
+		const { store, reportError } = this.device;
+		this.active?.controller.abort();
+		const controller = new AbortController();
+		const context = createAccountContext(
+			this.device,
+			user,
+			controller.signal,
+			() => {
+				if (controller.signal.aborted) return;
+				store.set(this.expiredEmailAtom, user.email);
+				this.endSession().catch(reportError);
+			},
+		);
+		const saveUser = () =>
+			context.storage
+				.writeEntries([[USER_KEY, store.get(context.userAtom)]])
+				.catch(reportError);
+		unsubscribeOnAbort(
+			controller.signal,
+			store.sub(context.userAtom, saveUser),
+		);
+		this.active = { context, controller };
+		store.set(this.accountAtom, this.lifecycle.startAccount(context));
+	}
+
+	private closeAccount(): void {
+		this.active?.controller.abort();
+		this.active = undefined;
+		this.device.store.set(this.accountAtom, null);
+	}
+
+	private async endSession(
+		extraEntries: [string, unknown][] = [],
+	): Promise<void> {
+		const { deviceStorage, platform } = this.device;
+		this.closeAccount();
+		await deviceStorage.writeEntries([
+			...extraEntries,
+			[ACTIVE_USER_ID_KEY, undefined],
+		]);
+		await platform.tokenStore.deleteToken();
+		platform.instances.broadcastMessage(SESSION_TOPIC, null);
+	}
+
+	/** A known email under another user id means that the earlier account was deleted. */
+	private async eraseDeletedAccounts(user: User): Promise<void> {
+		for (const [
+			key,
+			email,
+		] of await this.device.deviceStorage.readEntries<string>(
+			KNOWN_ACCOUNT_PREFIX,
+		)) {
+			const userId = key.slice(KNOWN_ACCOUNT_PREFIX.length);
+			if (email === user.email && userId !== user.id)
+				await this.eraseAccount(userId);
+		}
+	}
+
+	private async eraseAccount(userId: string): Promise<void> {
+		await openAccountStorage(
+			this.device.platform,
+			userId,
+		).deleteAllEntries();
+		await this.lifecycle.eraseAccountFiles(userId);
+		await this.device.deviceStorage.writeEntries([
+			[KNOWN_ACCOUNT_PREFIX + userId, undefined],
+			[PENDING_ERASURE_PREFIX + userId, undefined],
+		]);
+	}
+}
