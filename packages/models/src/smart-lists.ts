@@ -22,7 +22,7 @@ function compareByLastPlayedAt(left: ListedTrack, right: ListedTrack): number {
 	return compareText(right.lastPlayedAt ?? "", left.lastPlayedAt ?? "");
 }
 
-const RULES: Record<SmartListKind, SmartListRule> = {
+export const SMART_LIST_RULES: Record<SmartListKind, SmartListRule> = {
 	favorites: {
 		includesTrack: (track) => track.isFavorite,
 		compareTracks: compareByAddedAt,
@@ -50,7 +50,7 @@ export function selectSmartListIds(
 	kind: SmartListKind,
 	tracks: readonly ListedTrack[],
 ): string[] {
-	const { includesTrack, compareTracks, maxLength } = RULES[kind];
+	const { includesTrack, compareTracks, maxLength } = SMART_LIST_RULES[kind];
 	return tracks
 		.filter(includesTrack)
 		.sort(

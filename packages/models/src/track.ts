@@ -97,6 +97,12 @@ export const trackDetailSchema = trackSchema.extend({
 });
 export type TrackDetail = z.infer<typeof trackDetailSchema>;
 
+export const artworkEditResultSchema = trackDetailSchema.extend({
+	/** False if a later edit of `artworkKey` won, so the track's cover is not the uploaded image. */
+	isArtworkApplied: z.boolean(),
+});
+export type ArtworkEditResult = z.infer<typeof artworkEditResultSchema>;
+
 function createNumberTagSchema(minimum: number, maximum: number) {
 	const message = `Enter a whole number from ${minimum} to ${maximum}`;
 	return z

@@ -14,7 +14,11 @@ import {
 	type SyncPage,
 	type SyncQuery,
 } from "@cratewell/models/sync";
-import type { TrackDetail, TrackEdit } from "@cratewell/models/track";
+import type {
+	ArtworkEditResult,
+	TrackDetail,
+	TrackEdit,
+} from "@cratewell/models/track";
 import type { TrackBatch, TrackBatchEdit } from "@cratewell/models/track-batch";
 import type { HttpClient } from "../http-client";
 
@@ -44,12 +48,16 @@ export function createLibraryEndpoints(http: HttpClient) {
 			image: ArrayBuffer,
 			editedAt: string,
 		) =>
-			http.sendRequest<TrackDetail>("PUT", `/tracks/${trackId}/artwork`, {
-				data: image,
-				params: { editedAt },
-				headers: { "Content-Type": "application/octet-stream" },
-				timeout: ARTWORK_TIMEOUT_MS,
-			}),
+			http.sendRequest<ArtworkEditResult>(
+				"PUT",
+				`/tracks/${trackId}/artwork`,
+				{
+					data: image,
+					params: { editedAt },
+					headers: { "Content-Type": "application/octet-stream" },
+					timeout: ARTWORK_TIMEOUT_MS,
+				},
+			),
 		recordPlay: (trackId: string, data: PlayEvent) =>
 			http.sendRequest("POST", `/play/${trackId}`, { data }),
 		savePlaylist: (playlistId: string, data: PlaylistEdit) =>
