@@ -13,9 +13,11 @@ import { JobModule } from "./jobs/job.module";
 import { MixModule } from "./mix/mix.module";
 import { PlaybackModule } from "./playback/playback.module";
 import { PlaylistModule } from "./playlist/playlist.module";
+import { QuotaModule } from "./quota/quota.module";
 import { SearchModule } from "./search/search.module";
 import type { Settings } from "./settings/settings";
 import { createSettingsModule } from "./settings/settings.module";
+import { SignedUrlModule } from "./signed-url/signed-url.module";
 import { SigningModule } from "./signing/signing.module";
 import { StorageModule } from "./storage/storage.module";
 import { StreamModule } from "./stream/stream.module";
@@ -37,6 +39,8 @@ export interface ServerServices {
 		SigningModule,
 		StorageModule,
 		UserModule,
+		QuotaModule,
+		SignedUrlModule,
 		AccountModule,
 		ArtworkModule,
 		AuthModule,

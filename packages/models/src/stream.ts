@@ -18,6 +18,15 @@ export const AUDIO_FILE_TYPES: Record<
 export const audioCopySchema = z.enum(["playable", "original", "small"]);
 export type AudioCopy = z.infer<typeof audioCopySchema>;
 
+export const STREAM_LINK_LIFETIME_SECONDS = 3_600;
+
+export const streamQuerySchema = z.object({
+	copy: audioCopySchema.default("playable"),
+	/** Makes a browser save the file under the name that it was uploaded with. */
+	attachment: z.stringbool().default(false),
+});
+export type StreamQuery = z.infer<typeof streamQuerySchema>;
+
 /** `format`, `sizeBytes` and `contentHash` describe the bytes at `url`. */
 export const streamLinkSchema = z.object({
 	url: z.url(),

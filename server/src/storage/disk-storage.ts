@@ -1,34 +1,96 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { createWriteStream } from "node:fs";
+import {
+	access,
+	constants,
+	mkdir,
+	open,
+	readdir,
+	rename,
+	rm,
+	stat,
+	writeFile,
+} from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Readable } from "node:stream";
-import type { Storage } from "./storage";
+import { pipeline } from "node:stream/promises";
+import { getErrorCode } from "../exceptions/error-code";
+import {
+	type ObjectContent,
+	ObjectNotFoundError,
+	type Storage,
+	type StoredObject,
+} from "./storage";
+
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+const READ_BUFFER_BYTES = 256 * 1024;
+
+function ignoreMissingFile(error: unknown): undefined {
+	if (getErrorCode(error) !== "ENOENT") throw error;
+}
 
 async function syncDirectory(path: string): Promise<void> {
 	const directory = await open(path);
 	await directory.sync().finally(() => directory.close());
 }
 
+/** A new directory survives a power failure only once its parent is synced. */
+async function createDirectory(path: string): Promise<void> {
+	const topCreatedPath = await mkdir(path, { recursive: true });
+	if (!topCreatedPath) return;
+	for (
+		let child = path;
+		child.startsWith(topCreatedPath);
+		child = dirname(child)
+	)
+		await syncDirectory(dirname(child));
+}
+
 export class DiskStorage implements Storage {
 	constructor(private readonly rootDirectory: string) {}
 
-	async writeObject(key: string, content: Buffer | Readable): Promise<void> {
-		const path = this.resolvePath(key);
-		const temporaryPath = `${path}.${randomUUID()}.tmp`;
-		await mkdir(dirname(path), { recursive: true });
+	async writeObject(key: string, content: ObjectContent): Promise<void> {
+		const stagedKey = `${key}.${randomUUID()}.tmp`;
+		await this.stageObject(stagedKey, content);
+		await this.commitObject(stagedKey, key);
+	}
+
+	async stageObject(
+		stagedKey: string,
+		content: ObjectContent,
+	): Promise<void> {
+		const path = this.resolvePath(stagedKey);
+		await createDirectory(dirname(path));
 		try {
-			await writeFile(temporaryPath, content, { flush: true });
-			await rename(temporaryPath, path);
+			if (Buffer.isBuffer(content))
+				await writeFile(path, content, { flush: true });
+			else
+				await pipeline(
+					content,
+					createWriteStream(path, {
+						flush: true,
+						highWaterMark: WRITE_BUFFER_BYTES,
+					}),
+				);
 		} catch (error) {
-			await rm(temporaryPath, { force: true });
+			await rm(path, { force: true });
 			throw error;
 		}
+	}
+
+	async commitObject(stagedKey: string, key: string): Promise<void> {
+		const path = this.resolvePath(key);
+		await rename(this.resolvePath(stagedKey), path);
 		await syncDirectory(dirname(path));
 	}
 
-	async readObject(key: string): Promise<Readable> {
-		const file = await open(this.resolvePath(key));
-		return file.createReadStream();
+	async readObject(key: string, startOffset = 0): Promise<Readable> {
+		const file = await open(this.resolvePath(key)).catch(ignoreMissingFile);
+		if (!file) throw new ObjectNotFoundError(key);
+		return file.createReadStream({
+			start: startOffset,
+			highWaterMark: READ_BUFFER_BYTES,
+		});
 	}
 
 	withLocalFile<Result>(
@@ -38,8 +100,39 @@ export class DiskStorage implements Storage {
 		return readFile(this.resolvePath(key));
 	}
 
+	async createDirectUrl(): Promise<null> {
+		return null;
+	}
+
+	async *listObjects(prefix: string): AsyncGenerator<StoredObject> {
+		const entries = await readdir(this.resolvePath(prefix), {
+			withFileTypes: true,
+		}).catch(ignoreMissingFile);
+		for (const entry of entries ?? []) {
+			const key = `${prefix}${entry.name}`;
+			if (entry.isDirectory()) {
+				yield* this.listObjects(`${key}/`);
+				continue;
+			}
+			const stats = await stat(this.resolvePath(key)).catch(
+				ignoreMissingFile,
+			);
+			if (stats)
+				yield { key, sizeBytes: stats.size, modifiedAt: stats.mtime };
+		}
+	}
+
+	async deleteObjects(keys: readonly string[]): Promise<void> {
+		for (const key of keys)
+			await rm(this.resolvePath(key), { force: true });
+	}
+
 	async deletePrefix(prefix: string): Promise<void> {
 		await rm(this.resolvePath(prefix), { recursive: true, force: true });
+	}
+
+	checkAvailability(): Promise<void> {
+		return access(this.rootDirectory, constants.W_OK | constants.X_OK);
 	}
 
 	private resolvePath(key: string): string {

@@ -19,6 +19,14 @@ export function getAudioKey(
 	return `${getTrackPrefix(userId, trackId)}${copy}`;
 }
 
+export function getUploadPartKey(
+	userId: string,
+	uploadId: string,
+	partId: string,
+): string {
+	return `${getTrackPrefix(userId, uploadId)}${partId}.part`;
+}
+
 export function getArtworkPrefix(userId: string, artworkKey: string): string {
 	return `${getAccountPrefix(userId)}artwork/${artworkKey}/`;
 }

@@ -1,5 +1,7 @@
-import { Global, Module } from "@nestjs/common";
+import { Global, Module, type OnModuleInit } from "@nestjs/common";
+import { JobService } from "../jobs/job.service";
 import { SETTINGS, type Settings } from "../settings/settings";
+import { deletePrefixJob } from "./delete-prefix.job";
 import { DiskStorage } from "./disk-storage";
 import { Storage } from "./storage";
 
@@ -15,4 +17,15 @@ import { Storage } from "./storage";
 	],
 	exports: [Storage],
 })
-export class StorageModule {}
+export class StorageModule implements OnModuleInit {
+	constructor(
+		private readonly jobService: JobService,
+		private readonly storage: Storage,
+	) {}
+
+	onModuleInit(): void {
+		this.jobService.registerHandler(deletePrefixJob, ({ prefix }) =>
+			this.storage.deletePrefix(prefix),
+		);
+	}
+}

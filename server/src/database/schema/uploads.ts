@@ -1,6 +1,14 @@
 import type { ErrorBody } from "@cratewell/models/errors";
 import type { TrackStatus } from "@cratewell/models/track";
-import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+	index,
+	jsonb,
+	pgTable,
+	primaryKey,
+	text,
+	uuid,
+} from "drizzle-orm/pg-core";
 import { createBigintColumn, createTimestampColumn } from "../columns";
 import { createOwnerColumn } from "./users";
 
@@ -22,6 +30,25 @@ export const uploads = pgTable(
 	},
 	(table) => [
 		index("uploads_hash_index").on(table.userId, table.contentHash),
+		index("uploads_reservation_index")
+			.on(table.userId)
+			.where(sql`${table.status} IN ('uploading', 'processing')`),
 	],
 );
 export type UploadRow = typeof uploads.$inferSelect;
+
+/** Durable pieces of an unfinished upload. In `endOffset` order they cover its `receivedBytes`, and may overlap. */
+export const uploadParts = pgTable(
+	"upload_parts",
+	{
+		uploadId: uuid()
+			.notNull()
+			.references(() => uploads.id, { onDelete: "cascade" }),
+		startOffset: createBigintColumn().notNull(),
+		/** Exclusive. */
+		endOffset: createBigintColumn().notNull(),
+		key: text().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.uploadId, table.endOffset] })],
+);
+export type UploadPartRow = typeof uploadParts.$inferSelect;

@@ -1,0 +1,116 @@
+import { fitsQuota } from "@cratewell/models/plan";
+import { Injectable } from "@nestjs/common";
+import { and, count, eq, ne, sql } from "drizzle-orm";
+import type { Transaction } from "../database/database";
+import { type UploadRow, uploads } from "../database/schema/uploads";
+import { JobService } from "../jobs/job.service";
+import { deletePrefixJob } from "../storage/delete-prefix.job";
+import { getTrackPrefix } from "../storage/storage-keys";
+import type { LockedAccount } from "../user/account-lock.service";
+import { QuotaExceededException } from "../user/usage";
+import { UserService } from "../user/user.service";
+
+/** Literal statuses let PostgreSQL use `uploads_reservation_index`. */
+export const isReservation = sql`${uploads.status} IN ('uploading', 'processing')`;
+const isIdleReservation = sql`${uploads.status} = 'uploading' AND ${uploads.lastActiveAt} < now() - interval '10 minutes'`;
+
+interface ReservedUsage {
+	quotaBytes: number;
+	/** Stored bytes plus active reservations. */
+	usedBytes: number;
+	/** Reservations that are released if their bytes are needed. */
+	idleBytes: number;
+	/** Tracks plus unfinished uploads. */
+	trackCount: number;
+}
+
+@Injectable()
+export class QuotaService {
+	constructor(
+		private readonly jobService: JobService,
+		private readonly userService: UserService,
+	) {}
+
+	/** Throws QuotaExceededException unless `sizeBytes` more fit beside the account's active reservations. */
+	async assertQuotaAvailable(
+		locked: LockedAccount,
+		sizeBytes: number,
+	): Promise<void> {
+		const usage = await this.getUsage(locked);
+		if (!fitsQuota(usage, sizeBytes)) throw new QuotaExceededException();
+		await this.releaseIdleReservations(locked, usage, sizeBytes);
+	}
+
+	async getUsage(
+		{ transaction, account }: LockedAccount,
+		excludedUploadId?: string,
+	): Promise<ReservedUsage> {
+		const user = await this.userService.getUser(account.id, transaction);
+		const groups = await transaction
+			.select({
+				isIdle: sql<boolean>`${isIdleReservation}`,
+				sizeBytes: sql`sum(${uploads.sizeBytes})`.mapWith(Number),
+				uploadCount: count(),
+			})
+			.from(uploads)
+			.where(
+				and(
+					eq(uploads.userId, account.id),
+					isReservation,
+					excludedUploadId
+						? ne(uploads.id, excludedUploadId)
+						: undefined,
+				),
+			)
+			.groupBy(sql`1`);
+		const usage = {
+			quotaBytes: user.quotaBytes,
+			usedBytes: user.usedBytes,
+			idleBytes: 0,
+			trackCount: account.trackCount,
+		};
+		for (const { isIdle, sizeBytes, uploadCount } of groups) {
+			usage[isIdle ? "idleBytes" : "usedBytes"] += sizeBytes;
+			usage.trackCount += uploadCount;
+		}
+		return usage;
+	}
+
+	/** Cancels as many idle uploads as `sizeBytes` more require, longest idle first. */
+	async releaseIdleReservations(
+		{ transaction, account }: LockedAccount,
+		usage: ReservedUsage,
+		sizeBytes: number,
+	): Promise<void> {
+		let excessBytes =
+			usage.usedBytes + usage.idleBytes + sizeBytes - usage.quotaBytes;
+		if (excessBytes <= 0) return;
+		const idleUploads = await transaction
+			.select()
+			.from(uploads)
+			.where(and(eq(uploads.userId, account.id), isIdleReservation))
+			.orderBy(uploads.lastActiveAt)
+			.for("update");
+		for (const upload of idleUploads) {
+			await this.releaseReservation(transaction, upload);
+			excessBytes -= upload.sizeBytes;
+			if (excessBytes <= 0) return;
+		}
+		// A PUT resumed one of the idle uploads after `usage` was read.
+		throw new QuotaExceededException();
+	}
+
+	/** Deletes the upload and its files, unless it is already complete. */
+	async releaseReservation(
+		transaction: Transaction,
+		{ id, userId }: Pick<UploadRow, "id" | "userId">,
+	): Promise<void> {
+		const { rowCount } = await transaction
+			.delete(uploads)
+			.where(and(eq(uploads.id, id), eq(uploads.status, "uploading")));
+		if (rowCount)
+			await this.jobService.enqueueJob(transaction, deletePrefixJob, {
+				prefix: getTrackPrefix(userId, id),
+			});
+	}
+}

@@ -1,0 +1,90 @@
+import {
+	AUDIO_FILE_TYPES,
+	STREAM_LINK_LIFETIME_SECONDS,
+	type StreamLink,
+	type StreamQuery,
+} from "@cratewell/models/stream";
+import { Injectable } from "@nestjs/common";
+import { create as createContentDisposition } from "content-disposition";
+import { addSeconds } from "date-fns/addSeconds";
+import { and, eq, isNull, sql } from "drizzle-orm";
+import { Database } from "../database/database";
+import { tracks } from "../database/schema/tracks";
+import { users } from "../database/schema/users";
+import { RecordNotFoundException } from "../exceptions/api.exception";
+import { AccountSuspendedException } from "../signed-url/signed-url.exceptions";
+import { SignedUrlService } from "../signed-url/signed-url.service";
+import { Storage } from "../storage/storage";
+import { AudioCopyService } from "../transcode/audio-copy.service";
+
+const FILE_EXTENSION = /[^.]+$/;
+
+@Injectable()
+export class StreamService {
+	private readonly findTrackQuery;
+
+	constructor(
+		database: Database,
+		private readonly audioCopyService: AudioCopyService,
+		private readonly signedUrlService: SignedUrlService,
+		private readonly storage: Storage,
+	) {
+		this.findTrackQuery = database.orm
+			.select({ track: tracks, suspendedAt: users.suspendedAt })
+			.from(tracks)
+			.innerJoin(users, eq(users.id, tracks.userId))
+			.where(
+				and(
+					eq(tracks.id, sql.placeholder("trackId")),
+					eq(tracks.userId, sql.placeholder("userId")),
+					isNull(tracks.deletedAt),
+				),
+			)
+			.prepare("find_streamed_track");
+	}
+
+	async createLink(
+		userId: string,
+		trackId: string,
+		{ copy, attachment }: StreamQuery,
+	): Promise<StreamLink> {
+		const [row] = await this.findTrackQuery.execute({ userId, trackId });
+		if (!row) throw new RecordNotFoundException("Track");
+		if (row.suspendedAt) throw new AccountSuspendedException();
+
+		const { track } = row;
+		const { key, format, sizeBytes, contentHash } =
+			await this.audioCopyService.getCopy(track, copy);
+		const { contentType, extension } = AUDIO_FILE_TYPES[format];
+		const fileName =
+			key === track.fileKey
+				? track.fileName
+				: track.fileName.replace(FILE_EXTENSION, extension);
+		const headers = {
+			contentType,
+			...(attachment && {
+				contentDisposition: createContentDisposition(fileName),
+			}),
+		};
+		const expiresAt = addSeconds(Date.now(), STREAM_LINK_LIFETIME_SECONDS);
+		const url =
+			(await this.storage.createDirectUrl(key, {
+				...headers,
+				lifetimeSeconds: STREAM_LINK_LIFETIME_SECONDS,
+			})) ??
+			this.signedUrlService.createUrl({
+				// AVPlayer chooses its parser by the path's extension.
+				path: `/api/audio/${trackId}.${extension}`,
+				userId,
+				expiresAt,
+				parameters: { key, ...headers },
+			});
+		return {
+			url,
+			expiresAt: expiresAt.toISOString(),
+			format,
+			sizeBytes,
+			contentHash,
+		};
+	}
+}

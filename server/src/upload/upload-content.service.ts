@@ -1,0 +1,174 @@
+import { createHash, randomUUID } from "node:crypto";
+import type { IncomingMessage } from "node:http";
+import type { UploadProgress } from "@cratewell/models/upload";
+import { Injectable } from "@nestjs/common";
+import type { UploadPartRow, UploadRow } from "../database/schema/uploads";
+import { ApiException } from "../exceptions/api.exception";
+import { ObjectNotFoundError, Storage } from "../storage/storage";
+import { getAudioKey, getUploadPartKey } from "../storage/storage-keys";
+import { BodyReader } from "./body-reader";
+import { getBodyRange } from "./byte-range";
+import {
+	ContentMismatchException,
+	WrongOffsetException,
+} from "./upload.exceptions";
+import { UploadStateService } from "./upload-state.service";
+
+interface StagedPart extends UploadPartRow {
+	/** Computed only for a part at offset 0, which may turn out to be the whole file. */
+	contentHash?: string;
+}
+
+function getProgress({ receivedBytes, status }: UploadRow): UploadProgress {
+	return { offset: receivedBytes, status };
+}
+
+/**
+ * Stores the bytes of PUTs. Each PUT writes immutable parts of its own, so any number may overlap,
+ * on any process, and none holds a lock or a database connection while it waits for its client.
+ */
+@Injectable()
+export class UploadContentService {
+	constructor(
+		private readonly storage: Storage,
+		private readonly uploadStateService: UploadStateService,
+	) {}
+
+	async receiveContent(
+		uploadId: string,
+		request: IncomingMessage,
+	): Promise<UploadProgress> {
+		const upload = await this.uploadStateService.getUploadRow(uploadId);
+		if (upload.status !== "uploading") return getProgress(upload);
+		const range = getBodyRange(request.headers, upload.sizeBytes);
+		if (range.startOffset > upload.receivedBytes)
+			throw new WrongOffsetException(upload.receivedBytes);
+
+		const reader = new BodyReader(request, range, upload.receivedBytes);
+		try {
+			await this.storeBody(upload, reader);
+		} catch (error) {
+			if (error instanceof ApiException) throw error;
+			// The request that ends an upload deletes the files that this one was using.
+			const { status } =
+				await this.uploadStateService.getUploadRow(uploadId);
+			if (status === "uploading") throw error;
+		} finally {
+			reader.discardRemainder();
+		}
+		return getProgress(
+			await this.uploadStateService.getUploadRow(uploadId),
+		);
+	}
+
+	private async storeBody(
+		upload: UploadRow,
+		reader: BodyReader,
+	): Promise<void> {
+		let offset = upload.receivedBytes;
+		while (await reader.hasNextPart()) {
+			const part = await this.stagePart(
+				upload,
+				offset,
+				reader.readPart(),
+			);
+			if (part.endOffset === upload.sizeBytes)
+				return this.completeUpload(upload, part);
+			offset = part.endOffset;
+			await this.storage.commitObject(part.key, part.key);
+			if (await this.uploadStateService.recordPart(part)) continue;
+
+			await this.storage.deleteObjects([part.key]);
+			const { status } = await this.uploadStateService.getUploadRow(
+				upload.id,
+			);
+			if (status !== "uploading") return;
+		}
+	}
+
+	private async completeUpload(
+		upload: UploadRow,
+		lastPart: StagedPart,
+	): Promise<void> {
+		const file =
+			lastPart.startOffset === 0
+				? lastPart
+				: await this.joinParts(upload, lastPart);
+		if (
+			file.endOffset !== upload.sizeBytes ||
+			file.contentHash !== upload.contentHash
+		) {
+			const exception = new ContentMismatchException("checksum");
+			await this.storage.deleteObjects([file.key]);
+			if (
+				await this.uploadStateService.markFailed(upload, exception.body)
+			)
+				throw exception;
+			return;
+		}
+		await this.storage.commitObject(
+			file.key,
+			getAudioKey(upload.userId, upload.id, "original"),
+		);
+		const partKeys = await this.uploadStateService.markProcessing(upload);
+		await this.storage.deleteObjects(partKeys);
+	}
+
+	/** `lastPart` is never recorded, so after a crash here the client sends it again. */
+	private async joinParts(
+		upload: UploadRow,
+		lastPart: StagedPart,
+	): Promise<StagedPart> {
+		try {
+			const parts = await this.uploadStateService.listParts(upload.id);
+			return await this.stagePart(
+				upload,
+				0,
+				this.readParts([...parts, lastPart]),
+			);
+		} finally {
+			await this.storage.deleteObjects([lastPart.key]);
+		}
+	}
+
+	/** Stops at a missing part, as after a restored backup, which then fails the size check. */
+	private async *readParts(parts: UploadPartRow[]): AsyncGenerator<Buffer> {
+		let offset = 0;
+		try {
+			for (const part of parts) {
+				yield* await this.storage.readObject(
+					part.key,
+					offset - part.startOffset,
+				);
+				offset = part.endOffset;
+			}
+		} catch (error) {
+			if (!(error instanceof ObjectNotFoundError)) throw error;
+		}
+	}
+
+	private async stagePart(
+		upload: UploadRow,
+		startOffset: number,
+		chunks: AsyncIterable<Buffer>,
+	): Promise<StagedPart> {
+		const key = getUploadPartKey(upload.userId, upload.id, randomUUID());
+		const hash = startOffset === 0 ? createHash("sha256") : undefined;
+		let endOffset = startOffset;
+		async function* measureChunks() {
+			for await (const chunk of chunks) {
+				hash?.update(chunk);
+				endOffset += chunk.length;
+				yield chunk;
+			}
+		}
+		await this.storage.stageObject(key, measureChunks());
+		return {
+			uploadId: upload.id,
+			key,
+			startOffset,
+			endOffset,
+			contentHash: hash?.digest("hex"),
+		};
+	}
+}

@@ -1,0 +1,109 @@
+import type { ErrorBody } from "@cratewell/models/errors";
+import { Injectable } from "@nestjs/common";
+import { and, eq, lt, sql } from "drizzle-orm";
+import { Database } from "../database/database";
+import {
+	type UploadPartRow,
+	type UploadRow,
+	uploadParts,
+	uploads,
+} from "../database/schema/uploads";
+import { ingestJob } from "../ingest/ingest.job";
+import { JobService } from "../jobs/job.service";
+import { deletePrefixJob } from "../storage/delete-prefix.job";
+import { getTrackPrefix } from "../storage/storage-keys";
+import { UploadNotFoundException } from "./upload.exceptions";
+
+function isUploading(uploadId: string) {
+	return and(eq(uploads.id, uploadId), eq(uploads.status, "uploading"));
+}
+
+/** The row changes that a PUT causes. Each is conditional, because PUTs of one upload may race. */
+@Injectable()
+export class UploadStateService {
+	private readonly findQuery;
+
+	constructor(
+		private readonly database: Database,
+		private readonly jobService: JobService,
+	) {
+		this.findQuery = database.orm
+			.select()
+			.from(uploads)
+			.where(eq(uploads.id, sql.placeholder("uploadId")))
+			.prepare("find_upload");
+	}
+
+	async getUploadRow(uploadId: string): Promise<UploadRow> {
+		const [upload] = await this.findQuery.execute({ uploadId });
+		if (!upload) throw new UploadNotFoundException();
+		return upload;
+	}
+
+	listParts(uploadId: string): Promise<UploadPartRow[]> {
+		return this.database.orm
+			.select()
+			.from(uploadParts)
+			.where(eq(uploadParts.uploadId, uploadId))
+			.orderBy(uploadParts.endOffset);
+	}
+
+	/** Advances the offset to the end of `part`. Returns false if the upload no longer needs it. */
+	recordPart(part: UploadPartRow): Promise<boolean> {
+		return this.database.orm.transaction(async (transaction) => {
+			const { rowCount } = await transaction
+				.update(uploads)
+				.set({
+					receivedBytes: part.endOffset,
+					lastActiveAt: sql`now()`,
+				})
+				.where(
+					and(
+						isUploading(part.uploadId),
+						lt(uploads.receivedBytes, part.endOffset),
+					),
+				);
+			if (!rowCount) return false;
+			await transaction.insert(uploadParts).values(part);
+			return true;
+		});
+	}
+
+	/** Hands the upload to ingest. Returns the keys of the parts that it no longer needs. */
+	markProcessing({ id, sizeBytes }: UploadRow): Promise<string[]> {
+		return this.database.orm.transaction(async (transaction) => {
+			const { rowCount } = await transaction
+				.update(uploads)
+				.set({
+					status: "processing",
+					receivedBytes: sizeBytes,
+					lastActiveAt: sql`now()`,
+				})
+				.where(isUploading(id));
+			if (!rowCount) return [];
+			await this.jobService.enqueueJob(transaction, ingestJob, {
+				uploadId: id,
+			});
+			const parts = await transaction
+				.delete(uploadParts)
+				.where(eq(uploadParts.uploadId, id))
+				.returning({ key: uploadParts.key });
+			return parts.map(({ key }) => key);
+		});
+	}
+
+	/** Returns false if another request had already ended the upload. */
+	markFailed({ id, userId }: UploadRow, error: ErrorBody): Promise<boolean> {
+		return this.database.orm.transaction(async (transaction) => {
+			const { rowCount } = await transaction
+				.update(uploads)
+				.set({ status: "failed", error, lastActiveAt: sql`now()` })
+				.where(isUploading(id));
+			if (!rowCount) return false;
+			await this.jobService.enqueueJob(transaction, deletePrefixJob, {
+				prefix: getTrackPrefix(userId, id),
+			});
+			return true;
+		});
+	}
+}
