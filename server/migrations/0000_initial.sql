@@ -94,6 +94,14 @@ CREATE TABLE "tracks" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "upload_parts" (
+	"upload_id" uuid NOT NULL,
+	"start_offset" bigint NOT NULL,
+	"end_offset" bigint NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "upload_parts_upload_id_end_offset_pk" PRIMARY KEY("upload_id","end_offset")
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -125,6 +133,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_artwork_key_artworks_key_fk" FOREIGN KEY ("artwork_key") REFERENCES "public"."artworks"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "artworks_hash_index" ON "artworks" USING btree ("user_id","content_hash");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -132,4 +141,5 @@ CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id
 CREATE INDEX "tracks_revision_index" ON "tracks" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "tracks_artwork_index" ON "tracks" USING btree ("artwork_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "tracks_hash_index" ON "tracks" USING btree ("user_id","content_hash") WHERE "tracks"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "uploads_hash_index" ON "uploads" USING btree ("user_id","content_hash");
+CREATE INDEX "uploads_hash_index" ON "uploads" USING btree ("user_id","content_hash");--> statement-breakpoint
+CREATE INDEX "uploads_reservation_index" ON "uploads" USING btree ("user_id") WHERE "uploads"."status" IN ('uploading', 'processing');
