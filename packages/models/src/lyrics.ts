@@ -1,4 +1,4 @@
-import { LineType, parseLine } from "lrc-kit";
+import { Lrc } from "lrc-kit";
 import { LIMITS } from "./limits";
 import type { TrackDetail } from "./track";
 
@@ -11,12 +11,12 @@ interface TimedLine {
 
 const MAX_START_MS = 2 ** 31 - 1;
 const DECIMAL_COMMA_TIMESTAMP = /\[(\d+:\d+),(\d+)\]/g;
-/** The per-word timestamps of enhanced LRC. */
-const WORD_TIMESTAMP = /[<[]\d+:\d+(?:[.:]\d+)?[>\]]/g;
+/** Matches the timestamps of a line, and those that enhanced LRC puts before each word. */
+const TIMESTAMP = /[<[] ?\d+:\d+(?:[.,:]\d+)? ?[>\]]/g;
 const HEADER_KEY = /^[a-z]+$/i;
 
-function removeWordTimestamps(text: string): string {
-	return text.replace(WORD_TIMESTAMP, "").replace(/ {2,}/g, " ").trim();
+function removeTimestamps(text: string): string {
+	return text.replace(TIMESTAMP, "").replace(/ {2,}/g, " ").trim();
 }
 
 /** Returns null for plain text, where most lines have no timestamp. */
@@ -25,20 +25,19 @@ function parseLrcLines(lines: string[]): TimedLine[] | null {
 	let offsetMs = 0;
 	let untimedCount = 0;
 	for (const line of lines.filter((text) => text.trim())) {
-		const parsed = parseLine(
+		const { lyrics, info } = Lrc.parse(
 			line.replace(DECIMAL_COMMA_TIMESTAMP, "[$1.$2]"),
 			{ enhanced: false },
 		);
-		if (parsed.type === LineType.TIME) {
-			const text = removeWordTimestamps(parsed.content);
-			for (const seconds of parsed.timestamps)
-				timedLines.push({ startMs: seconds * 1000, text });
-		} else if (
-			parsed.type === LineType.INFO &&
-			HEADER_KEY.test(parsed.key)
-		) {
-			if (parsed.key.toLowerCase() === "offset")
-				offsetMs = Number.parseInt(parsed.value, 10) || 0;
+		const [headerKey = "", headerValue = ""] =
+			Object.entries(info)[0] ?? [];
+		if (lyrics.length > 0) {
+			const text = removeTimestamps(line);
+			for (const { timestamp } of lyrics)
+				timedLines.push({ startMs: timestamp * 1000, text });
+		} else if (HEADER_KEY.test(headerKey)) {
+			if (headerKey.toLowerCase() === "offset")
+				offsetMs = Number.parseInt(headerValue, 10) || 0;
 		} else {
 			// A translation or a heading starts together with the line above it.
 			const startMs = timedLines[timedLines.length - 1]?.startMs ?? 0;
