@@ -12,6 +12,11 @@ export function clampStamp(isoTime: string, nowMs = Date.now()): number {
 	return Math.min(Date.parse(isoTime), nowMs);
 }
 
+/** Like `clampStamp`, in `toISOString()` form, which sorts as text. */
+export function clampTimestamp(isoTime: string): string {
+	return new Date(clampStamp(isoTime)).toISOString();
+}
+
 /**
  * True if `incoming` replaces `current`, which has no stamp if it was never edited. Equal stamps
  * are ordered by the values' JSON, so the result does not depend on the order of arrival.

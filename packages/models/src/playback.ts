@@ -30,3 +30,20 @@ export const playbackStateSchema = playbackReportSchema.extend({
 	originalOrder: trackIdsSchema.nullable(),
 });
 export type PlaybackState = z.infer<typeof playbackStateSchema>;
+
+/** Removes deleted tracks from a stored queue. `queueIndex` keeps pointing at the same item. */
+export function removeDeletedTracks(
+	state: PlaybackState,
+	deletedTrackIds: ReadonlySet<string>,
+): PlaybackState {
+	const isLive = (trackId: string) => !deletedTrackIds.has(trackId);
+	const removedBeforeIndex = state.queueTrackIds
+		.slice(0, state.queueIndex)
+		.filter((trackId) => !isLive(trackId));
+	return {
+		...state,
+		queueTrackIds: state.queueTrackIds.filter(isLive),
+		originalOrder: state.originalOrder?.filter(isLive) ?? null,
+		queueIndex: state.queueIndex - removedBeforeIndex.length,
+	};
+}
