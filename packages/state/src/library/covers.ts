@@ -1,0 +1,50 @@
+import type { Atom } from "jotai/vanilla";
+import { isInUnknownAlbum } from "./album";
+import { type Albums, getAlbumId } from "./albums";
+import type { LibraryState } from "./library-state";
+import { memoizeByKey } from "./memoize-by-key";
+
+const MOSAIC_SIZE = 4;
+/** Bounds the work for a long list that has few distinct covers. */
+const MAX_MOSAIC_TRACK_COUNT = 200;
+
+/** Which cover each track shows. */
+export class Covers {
+	readonly getCoverKeyAtom: (trackId: string) => Atom<string | null>;
+	private readonly state: LibraryState;
+	private readonly albums: Albums;
+
+	constructor(state: LibraryState, albums: Albums) {
+		this.state = state;
+		this.albums = albums;
+		this.getCoverKeyAtom = memoizeByKey((trackId) =>
+			state.createAtom(() => this.getCoverKey(trackId)),
+		);
+	}
+
+	/** Returns the track's own artwork key, else its album's, except in an Unknown Album. */
+	getCoverKey(trackId: string): string | null {
+		const track = this.state.tracks.getItem(trackId);
+		if (!track) return null;
+		if (track.artworkKey || isInUnknownAlbum(track))
+			return track.artworkKey;
+		return this.albums.getAlbum(getAlbumId(track))?.artworkKey ?? null;
+	}
+
+	/** Returns the first four distinct covers of a playlist or mix, or fewer. */
+	listMosaicKeys(trackIds: readonly string[]): string[] {
+		const keys = new Set<string>();
+		for (const trackId of trackIds.slice(0, MAX_MOSAIC_TRACK_COUNT)) {
+			const key = this.getCoverKey(trackId);
+			if (key) keys.add(key);
+			if (keys.size === MOSAIC_SIZE) break;
+		}
+		return [...keys];
+	}
+
+	/** Returns a `data:` URI if `artworkKey` names an image in the outbox, which the server has no URL for. */
+	getPendingImageUri(artworkKey: string): string | undefined {
+		const image = this.state.localCopy.outbox.images.get(artworkKey);
+		return image && `data:${image.mimeType};base64,${image.base64}`;
+	}
+}

@@ -1,0 +1,35 @@
+import type { Track } from "@cratewell/models/track";
+import { memoizeByKey } from "./memoize-by-key";
+import { createSearchText, createSortKey, foldText } from "./text-keys";
+
+/** A track with its sort and search keys, which are stored because they are slow to compute without a JIT. */
+export interface LibraryTrack extends Track {
+	titleSortKey: string;
+	artistSortKey: string;
+	albumSortKey: string;
+	searchText: string;
+}
+
+export function convertToLibraryTracks(
+	tracks: readonly Track[],
+): LibraryTrack[] {
+	const foldName = memoizeByKey(foldText);
+	const getNameSortKey = memoizeByKey(createSortKey);
+	return tracks.map((track) => {
+		const title = foldText(track.title);
+		const artist = foldName(track.artist);
+		const album = foldName(track.album);
+		const albumArtist = track.albumArtist
+			? foldName(track.albumArtist)
+			: artist;
+		const artists =
+			albumArtist === artist ? artist : `${artist} ${albumArtist}`;
+		return {
+			...track,
+			titleSortKey: createSortKey(title),
+			artistSortKey: getNameSortKey(artist),
+			albumSortKey: getNameSortKey(album),
+			searchText: createSearchText(title, artists, album),
+		};
+	});
+}

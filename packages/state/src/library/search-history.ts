@@ -1,0 +1,92 @@
+import { normalizeName } from "@cratewell/models/album-key";
+import { compareText } from "@cratewell/models/compare";
+import { requiredNameSchema } from "@cratewell/models/fields";
+import {
+	SEARCH_HISTORY_LENGTH,
+	type SearchEvent,
+} from "@cratewell/models/search-history";
+import { type Atom, atom } from "jotai/vanilla";
+import { reportUnexpectedError } from "../sync/background-task";
+import { isSearchOperation } from "../sync/operation";
+import type { OutboxEntry } from "../sync/outbox";
+import { StoredValue } from "../sync/stored-value";
+import type { EditQueue } from "./edit-queue";
+import type { LibraryState } from "./library-state";
+
+function overlaySearches(
+	pulledEvents: SearchEvent[],
+	entries: readonly OutboxEntry[],
+): string[] {
+	let events = [...pulledEvents];
+	for (const { operation, stamp } of entries) {
+		if (operation.kind === "recordSearch")
+			events.push({ query: operation.query, at: stamp });
+		else events = events.filter(({ at }) => at > stamp);
+	}
+	const queries = events
+		.sort((left, right) => compareText(right.at, left.at))
+		.map(({ query }) => query);
+	const keys = queries.map(normalizeName);
+	return queries
+		.filter((query, index) => keys.indexOf(normalizeName(query)) === index)
+		.slice(0, SEARCH_HISTORY_LENGTH);
+}
+
+/** The account's recent searches. */
+export class SearchHistory {
+	/** Newest first, each query once. */
+	readonly queriesAtom: Atom<readonly string[]>;
+	private readonly state: LibraryState;
+	private readonly queue: EditQueue;
+	private readonly pulledEvents: StoredValue<SearchEvent[]>;
+
+	constructor(state: LibraryState, queue: EditQueue) {
+		this.state = state;
+		this.queue = queue;
+		this.pulledEvents = new StoredValue<SearchEvent[]>(
+			state.context,
+			"library:searches",
+			[],
+		);
+		const entriesAtom = state.createDeepEqualAtom(() =>
+			state.activeEntries.filter(({ operation }) =>
+				isSearchOperation(operation),
+			),
+		);
+		this.queriesAtom = atom((get) =>
+			overlaySearches(get(this.pulledEvents.valueAtom), get(entriesAtom)),
+		);
+	}
+
+	/** Call it only when the user acts on a result. A blank or invalid query is ignored. */
+	recordSearch(query: string): Promise<void> {
+		const { data: validQuery } = requiredNameSchema.safeParse(query);
+		return this.queue.submitOperations(() =>
+			validQuery ? [{ kind: "recordSearch", query: validQuery }] : [],
+		);
+	}
+
+	clearHistory(): Promise<void> {
+		return this.queue.submitOperations(() => [{ kind: "clearSearches" }]);
+	}
+
+	/** Call it when the history is shown, to fetch other devices' searches. Never rejects. */
+	refreshHistory(): Promise<void> {
+		return this.pullHistory().catch((error: unknown) =>
+			reportUnexpectedError(this.state.context, error),
+		);
+	}
+
+	/** Like `refreshHistory`, but rejects on failure. */
+	pullHistory(): Promise<void> {
+		const { api, platform, userId } = this.state.context;
+		// The lock keeps an earlier response from overwriting a later one.
+		return platform.instances.runExclusive(
+			`search-history:${userId}`,
+			async () => {
+				const events = await api.library.getSearchHistory();
+				await this.pulledEvents.updateValue(() => events);
+			},
+		);
+	}
+}

@@ -1,0 +1,212 @@
+import type { Track, TrackDetail } from "@cratewell/models/track";
+import {
+	convertToTrackValues,
+	hasDetailValues,
+} from "@cratewell/models/track-edit";
+import { type Atom, atom } from "jotai/vanilla";
+import { unsubscribeOnAbort } from "../store";
+import { reportUnexpectedError } from "../sync/background-task";
+import type { OutboxEntry } from "../sync/outbox";
+import type { LibraryState } from "./library-state";
+import { memoizeByKey } from "./memoize-by-key";
+
+const DETAIL_PREFIX = "library:detail:";
+
+export type DetailContent = Pick<
+	TrackDetail,
+	"lyrics" | "lyricTimings" | "chapters"
+>;
+type StoredDetail = DetailContent & Pick<Track, "detailVersion">;
+
+export type DetailState =
+	/** `unavailable`: the device has no copy and the server cannot be reached. */
+	| { status: "loading" | "unavailable" }
+	/** `isOutdated`: the server has a newer version, which editing this one would overwrite. */
+	| ({ status: "ready"; isOutdated: boolean } & DetailContent);
+
+const EMPTY_CONTENT: DetailContent = {
+	lyrics: null,
+	lyricTimings: null,
+	chapters: null,
+};
+
+function hasContent(track: Track): boolean {
+	return track.hasLyrics || track.hasChapters;
+}
+
+function isDetailEdit({ operation }: OutboxEntry): boolean {
+	return operation.kind === "editTracks" && hasDetailValues(operation.fields);
+}
+
+/** Lyrics and chapters, which sync pages leave out. They are fetched on demand and then kept on the device. */
+export class TrackDetails {
+	/** Subscribing to the atom loads the detail, and keeps it current. */
+	readonly getDetailAtom: (trackId: string) => Atom<DetailState>;
+	private readonly state: LibraryState;
+	private readonly observedIds = new Set<string>();
+	/** Undefined until loaded; null if loading failed. */
+	private readonly getLoadedAtom = memoizeByKey((_trackId: string) =>
+		atom<StoredDetail | null>(),
+	);
+
+	constructor(state: LibraryState) {
+		const { store, storage, connectivity, signal, reportError } =
+			state.context;
+		this.state = state;
+		this.getDetailAtom = memoizeByKey((trackId) =>
+			this.createDetailAtom(trackId),
+		);
+		state.tracks.onChange((changes) => {
+			const outdatedIds = changes
+				.filter(({ id, previous, next }) =>
+					previous
+						? next && next.detailVersion !== previous.detailVersion
+						: this.observedIds.has(id),
+				)
+				.map(({ id }) => id);
+			this.reloadStoredDetails(outdatedIds).catch(reportError);
+		});
+		state.localCopy.onTracksDeleted((trackIds) => {
+			storage
+				.writeEntries(
+					trackIds.map((id) => [DETAIL_PREFIX + id, undefined]),
+				)
+				.catch(reportError);
+		});
+		unsubscribeOnAbort(
+			signal,
+			store.sub(connectivity.isOnlineAtom, () => {
+				if (store.get(connectivity.isOnlineAtom))
+					for (const trackId of this.observedIds)
+						this.refreshDetail(trackId);
+			}),
+		);
+	}
+
+	/**
+	 * Resolves once the track's current detail is stored on the device. Rejects with an ApiError if
+	 * it cannot be fetched. A track without lyrics and chapters needs no request.
+	 */
+	async loadDetail(trackId: string): Promise<void> {
+		const { localCopy, context } = this.state;
+		if (!localCopy.isLoaded) await localCopy.readStorage();
+		await this.runLocked(trackId, async () => {
+			const stored = await context.storage.readValue<StoredDetail>(
+				DETAIL_PREFIX + trackId,
+			);
+			if (stored) context.store.set(this.getLoadedAtom(trackId), stored);
+			const track = localCopy.replica.log.tracks.get(trackId);
+			if (!track || stored?.detailVersion === track.detailVersion) return;
+			// A stored version may be ahead of the pulled one, so only the server can replace it.
+			const detail =
+				stored || hasContent(track)
+					? await context.api.library.getTrack(trackId)
+					: { ...track, ...EMPTY_CONTENT };
+			await this.storeDetail(detail);
+		});
+	}
+
+	/** Stores the server's response to an edit, so the edit still shows once it has left the outbox. */
+	async storeEditResult(
+		entry: OutboxEntry,
+		track: TrackDetail,
+	): Promise<void> {
+		if (isDetailEdit(entry))
+			await this.runLocked(track.id, () => this.storeDetail(track));
+	}
+
+	private runLocked(
+		trackId: string,
+		task: () => Promise<void>,
+	): Promise<void> {
+		return this.state.context.platform.instances.runExclusive(
+			DETAIL_PREFIX + trackId,
+			task,
+		);
+	}
+
+	private async storeDetail({
+		id,
+		detailVersion,
+		lyrics,
+		lyricTimings,
+		chapters,
+	}: TrackDetail): Promise<void> {
+		const { storage, store } = this.state.context;
+		const detail = { detailVersion, lyrics, lyricTimings, chapters };
+		await storage.writeEntries([[DETAIL_PREFIX + id, detail]]);
+		store.set(this.getLoadedAtom(id), detail);
+	}
+
+	private refreshDetail(trackId: string): Promise<void> {
+		const { context } = this.state;
+		return this.loadDetail(trackId).catch((error: unknown) => {
+			context.store.set(
+				this.getLoadedAtom(trackId),
+				(loaded) => loaded ?? null,
+			);
+			reportUnexpectedError(context, error);
+		});
+	}
+
+	/** Keeps the lyrics of downloaded tracks current. One request at a time, since a batch edit can outdate many. */
+	private async reloadStoredDetails(trackIds: string[]): Promise<void> {
+		for (const trackId of trackIds) {
+			if (
+				this.observedIds.has(trackId) ||
+				(await this.state.context.storage.readValue(
+					DETAIL_PREFIX + trackId,
+				))
+			)
+				await this.refreshDetail(trackId);
+		}
+	}
+
+	private createDetailAtom(trackId: string): Atom<DetailState> {
+		const { state } = this;
+		const inputsAtom = state.createDeepEqualAtom(() => {
+			const track = state.localCopy.replica.log.tracks.get(trackId);
+			const edits = state.activeEntries
+				.filter(isDetailEdit)
+				.flatMap(({ operation }) =>
+					operation.kind === "editTracks" &&
+					operation.trackIds.includes(trackId)
+						? operation.fields
+						: [],
+				);
+			return {
+				isLoaded: state.localCopy.isLoaded,
+				version: track?.detailVersion,
+				isEmpty: track && !hasContent(track),
+				edits,
+			};
+		});
+		const observerAtom = atom(null);
+		observerAtom.onMount = () => {
+			this.observedIds.add(trackId);
+			this.refreshDetail(trackId);
+			return () => this.observedIds.delete(trackId);
+		};
+		return atom((get): DetailState => {
+			get(observerAtom);
+			const { isLoaded, version, isEmpty, edits } = get(inputsAtom);
+			const loaded = get(this.getLoadedAtom(trackId));
+			if (version === undefined)
+				return { status: isLoaded ? "unavailable" : "loading" };
+			const content = isEmpty ? EMPTY_CONTENT : loaded;
+			if (!content)
+				return { status: content === null ? "unavailable" : "loading" };
+			const { lyrics, lyricTimings, chapters }: DetailContent =
+				Object.assign({}, content, ...edits.map(convertToTrackValues));
+			const isOutdated =
+				!isEmpty && (loaded?.detailVersion ?? 0) < version;
+			return {
+				status: "ready",
+				isOutdated,
+				lyrics,
+				lyricTimings,
+				chapters,
+			};
+		});
+	}
+}
