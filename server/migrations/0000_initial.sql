@@ -42,6 +42,65 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mixes" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"track_ids" uuid[] NOT NULL,
+	"source_hash" text NOT NULL,
+	"checked_revision" bigint NOT NULL,
+	"generated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mixes_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "playback_states" (
+	"user_id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"device_name" text NOT NULL,
+	"track_id" uuid NOT NULL,
+	"position_ms" integer NOT NULL,
+	"is_playing" boolean NOT NULL,
+	"queue_track_ids" uuid[] NOT NULL,
+	"original_order" uuid[],
+	"queue_index" integer NOT NULL,
+	"shuffle" boolean NOT NULL,
+	"repeat" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "playback_states_user_id_device_id_pk" PRIMARY KEY("user_id","device_id")
+);
+--> statement-breakpoint
+CREATE TABLE "plays" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "plays_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "playlist_entries" (
+	"playlist_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"track_id" uuid,
+	"position" text,
+	"stamp" bigint NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "playlist_entries_playlist_id_id_pk" PRIMARY KEY("playlist_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "playlists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"name" text NOT NULL,
+	"name_stamp" bigint NOT NULL,
+	"entry_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_histories" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"history" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"store" text NOT NULL,
 	"purchase_id" text NOT NULL,
@@ -50,6 +109,21 @@ CREATE TABLE "subscriptions" (
 	"tier" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "subscriptions_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_checkpoints" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"record_type" text NOT NULL,
+	"revision" bigint NOT NULL,
+	CONSTRAINT "tombstones_id_user_id_record_type_pk" PRIMARY KEY("id","user_id","record_type")
 );
 --> statement-breakpoint
 CREATE TABLE "tracks" (
@@ -91,7 +165,8 @@ CREATE TABLE "tracks" (
 	"resume_position_ms" integer,
 	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"added_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"deleted_at" timestamp (3) with time zone
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "tracks_hash_index" UNIQUE NULLS NOT DISTINCT("content_hash","user_id","deleted_at")
 );
 --> statement-breakpoint
 CREATE TABLE "upload_parts" (
@@ -130,16 +205,29 @@ CREATE TABLE "users" (
 ALTER TABLE "artworks" ADD CONSTRAINT "artworks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audio_copies" ADD CONSTRAINT "audio_copies_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mixes" ADD CONSTRAINT "mixes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playback_states" ADD CONSTRAINT "playback_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plays" ADD CONSTRAINT "plays_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlist_entries" ADD CONSTRAINT "playlist_entries_playlist_id_playlists_id_fk" FOREIGN KEY ("playlist_id") REFERENCES "public"."playlists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlist_entries" ADD CONSTRAINT "playlist_entries_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlists" ADD CONSTRAINT "playlists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_histories" ADD CONSTRAINT "search_histories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_checkpoints" ADD CONSTRAINT "sync_checkpoints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_artwork_key_artworks_key_fk" FOREIGN KEY ("artwork_key") REFERENCES "public"."artworks"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "artworks_hash_index" ON "artworks" USING btree ("user_id","content_hash");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "playlist_entries_track_index" ON "playlist_entries" USING btree ("track_id");--> statement-breakpoint
+CREATE INDEX "playlists_revision_index" ON "playlists" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sync_checkpoints_revision_index" ON "sync_checkpoints" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "tombstones_revision_index" ON "tombstones" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "tracks_revision_index" ON "tracks" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "tracks_artwork_index" ON "tracks" USING btree ("artwork_key");--> statement-breakpoint
-CREATE UNIQUE INDEX "tracks_hash_index" ON "tracks" USING btree ("user_id","content_hash") WHERE "tracks"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "tracks_deleted_index" ON "tracks" USING btree ("user_id","deleted_at") WHERE "tracks"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "uploads_hash_index" ON "uploads" USING btree ("user_id","content_hash");--> statement-breakpoint
 CREATE INDEX "uploads_reservation_index" ON "uploads" USING btree ("user_id") WHERE "uploads"."status" IN ('uploading', 'processing');

@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { PlaylistController } from "./playlist.controller";
+import { PlaylistService } from "./playlist.service";
 
-@Module({})
+@Module({ controllers: [PlaylistController], providers: [PlaylistService] })
 export class PlaylistModule {}

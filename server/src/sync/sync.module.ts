@@ -1,4 +1,11 @@
 import { Module } from "@nestjs/common";
+import { CheckpointService } from "./checkpoint.service";
+import { LongPollService } from "./long-poll.service";
+import { SyncController } from "./sync.controller";
+import { SyncService } from "./sync.service";
 
-@Module({})
+@Module({
+	controllers: [SyncController],
+	providers: [CheckpointService, LongPollService, SyncService],
+})
 export class SyncModule {}

@@ -1,3 +1,7 @@
+import type {
+	DeletedTrack,
+	RestoreResult,
+} from "@cratewell/models/deleted-track";
 import type { Mix } from "@cratewell/models/mix";
 import type { PlayEvent } from "@cratewell/models/play";
 import type {
@@ -43,6 +47,16 @@ export function createLibraryEndpoints(http: HttpClient) {
 			http.sendRequest("POST", "/tracks/batch-edit", { data }),
 		deleteTracks: (data: TrackBatch) =>
 			http.sendRequest("POST", "/tracks/batch-delete", { data }),
+		getDeletedTracks: () =>
+			http.sendRequest<DeletedTrack[]>("GET", "/deleted-tracks"),
+		restoreDeletedTracks: (data: TrackBatch) =>
+			http.sendRequest<RestoreResult>("POST", "/deleted-tracks/restore", {
+				data,
+			}),
+		purgeDeletedTracks: (data: TrackBatch) =>
+			http.sendRequest("POST", "/deleted-tracks/purge", { data }),
+		purgeAllDeletedTracks: () =>
+			http.sendRequest("DELETE", "/deleted-tracks"),
 		replaceArtwork: (
 			trackId: string,
 			image: ArrayBuffer,

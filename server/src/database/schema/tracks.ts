@@ -1,10 +1,6 @@
-import type {
-	AudioFormat,
-	Chapter,
-	ReplayGain,
-	TrackFields,
-} from "@cratewell/models/track";
-import { isNull } from "drizzle-orm";
+import type { AudioFormat, Chapter, ReplayGain } from "@cratewell/models/track";
+import type { FieldStamps } from "@cratewell/models/track-edit";
+import { isNotNull } from "drizzle-orm";
 import {
 	boolean,
 	index,
@@ -12,7 +8,7 @@ import {
 	jsonb,
 	pgTable,
 	text,
-	uniqueIndex,
+	unique,
 	uuid,
 } from "drizzle-orm/pg-core";
 import { createBigintColumn, createTimestampColumn } from "../columns";
@@ -59,11 +55,7 @@ export const tracks = pgTable(
 		playCount: integer().notNull().default(0),
 		lastPlayedAt: createTimestampColumn(),
 		resumePositionMs: integer(),
-		/** Epoch milliseconds of the edit that last set each field. */
-		fieldStamps: jsonb()
-			.$type<Partial<Record<keyof TrackFields, number>>>()
-			.notNull()
-			.default({}),
+		fieldStamps: jsonb().$type<FieldStamps>().notNull().default({}),
 		addedAt: createTimestampColumn().notNull().defaultNow(),
 		deletedAt: createTimestampColumn(),
 	},
@@ -74,9 +66,14 @@ export const tracks = pgTable(
 			table.id,
 		),
 		index("tracks_artwork_index").on(table.artworkKey),
-		uniqueIndex("tracks_hash_index")
-			.on(table.userId, table.contentHash)
-			.where(isNull(table.deletedAt)),
+		index("tracks_deleted_index")
+			.on(table.userId, table.deletedAt)
+			.where(isNotNull(table.deletedAt)),
+		// One live track for each file. Not a partial index: until ANALYZE has run, the planner takes
+		// that for nearly empty and scans all of it for any query with `deleted_at IS NULL`.
+		unique("tracks_hash_index")
+			.on(table.contentHash, table.userId, table.deletedAt)
+			.nullsNotDistinct(),
 	],
 );
 export type TrackRow = typeof tracks.$inferSelect;

@@ -1,0 +1,51 @@
+import {
+	index,
+	pgTable,
+	primaryKey,
+	text,
+	uniqueIndex,
+	uuid,
+} from "drizzle-orm/pg-core";
+import { createBigintColumn, createTimestampColumn } from "../columns";
+import { createOwnerColumn } from "./users";
+
+export type RecordType = "track" | "playlist";
+
+/** Kept for the life of the account, so that no late edit brings a deleted record back. */
+export const tombstones = pgTable(
+	"tombstones",
+	{
+		id: uuid().notNull(),
+		userId: createOwnerColumn(),
+		recordType: text().$type<RecordType>().notNull(),
+		revision: createBigintColumn().notNull(),
+	},
+	(table) => [
+		primaryKey({ columns: [table.id, table.userId, table.recordType] }),
+		index("tombstones_revision_index").on(
+			table.userId,
+			table.revision,
+			table.id,
+		),
+	],
+);
+
+/**
+ * A random id for each revision that a cursor was issued at. A restored backup reuses
+ * revision numbers, but has no checkpoint from after the backup.
+ */
+export const syncCheckpoints = pgTable(
+	"sync_checkpoints",
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		userId: createOwnerColumn(),
+		revision: createBigintColumn().notNull(),
+		createdAt: createTimestampColumn().notNull().defaultNow(),
+	},
+	(table) => [
+		uniqueIndex("sync_checkpoints_revision_index").on(
+			table.userId,
+			table.revision,
+		),
+	],
+);
