@@ -9,6 +9,7 @@ export default defineConfig({
 			"test/browser/**",
 			"test/native/**",
 		],
+		setupFiles: ["test/support/register-loader.ts"],
 		testTimeout: 60_000,
 		hookTimeout: 90_000,
 	},

@@ -28,7 +28,7 @@ export async function updateArtworkUsage(
 	);
 	const changedRows = await transaction
 		.update(artworks)
-		.set({ isCounted: not(artworks.isCounted) })
+		.set({ isCounted: not(artworks.isCounted), lastUsedAt: sql`now()` })
 		.where(
 			and(
 				sql`${artworks.key} = ANY(${sql.param(keys)}::uuid[])`,

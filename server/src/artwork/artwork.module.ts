@@ -1,4 +1,17 @@
 import { Module } from "@nestjs/common";
+import { ParserModule } from "../parser/parser.module";
+import { ArtworkController } from "./artwork.controller";
+import { ArtworkService } from "./artwork.service";
+import { ArtworkCleanupService } from "./artwork-cleanup.service";
+import { ArtworkGrantService } from "./artwork-grant.service";
+import { ArtworkImageService } from "./artwork-image.service";
+import { TrackArtworkController } from "./track-artwork.controller";
+import { TrackArtworkService } from "./track-artwork.service";
 
-@Module({})
+@Module({
+	imports: [ParserModule],
+	controllers: [ArtworkController, TrackArtworkController],
+	providers: [ArtworkCleanupService, ArtworkGrantService, ArtworkImageService, ArtworkService, TrackArtworkService],
+	exports: [ArtworkService],
+})
 export class ArtworkModule {}

@@ -6,7 +6,6 @@ import { Database } from "../database/database";
 import { audioCopies } from "../database/schema/audio-copies";
 import type { TrackRow } from "../database/schema/tracks";
 import { RecordNotFoundException } from "../exceptions/api.exception";
-import { getAudioKey } from "../storage/storage-keys";
 
 export interface StoredAudio {
 	key: string;
@@ -32,9 +31,9 @@ export class AudioCopyService {
 					eq(audioCopies.copy, "playable"),
 				),
 			);
-		if (!row) throw new RecordNotFoundException("Track");
+		if (!row?.contentHash) throw new RecordNotFoundException("Track");
 		return {
-			key: getAudioKey(track.userId, track.id, "playable"),
+			key: row.fileKey,
 			format: track.playableFormat,
 			sizeBytes: row.sizeBytes,
 			contentHash: row.contentHash,

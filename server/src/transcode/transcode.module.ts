@@ -1,5 +1,6 @@
 import { Module } from "@nestjs/common";
 import { AudioCopyService } from "./audio-copy.service";
+import { TranscodeService } from "./transcode.service";
 
-@Module({ providers: [AudioCopyService], exports: [AudioCopyService] })
+@Module({ providers: [AudioCopyService, TranscodeService], exports: [AudioCopyService, TranscodeService] })
 export class TranscodeModule {}

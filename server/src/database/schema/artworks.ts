@@ -6,7 +6,7 @@ import {
 	uniqueIndex,
 	uuid,
 } from "drizzle-orm/pg-core";
-import { createBigintColumn } from "../columns";
+import { createBigintColumn, createTimestampColumn } from "../columns";
 import { createOwnerColumn } from "./users";
 
 export const artworks = pgTable(
@@ -22,6 +22,8 @@ export const artworks = pgTable(
 		colors: text().array().notNull(),
 		width: integer().notNull(),
 		height: integer().notNull(),
+		/** Starts the grace period during which cleanup keeps a cover that no track refers to. */
+		lastUsedAt: createTimestampColumn().notNull().defaultNow(),
 	},
 	(table) => [
 		uniqueIndex("artworks_hash_index").on(table.userId, table.contentHash),

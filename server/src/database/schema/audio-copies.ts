@@ -11,9 +11,12 @@ export const audioCopies = pgTable(
 			.notNull()
 			.references(() => tracks.id, { onDelete: "cascade" }),
 		copy: text().$type<Exclude<AudioCopy, "original">>().notNull(),
-		sizeBytes: createBigintColumn().notNull(),
-		contentHash: text().notNull(),
+		fileKey: text().notNull(),
+		sizeBytes: createBigintColumn().notNull().default(0),
+		/** Null until the conversion has finished. */
+		contentHash: text(),
 		lastUsedAt: createTimestampColumn().notNull().defaultNow(),
 	},
 	(table) => [primaryKey({ columns: [table.trackId, table.copy] })],
 );
+export type AudioCopyRow = typeof audioCopies.$inferSelect;

@@ -1,0 +1,110 @@
+import { hash, randomUUID } from "node:crypto";
+import { artworkSizeSchema } from "@cratewell/models/artwork";
+import { fitsQuota } from "@cratewell/models/plan";
+import { Injectable } from "@nestjs/common";
+import { and, eq, sql } from "drizzle-orm";
+import { SignInRequiredException } from "../auth/auth.exceptions";
+import { Database } from "../database/database";
+import { artworks } from "../database/schema/artworks";
+import { ParserFailedException, ParserPool } from "../parser/parser-pool";
+import { Storage } from "../storage/storage";
+import { getArtworkPrefix, getImageKey } from "../storage/storage-keys";
+import { AccountLockService } from "../user/account-lock.service";
+import { QuotaExceededException } from "../user/usage";
+import { UserService } from "../user/user.service";
+import { UnreadableImageException } from "./artwork.exceptions";
+
+const RENDER_TIMEOUT_MS = 45_000;
+
+@Injectable()
+export class ArtworkService {
+	/** By account and content hash, so that tracks arriving together share one rendering. */
+	private readonly pendingKeys = new Map<string, Promise<string>>();
+	private readonly findQuery;
+
+	constructor(
+		private readonly accountLockService: AccountLockService,
+		private readonly database: Database,
+		private readonly parserPool: ParserPool,
+		private readonly storage: Storage,
+		private readonly userService: UserService,
+	) {
+		this.findQuery = database.orm
+			.select({ key: artworks.key, isCounted: artworks.isCounted })
+			.from(artworks)
+			.where(
+				and(
+					eq(artworks.userId, sql.placeholder("userId")),
+					eq(artworks.contentHash, sql.placeholder("contentHash")),
+				),
+			)
+			.prepare("find_artwork_by_hash");
+	}
+
+	/** Returns the key of the account's cover with these bytes. A new cover is not yet counted in `usedBytes`. */
+	findOrCreateArtwork(userId: string, image: Buffer): Promise<string> {
+		const contentHash = hash("sha256", image);
+		const pendingId = `${userId}/${contentHash}`;
+		const pendingKey =
+			this.pendingKeys.get(pendingId) ??
+			this.findArtwork(userId, contentHash)
+				.then((key) => key ?? this.createArtwork(userId, contentHash, image))
+				.finally(() => this.pendingKeys.delete(pendingId));
+		this.pendingKeys.set(pendingId, pendingKey);
+		return pendingKey;
+	}
+
+	private async findArtwork(userId: string, contentHash: string): Promise<string | undefined> {
+		const [artwork] = await this.findQuery.execute({ userId, contentHash });
+		if (!artwork || artwork.isCounted) return artwork?.key;
+		// Keeps cleanup from deleting the cover before its new track commits.
+		const [renewedArtwork] = await this.database.orm
+			.update(artworks)
+			.set({ lastUsedAt: sql`now()` })
+			.where(eq(artworks.key, artwork.key))
+			.returning({ key: artworks.key });
+		return renewedArtwork?.key;
+	}
+
+	private async createArtwork(userId: string, contentHash: string, image: Buffer): Promise<string> {
+		// Only saves work: the transaction that counts the cover checks again under the lock.
+		if (!fitsQuota(await this.userService.getUser(userId), image.length))
+			throw new QuotaExceededException();
+		const { images, ...description } = await this.parserPool
+			.runTask("renderArtwork", [image], RENDER_TIMEOUT_MS)
+			.catch((error) => {
+				throw error instanceof ParserFailedException ? new UnreadableImageException() : error;
+			});
+		const key = randomUUID();
+		await this.storage.writeObject(getImageKey(userId, key, "original"), image);
+		await Promise.all(
+			artworkSizeSchema.options.map((size) =>
+				this.storage.writeObject(getImageKey(userId, key, size), images[size]),
+			),
+		);
+		return this.insertArtwork({ ...description, key, userId, contentHash, sizeBytes: image.length });
+	}
+
+	/** Deletes the row's files if the account is gone, or another process inserted the same cover first. */
+	private async insertArtwork(row: typeof artworks.$inferInsert): Promise<string> {
+		const [stored] = await this.accountLockService
+			.lockAccount(row.userId, ({ transaction }) =>
+				transaction
+					.insert(artworks)
+					.values(row)
+					.onConflictDoUpdate({
+						target: [artworks.userId, artworks.contentHash],
+						set: { lastUsedAt: sql`now()` },
+					})
+					.returning({ key: artworks.key }),
+			)
+			.catch((error) => {
+				if (error instanceof SignInRequiredException) return [];
+				throw error;
+			});
+		if (stored?.key !== row.key)
+			await this.storage.deletePrefix(getArtworkPrefix(row.userId, row.key));
+		if (!stored) throw new SignInRequiredException();
+		return stored.key;
+	}
+}

@@ -1,0 +1,8 @@
+import workerpool from "workerpool";
+import { renderArtwork } from "../artwork/render-artwork";
+import { readAudioFile } from "../ingest/read-audio-file";
+
+const parserTasks = { readAudioFile, renderArtwork };
+export type ParserTasks = typeof parserTasks;
+
+workerpool.worker(parserTasks);

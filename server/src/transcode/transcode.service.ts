@@ -1,0 +1,68 @@
+import { createHash } from "node:crypto";
+import { createReadStream } from "node:fs";
+import { mkdtemp, rm, stat } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { Injectable } from "@nestjs/common";
+import type { AudioCopyRow } from "../database/schema/audio-copies";
+import { Storage } from "../storage/storage";
+import { type FfmpegInput, runFfmpeg } from "./ffmpeg";
+
+export const SMALL_COPY_BITRATE = 96_000;
+const BASE_TIMEOUT_MS = 120_000;
+/** The slowest conversion that is waited for, as a multiple of real time. */
+const MIN_SPEED = 4;
+
+const ENCODER_ARGUMENTS: Record<AudioCopyRow["copy"], string[][]> = {
+	playable: [["-f", "flac"]],
+	small: [
+		["-filter:a", "aformat=sample_rates=44100|48000:channel_layouts=mono|stereo"],
+		["-codec:a", "aac"],
+		["-aac_coder", "fast"],
+		["-b:a", String(SMALL_COPY_BITRATE)],
+		// With the index first, a player seeks without reading the end of the file.
+		["-movflags", "+faststart"],
+		["-f", "ipod"],
+	],
+};
+
+export type ConvertedAudio = Pick<AudioCopyRow, "copy" | "fileKey"> & {
+	sizeBytes: number;
+	contentHash: string;
+};
+
+@Injectable()
+export class TranscodeService {
+	constructor(private readonly storage: Storage) {}
+
+	/** Converts the first audio stream of `input`, and stores the result under `fileKey`. */
+	async convertAudio(
+		input: FfmpegInput & { durationMs: number },
+		{ copy, fileKey }: Pick<AudioCopyRow, "copy" | "fileKey">,
+		signal: AbortSignal,
+	): Promise<ConvertedAudio> {
+		// Not a pipe: both muxers seek back to complete their header.
+		const directory = await mkdtemp(join(tmpdir(), "cratewell-transcode-"));
+		const outputPath = join(directory, "output");
+		const outputArguments = [
+			["-map", "0:a:0"],
+			["-map_metadata", "-1"],
+			["-map_chapters", "-1"],
+			...ENCODER_ARGUMENTS[copy],
+			["-nostdin", `file:${outputPath}`],
+		].flat();
+		try {
+			await runFfmpeg("ffmpeg", input, outputArguments, {
+				timeout: BASE_TIMEOUT_MS + Math.round(input.durationMs / MIN_SPEED),
+				signal,
+			});
+			const hash = createHash("sha256");
+			for await (const chunk of createReadStream(outputPath)) hash.update(chunk);
+			await this.storage.writeObject(fileKey, createReadStream(outputPath));
+			const { size } = await stat(outputPath);
+			return { copy, fileKey, sizeBytes: size, contentHash: hash.digest("hex") };
+		} finally {
+			await rm(directory, { recursive: true, force: true });
+		}
+	}
+}
