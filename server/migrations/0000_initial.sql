@@ -7,14 +7,16 @@ CREATE TABLE "artworks" (
 	"blurhash" text NOT NULL,
 	"colors" text[] NOT NULL,
 	"width" integer NOT NULL,
-	"height" integer NOT NULL
+	"height" integer NOT NULL,
+	"last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "audio_copies" (
 	"track_id" uuid NOT NULL,
 	"copy" text NOT NULL,
-	"size_bytes" bigint NOT NULL,
-	"content_hash" text NOT NULL,
+	"file_key" text NOT NULL,
+	"size_bytes" bigint DEFAULT 0 NOT NULL,
+	"content_hash" text,
 	"last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "audio_copies_track_id_copy_pk" PRIMARY KEY("track_id","copy")
 );

@@ -24,10 +24,15 @@ function parseTrack(section: string, sheetPerformer: string): Chapter | null {
 	if (!start) return null;
 	const [minutes = 0, seconds = 0, frames = 0] = start.slice(1).map(Number);
 	const performer = readArgument(section, PERFORMER_COMMAND);
-	const titleParts = [performer === sheetPerformer ? "" : performer, readArgument(section, TITLE_COMMAND)];
+	const titleParts = [
+		performer === sheetPerformer ? "" : performer,
+		readArgument(section, TITLE_COMMAND),
+	];
 	return {
 		title: titleParts.filter(Boolean).join(" – "),
-		startMs: Math.round((minutes * 60 + seconds + frames / FRAMES_PER_SECOND) * 1000),
+		startMs: Math.round(
+			(minutes * 60 + seconds + frames / FRAMES_PER_SECOND) * 1000,
+		),
 	};
 }
 

@@ -15,7 +15,11 @@ export class ArtworkCleanupService implements OnModuleInit {
 	) {}
 
 	onModuleInit(): void {
-		this.jobService.registerRecurringJob("delete_unused_artwork", "*/15 * * * *", () => this.deleteUnusedArtwork());
+		this.jobService.registerRecurringJob(
+			"delete_unused_artwork",
+			"*/15 * * * *",
+			() => this.deleteUnusedArtwork(),
+		);
 	}
 
 	/** A track in Recently deleted keeps its cover. The hour of grace covers an ingest in progress and an Undo. */

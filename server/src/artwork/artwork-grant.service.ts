@@ -17,9 +17,13 @@ export class ArtworkGrantService {
 
 	/** The expiry is rounded up to a whole week, so that image URLs stay the same and caches keep hitting. */
 	createGrant(userId: string): ArtworkGrant {
-		const expiryWeek = Math.ceil(Date.now() / millisecondsInWeek) + MIN_LIFETIME_WEEKS;
+		const expiryWeek =
+			Math.ceil(Date.now() / millisecondsInWeek) + MIN_LIFETIME_WEEKS;
 		const values = [userId, String(expiryWeek)];
-		const signature = this.signingService.createSignature(SIGNATURE_PURPOSE, values);
+		const signature = this.signingService.createSignature(
+			SIGNATURE_PURPOSE,
+			values,
+		);
 		return {
 			grant: [signature, ...values].join("."),
 			expiresAt: new Date(expiryWeek * millisecondsInWeek).toISOString(),
@@ -31,8 +35,11 @@ export class ArtworkGrantService {
 		const [signature = "", ...values] = grant.split(".");
 		const [userId = "", expiryWeek] = values;
 		const isValid =
-			this.signingService.isValidSignature(SIGNATURE_PURPOSE, values, signature) &&
-			Number(expiryWeek) * millisecondsInWeek > Date.now();
+			this.signingService.isValidSignature(
+				SIGNATURE_PURPOSE,
+				values,
+				signature,
+			) && Number(expiryWeek) * millisecondsInWeek > Date.now();
 		if (!isValid) throw new InvalidSignatureException();
 		await this.accountStatusService.assertAccountActive(userId);
 		return userId;

@@ -23,11 +23,19 @@ export class ArtworkImageService {
 	constructor(private readonly storage: Storage) {}
 
 	/** Needs no query: the storage key contains `userId`, so another account's cover is not found. */
-	async readImage(userId: string, artworkKey: string, size: ArtworkSize): Promise<Buffer> {
+	async readImage(
+		userId: string,
+		artworkKey: string,
+		size: ArtworkSize,
+	): Promise<Buffer> {
 		try {
-			return await this.images.forceFetch(getImageKey(userId, artworkKey, size));
+			return await this.images.forceFetch(
+				getImageKey(userId, artworkKey, size),
+			);
 		} catch (error) {
-			throw error instanceof ObjectNotFoundError ? new RecordNotFoundException("Artwork") : error;
+			throw error instanceof ObjectNotFoundError
+				? new RecordNotFoundException("Artwork")
+				: error;
 		}
 	}
 }

@@ -1,4 +1,8 @@
-import { type ArtworkGrant, artworkGrantSchema, artworkSizeSchema } from "@cratewell/models/artwork";
+import {
+	type ArtworkGrant,
+	artworkGrantSchema,
+	artworkSizeSchema,
+} from "@cratewell/models/artwork";
 import { Controller, Get, Query, Res } from "@nestjs/common";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
@@ -11,7 +15,9 @@ import { ArtworkImageService } from "./artwork-image.service";
 const imageQuerySchema = z.object({ size: artworkSizeSchema.default("large") });
 type ImageQuery = z.infer<typeof imageQuerySchema>;
 
-const grantedImageQuerySchema = imageQuerySchema.extend({ grant: z.string().default("") });
+const grantedImageQuerySchema = imageQuerySchema.extend({
+	grant: z.string().default(""),
+});
 type GrantedImageQuery = z.infer<typeof grantedImageQuerySchema>;
 
 const IMAGE_HEADERS = {
@@ -35,25 +41,44 @@ export class ArtworkController {
 		@Query({ schema: imageQuerySchema }) { size }: ImageQuery,
 		@Res() reply: FastifyReply,
 	): Promise<void> {
-		const image = await this.imageService.readImage(userId, artworkKey, size);
+		const image = await this.imageService.readImage(
+			userId,
+			artworkKey,
+			size,
+		);
 		reply.headers(IMAGE_HEADERS).send(image);
 	}
 
 	@Get("artwork-grant")
-	@Endpoint({ summary: "Get a grant that reads covers without the session token", status: 200, response: artworkGrantSchema })
+	@Endpoint({
+		summary: "Get a grant that reads covers without the session token",
+		status: 200,
+		response: artworkGrantSchema,
+	})
 	createGrant(@CurrentSession() { userId }: Session): ArtworkGrant {
 		return this.grantService.createGrant(userId);
 	}
 
 	@Get("media/artwork/:artworkKey")
-	@Endpoint({ summary: "Get a cover as WebP with a grant", status: 200, isPublic: true })
+	@Endpoint({
+		summary: "Get a cover as WebP with a grant",
+		status: 200,
+		isPublic: true,
+	})
 	async sendGrantedImage(
 		@IdParam("artworkKey") artworkKey: string,
-		@Query({ schema: grantedImageQuerySchema }) { size, grant }: GrantedImageQuery,
+		@Query({ schema: grantedImageQuerySchema }) {
+			size,
+			grant,
+		}: GrantedImageQuery,
 		@Res() reply: FastifyReply,
 	): Promise<void> {
 		const userId = await this.grantService.verifyGrant(grant);
-		const image = await this.imageService.readImage(userId, artworkKey, size);
+		const image = await this.imageService.readImage(
+			userId,
+			artworkKey,
+			size,
+		);
 		reply.headers(IMAGE_HEADERS).send(image);
 	}
 }

@@ -11,7 +11,13 @@ import { TrackArtworkService } from "./track-artwork.service";
 @Module({
 	imports: [ParserModule],
 	controllers: [ArtworkController, TrackArtworkController],
-	providers: [ArtworkCleanupService, ArtworkGrantService, ArtworkImageService, ArtworkService, TrackArtworkService],
+	providers: [
+		ArtworkCleanupService,
+		ArtworkGrantService,
+		ArtworkImageService,
+		ArtworkService,
+		TrackArtworkService,
+	],
 	exports: [ArtworkService],
 })
 export class ArtworkModule {}

@@ -48,13 +48,19 @@ export class ArtworkService {
 		const pendingKey =
 			this.pendingKeys.get(pendingId) ??
 			this.findArtwork(userId, contentHash)
-				.then((key) => key ?? this.createArtwork(userId, contentHash, image))
+				.then(
+					(key) =>
+						key ?? this.createArtwork(userId, contentHash, image),
+				)
 				.finally(() => this.pendingKeys.delete(pendingId));
 		this.pendingKeys.set(pendingId, pendingKey);
 		return pendingKey;
 	}
 
-	private async findArtwork(userId: string, contentHash: string): Promise<string | undefined> {
+	private async findArtwork(
+		userId: string,
+		contentHash: string,
+	): Promise<string | undefined> {
 		const [artwork] = await this.findQuery.execute({ userId, contentHash });
 		if (!artwork || artwork.isCounted) return artwork?.key;
 		// Keeps cleanup from deleting the cover before its new track commits.
@@ -66,27 +72,47 @@ export class ArtworkService {
 		return renewedArtwork?.key;
 	}
 
-	private async createArtwork(userId: string, contentHash: string, image: Buffer): Promise<string> {
+	private async createArtwork(
+		userId: string,
+		contentHash: string,
+		image: Buffer,
+	): Promise<string> {
 		// Only saves work: the transaction that counts the cover checks again under the lock.
 		if (!fitsQuota(await this.userService.getUser(userId), image.length))
 			throw new QuotaExceededException();
 		const { images, ...description } = await this.parserPool
 			.runTask("renderArtwork", [image], RENDER_TIMEOUT_MS)
 			.catch((error) => {
-				throw error instanceof ParserFailedException ? new UnreadableImageException() : error;
+				throw error instanceof ParserFailedException
+					? new UnreadableImageException()
+					: error;
 			});
 		const key = randomUUID();
-		await this.storage.writeObject(getImageKey(userId, key, "original"), image);
+		await this.storage.writeObject(
+			getImageKey(userId, key, "original"),
+			image,
+		);
 		await Promise.all(
 			artworkSizeSchema.options.map((size) =>
-				this.storage.writeObject(getImageKey(userId, key, size), images[size]),
+				this.storage.writeObject(
+					getImageKey(userId, key, size),
+					images[size],
+				),
 			),
 		);
-		return this.insertArtwork({ ...description, key, userId, contentHash, sizeBytes: image.length });
+		return this.insertArtwork({
+			...description,
+			key,
+			userId,
+			contentHash,
+			sizeBytes: image.length,
+		});
 	}
 
 	/** Deletes the row's files if the account is gone, or another process inserted the same cover first. */
-	private async insertArtwork(row: typeof artworks.$inferInsert): Promise<string> {
+	private async insertArtwork(
+		row: typeof artworks.$inferInsert,
+	): Promise<string> {
 		const [stored] = await this.accountLockService
 			.lockAccount(row.userId, ({ transaction }) =>
 				transaction
@@ -103,7 +129,9 @@ export class ArtworkService {
 				throw error;
 			});
 		if (stored?.key !== row.key)
-			await this.storage.deletePrefix(getArtworkPrefix(row.userId, row.key));
+			await this.storage.deletePrefix(
+				getArtworkPrefix(row.userId, row.key),
+			);
 		if (!stored) throw new SignInRequiredException();
 		return stored.key;
 	}

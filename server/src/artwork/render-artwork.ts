@@ -3,10 +3,17 @@ import { LIMITS } from "@cratewell/models/limits";
 import { encode as encodeBlurhash } from "blurhash";
 import { getPalette } from "colorthief";
 import sharp, { type Sharp } from "sharp";
-import { ImageTooLargeException, UnreadableImageException } from "./artwork.exceptions";
+import {
+	ImageTooLargeException,
+	UnreadableImageException,
+} from "./artwork.exceptions";
 
 /** The longer side of each size: a list row, a tile and the player, at three pixels a point. */
-const SIZE_PIXELS: Record<ArtworkSize, number> = { small: 168, medium: 512, large: 1200 };
+const SIZE_PIXELS: Record<ArtworkSize, number> = {
+	small: 168,
+	medium: 512,
+	large: 1200,
+};
 const SAMPLE_PIXELS = 32;
 const COLOR_COUNT = 5;
 
@@ -14,7 +21,9 @@ const COLOR_COUNT = 5;
 sharp.cache(false);
 sharp.block({ operation: ["VipsForeignLoad"] });
 sharp.unblock({
-	operation: ["Jpeg", "Png", "Webp", "Nsgif", "Tiff", "Heif"].map((format) => `VipsForeignLoad${format}Buffer`),
+	operation: ["Jpeg", "Png", "Webp", "Nsgif", "Tiff", "Heif"].map(
+		(format) => `VipsForeignLoad${format}Buffer`,
+	),
 });
 
 interface RenderedArtwork extends Omit<Artwork, "key"> {
@@ -27,16 +36,25 @@ function throwUnreadableImage(): never {
 
 /** Reads only the header. Throws an ApiException if `image` cannot be a cover. */
 export async function readImageSize(image: Uint8Array) {
-	const { autoOrient } = await sharp(image, { failOn: "none", limitInputPixels: false })
+	const { autoOrient } = await sharp(image, {
+		failOn: "none",
+		limitInputPixels: false,
+	})
 		.metadata()
 		.catch(throwUnreadableImage);
-	if (image.length > LIMITS.artworkBytes || autoOrient.width * autoOrient.height > LIMITS.artworkPixels)
+	if (
+		image.length > LIMITS.artworkBytes ||
+		autoOrient.width * autoOrient.height > LIMITS.artworkPixels
+	)
 		throw new ImageTooLargeException();
 	return autoOrient;
 }
 
 function resizeImage(image: Sharp, size: ArtworkSize): Sharp {
-	return image.resize(SIZE_PIXELS[size], SIZE_PIXELS[size], { fit: "inside", withoutEnlargement: true });
+	return image.resize(SIZE_PIXELS[size], SIZE_PIXELS[size], {
+		fit: "inside",
+		withoutEnlargement: true,
+	});
 }
 
 /** A cover with fewer than five colours repeats them. */
@@ -50,27 +68,45 @@ async function extractColors(sample: Sharp): Promise<string[]> {
 		.filter((color) => color.population > 0)
 		.sort((left, right) => right.population - left.population)
 		.map((color) => color.hex());
-	return Array.from({ length: COLOR_COUNT }, () => colors).flat().slice(0, COLOR_COUNT);
+	return Array.from({ length: COLOR_COUNT }, () => colors)
+		.flat()
+		.slice(0, COLOR_COUNT);
 }
 
 async function createBlurhash(sample: Sharp): Promise<string> {
 	const pixels = await sample.ensureAlpha().raw().toBuffer();
-	return encodeBlurhash(new Uint8ClampedArray(pixels), SAMPLE_PIXELS, SAMPLE_PIXELS, 4, 4);
+	return encodeBlurhash(
+		new Uint8ClampedArray(pixels),
+		SAMPLE_PIXELS,
+		SAMPLE_PIXELS,
+		4,
+		4,
+	);
 }
 
 /** Decodes `image` once, and derives the WebP sizes, the blurhash and the colours. */
-export async function renderArtwork(image: Uint8Array): Promise<RenderedArtwork> {
+export async function renderArtwork(
+	image: Uint8Array,
+): Promise<RenderedArtwork> {
 	const { width, height } = await readImageSize(image);
 	// Taggers often cut the last bytes of a JPEG, which leaves a usable picture.
-	const source = sharp(image, { failOn: "none", autoOrient: true }).flatten({ background: "white" });
+	const source = sharp(image, { failOn: "none", autoOrient: true }).flatten({
+		background: "white",
+	});
 	const { data, info } = await resizeImage(source, "large")
 		.raw()
 		.toBuffer({ resolveWithObject: true })
 		.catch(throwUnreadableImage);
-	const raw = { width: info.width, height: info.height, channels: info.channels };
+	const raw = {
+		width: info.width,
+		height: info.height,
+		channels: info.channels,
+	};
 	const encodeSize = (size: ArtworkSize) =>
 		resizeImage(sharp(data, { raw }), size).webp({ effort: 2 }).toBuffer();
-	const sample = sharp(data, { raw }).resize(SAMPLE_PIXELS, SAMPLE_PIXELS, { fit: "fill" });
+	const sample = sharp(data, { raw }).resize(SAMPLE_PIXELS, SAMPLE_PIXELS, {
+		fit: "fill",
+	});
 	const [small, medium, large, blurhash, colors] = await Promise.all([
 		encodeSize("small"),
 		encodeSize("medium"),
@@ -78,5 +114,11 @@ export async function renderArtwork(image: Uint8Array): Promise<RenderedArtwork>
 		createBlurhash(sample.clone()),
 		extractColors(sample.clone()),
 	]);
-	return { images: { small, medium, large }, blurhash, colors, width, height };
+	return {
+		images: { small, medium, large },
+		blurhash,
+		colors,
+		width,
+		height,
+	};
 }

@@ -1,7 +1,10 @@
 import type { IncomingMessage } from "node:http";
 import { timestampSchema } from "@cratewell/models/fields";
 import { LIMITS } from "@cratewell/models/limits";
-import { type ArtworkEditResult, artworkEditResultSchema } from "@cratewell/models/track";
+import {
+	type ArtworkEditResult,
+	artworkEditResultSchema,
+} from "@cratewell/models/track";
 import { Controller, Put, Query, Req } from "@nestjs/common";
 import type { FastifyRequest } from "fastify";
 import getRawBody, { type RawBodyError } from "raw-body";
@@ -9,7 +12,10 @@ import { z } from "zod";
 import { CurrentSession } from "../auth/authentication";
 import type { Session } from "../auth/session.service";
 import { Endpoint, IdParam } from "../http/route.decorators";
-import { ImageTooLargeException, UnreadableImageException } from "./artwork.exceptions";
+import {
+	ImageTooLargeException,
+	UnreadableImageException,
+} from "./artwork.exceptions";
 import { TrackArtworkService } from "./track-artwork.service";
 
 const editQuerySchema = z.object({ editedAt: timestampSchema });
@@ -22,7 +28,9 @@ async function readImageBody(body: IncomingMessage): Promise<Buffer> {
 	}).catch((error: RawBodyError) => {
 		// A browser reads the response only after it has sent the whole body.
 		body.resume();
-		throw error.type === "entity.too.large" ? new ImageTooLargeException() : error;
+		throw error.type === "entity.too.large"
+			? new ImageTooLargeException()
+			: error;
 	});
 	if (image.length === 0) throw new UnreadableImageException();
 	return image;
@@ -46,6 +54,11 @@ export class TrackArtworkController {
 		@Req() request: FastifyRequest,
 	): Promise<ArtworkEditResult> {
 		const image = await readImageBody(request.raw);
-		return this.trackArtworkService.replaceArtwork(userId, trackId, image, editedAt);
+		return this.trackArtworkService.replaceArtwork(
+			userId,
+			trackId,
+			image,
+			editedAt,
+		);
 	}
 }

@@ -3,6 +3,9 @@ import { ApiException } from "../exceptions/api.exception";
 
 export class UnsupportedFormatException extends ApiException {
 	constructor(reason: string) {
-		super("unsupported_format", `${REFUSAL_MESSAGES.unsupported_format}: ${reason}.`);
+		super(
+			"unsupported_format",
+			`${REFUSAL_MESSAGES.unsupported_format}: ${reason}.`,
+		);
 	}
 }

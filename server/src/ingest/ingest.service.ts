@@ -13,7 +13,10 @@ import { TranscodeService } from "../transcode/transcode.service";
 import { UploadNotFoundException } from "../upload/upload.exceptions";
 import { UploadStateService } from "../upload/upload-state.service";
 import { ingestJob } from "./ingest.job";
-import { type ProcessedUpload, TrackCreationService } from "./track-creation.service";
+import {
+	type ProcessedUpload,
+	TrackCreationService,
+} from "./track-creation.service";
 
 const BASE_READ_TIMEOUT_MS = 45_000;
 const READ_TIMEOUT_MS_PER_MB = 100;
@@ -33,14 +36,18 @@ export class IngestService implements OnModuleInit {
 	) {}
 
 	onModuleInit(): void {
-		this.jobService.registerHandler(ingestJob, ({ uploadId }, attempt) => this.ingestUpload(uploadId, attempt));
+		this.jobService.registerHandler(ingestJob, ({ uploadId }, attempt) =>
+			this.ingestUpload(uploadId, attempt),
+		);
 	}
 
 	async ingestUpload(uploadId: string, attempt: JobAttempt): Promise<void> {
-		const upload = await this.uploadStateService.getUploadRow(uploadId).catch((error) => {
-			if (error instanceof UploadNotFoundException) return null;
-			throw error;
-		});
+		const upload = await this.uploadStateService
+			.getUploadRow(uploadId)
+			.catch((error) => {
+				if (error instanceof UploadNotFoundException) return null;
+				throw error;
+			});
 		if (upload?.status !== "processing") return;
 		try {
 			const processed = await this.storage.withLocalFile(
@@ -53,17 +60,30 @@ export class IngestService implements OnModuleInit {
 		}
 	}
 
-	private async processFile({ id, userId, fileName, sizeBytes }: UploadRow, path: string, signal: AbortSignal): Promise<ProcessedUpload> {
-		const timeoutMs = BASE_READ_TIMEOUT_MS + (sizeBytes / BYTES_PER_MB) * READ_TIMEOUT_MS_PER_MB;
+	private async processFile(
+		{ id, userId, fileName, sizeBytes }: UploadRow,
+		path: string,
+		signal: AbortSignal,
+	): Promise<ProcessedUpload> {
+		const timeoutMs =
+			BASE_READ_TIMEOUT_MS +
+			(sizeBytes / BYTES_PER_MB) * READ_TIMEOUT_MS_PER_MB;
 		const probeTimeoutMs = Math.round(timeoutMs * PROBE_TIMEOUT_SHARE);
-		const { fields, cover } = await this.parserPool.runTask("readAudioFile", [path, fileName, probeTimeoutMs], timeoutMs);
+		const { fields, cover } = await this.parserPool.runTask(
+			"readAudioFile",
+			[path, fileName, probeTimeoutMs],
+			timeoutMs,
+		);
 		const { format, playableFormat, durationMs } = fields;
 		const playableCopy =
 			playableFormat === format
 				? null
 				: await this.transcodeService.convertAudio(
 						{ path, format, durationMs },
-						{ copy: "playable", fileKey: getAudioKey(userId, id, "playable") },
+						{
+							copy: "playable",
+							fileKey: getAudioKey(userId, id, "playable"),
+						},
 						signal,
 					);
 		const artworkKey = cover && (await this.storeCover(userId, cover));
@@ -71,20 +91,30 @@ export class IngestService implements OnModuleInit {
 	}
 
 	/** Returns null if the cover is refused, which does not fail its track. */
-	private async storeCover(userId: string, cover: Buffer): Promise<string | null> {
+	private async storeCover(
+		userId: string,
+		cover: Buffer,
+	): Promise<string | null> {
 		try {
 			return await this.artworkService.findOrCreateArtwork(userId, cover);
 		} catch (error) {
-			if (error instanceof ApiException && error.status < 500) return null;
+			if (error instanceof ApiException && error.status < 500)
+				return null;
 			throw error;
 		}
 	}
 
 	/** Rethrows a transient error, so that the job runs again. */
-	private async handleFailure(upload: UploadRow, error: unknown, { isLast }: JobAttempt): Promise<void> {
+	private async handleFailure(
+		upload: UploadRow,
+		error: unknown,
+		{ isLast }: JobAttempt,
+	): Promise<void> {
 		if (error instanceof SignInRequiredException) {
 			// The account was deleted, possibly before this job wrote the playable copy.
-			await this.storage.deletePrefix(getTrackPrefix(upload.userId, upload.id));
+			await this.storage.deletePrefix(
+				getTrackPrefix(upload.userId, upload.id),
+			);
 			return;
 		}
 		if (error instanceof ApiException) {
@@ -94,7 +124,8 @@ export class IngestService implements OnModuleInit {
 		if (isLast)
 			await this.uploadStateService.markFailed(upload, {
 				code: "processing_failed",
-				message: "The server couldn't process this file. Try again later.",
+				message:
+					"The server couldn't process this file. Try again later.",
 			});
 		throw error;
 	}

@@ -5,7 +5,12 @@ import { detectContainer } from "./audio/container";
 import { describeStream } from "./audio/describe-stream";
 import { withFileReader } from "./audio/file-reader";
 import { probeFile } from "./audio/probe-file";
-import { listCueSheetChapters, listId3Chapters, listVorbisChapters, selectChapters } from "./tags/chapters";
+import {
+	listCueSheetChapters,
+	listId3Chapters,
+	listVorbisChapters,
+	selectChapters,
+} from "./tags/chapters";
 import { cleanTags } from "./tags/clean-tags";
 import { extractTags } from "./tags/extract-tags";
 import { readFlacCueBlock } from "./tags/flac-cue-block";
@@ -31,7 +36,11 @@ function cleanStream(stream: AudioStream): AudioStream {
 }
 
 /** Reads a track's fields and cover. Throws an ApiException if the file holds no supported audio. */
-export function readAudioFile(path: string, fileName: string, probeTimeoutMs: number) {
+export function readAudioFile(
+	path: string,
+	fileName: string,
+	probeTimeoutMs: number,
+) {
 	return withFileReader(path, async (reader) => {
 		const container = await detectContainer(reader);
 		const { tagBlocks, header } = await extractTags(reader, container);

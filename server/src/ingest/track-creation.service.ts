@@ -2,10 +2,10 @@ import { getAlbumKey } from "@cratewell/models/album-key";
 import { REFUSAL_MESSAGES } from "@cratewell/models/upload-refusal";
 import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
+import { updateArtworkUsage } from "../artwork/artwork-usage";
 import { audioCopies } from "../database/schema/audio-copies";
 import { tracks } from "../database/schema/tracks";
 import { type UploadRow, uploads } from "../database/schema/uploads";
-import { updateArtworkUsage } from "../artwork/artwork-usage";
 import { ApiException } from "../exceptions/api.exception";
 import { QuotaService } from "../quota/quota.service";
 import { getAudioKey } from "../storage/storage-keys";
@@ -28,7 +28,10 @@ export class TrackCreationService {
 	) {}
 
 	/** The upload reserved room for its audio only, so a cover that does not fit the quota is left out. */
-	async createTrack(upload: UploadRow, processed: ProcessedUpload): Promise<void> {
+	async createTrack(
+		upload: UploadRow,
+		processed: ProcessedUpload,
+	): Promise<void> {
 		try {
 			await this.commitTrack(upload, processed);
 		} catch (error) {
@@ -47,7 +50,9 @@ export class TrackCreationService {
 			const update = await transaction
 				.update(uploads)
 				.set({ status: "ready", lastActiveAt: sql`now()` })
-				.where(and(eq(uploads.id, id), eq(uploads.status, "processing")));
+				.where(
+					and(eq(uploads.id, id), eq(uploads.status, "processing")),
+				);
 			if (!update.rowCount) return;
 			const insertion = await transaction
 				.insert(tracks)
@@ -66,11 +71,19 @@ export class TrackCreationService {
 				})
 				.onConflictDoNothing();
 			// The same file was restored from Recently deleted in the meantime.
-			if (!insertion.rowCount) throw new ApiException("already_in_library", REFUSAL_MESSAGES.already_in_library);
-			if (playableCopy) await transaction.insert(audioCopies).values({ ...playableCopy, trackId: id });
+			if (!insertion.rowCount)
+				throw new ApiException(
+					"already_in_library",
+					REFUSAL_MESSAGES.already_in_library,
+				);
+			if (playableCopy)
+				await transaction
+					.insert(audioCopies)
+					.values({ ...playableCopy, trackId: id });
 			await adjustUsage(locked, sizeBytes, 1);
 			const coverBytes = await updateArtworkUsage(locked, [artworkKey]);
-			if (coverBytes > 0) await this.quotaService.assertQuotaAvailable(locked, 0);
+			if (coverBytes > 0)
+				await this.quotaService.assertQuotaAvailable(locked, 0);
 		});
 	}
 }

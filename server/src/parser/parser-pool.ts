@@ -13,7 +13,11 @@ const MAX_HEAP_MB = 160;
 /** The input exceeded a parser's time limit or memory limit, or crashed it. */
 export class ParserFailedException extends ApiException {
 	constructor(cause: unknown) {
-		super("processing_failed", "This file couldn't be processed. It may be damaged.", { cause });
+		super(
+			"processing_failed",
+			"This file couldn't be processed. It may be damaged.",
+			{ cause },
+		);
 	}
 }
 
@@ -36,7 +40,10 @@ export class ParserPool implements OnApplicationShutdown {
 			workerType: "process",
 			maxWorkers: MAX_PROCESS_COUNT,
 			forkOpts: {
-				execArgv: [...getImportArguments(), `--max-old-space-size=${MAX_HEAP_MB}`],
+				execArgv: [
+					...getImportArguments(),
+					`--max-old-space-size=${MAX_HEAP_MB}`,
+				],
 				// No secrets. MALLOC_ARENA_MAX is sharp's advice against fragmentation.
 				env: { PATH: process.env.PATH, MALLOC_ARENA_MAX: "2" },
 				serialization: "advanced",
@@ -52,12 +59,17 @@ export class ParserPool implements OnApplicationShutdown {
 	): Promise<Awaited<ReturnType<ParserTasks[Name]>>> {
 		for (let attempt = 1; ; attempt++) {
 			try {
-				return await this.pool.exec(name, parameters).timeout(timeoutMs);
+				return await this.pool
+					.exec(name, parameters)
+					.timeout(timeoutMs);
 			} catch (error) {
 				const hasExited = error instanceof workerpool.TerminateError;
 				// Each process that was killed while idle costs one attempt.
 				if (hasExited && attempt <= MAX_PROCESS_COUNT) continue;
-				if (hasExited || error instanceof workerpool.Promise.TimeoutError)
+				if (
+					hasExited ||
+					error instanceof workerpool.Promise.TimeoutError
+				)
 					throw new ParserFailedException(error);
 				// An ApiException loses its class on the way between processes.
 				const { data: body } = errorBodySchema.safeParse(error);

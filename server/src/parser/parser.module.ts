@@ -3,10 +3,15 @@ import { Module } from "@nestjs/common";
 import { ParserPool } from "./parser-pool";
 
 // The worker has this module's extension, in the source tree and in the build.
-const WORKER_PATH = join(import.meta.dirname, `parser.worker${extname(import.meta.filename)}`);
+const WORKER_PATH = join(
+	import.meta.dirname,
+	`parser.worker${extname(import.meta.filename)}`,
+);
 
 @Module({
-	providers: [{ provide: ParserPool, useFactory: () => new ParserPool(WORKER_PATH) }],
+	providers: [
+		{ provide: ParserPool, useFactory: () => new ParserPool(WORKER_PATH) },
+	],
 	exports: [ParserPool],
 })
 export class ParserModule {}

@@ -27,16 +27,25 @@ const executeFile = promisify(execFile);
 
 export class UnreadableAudioException extends ApiException {
 	constructor() {
-		super("unreadable_audio", "The audio in this file is damaged or missing.");
+		super(
+			"unreadable_audio",
+			"The audio in this file is damaged or missing.",
+		);
 	}
 }
 
 /** Returns an ApiException for a failure that a retry would repeat. */
 function convertFailure(program: Program, error: ExecFileException): Error {
 	if (error.code === "ENOENT")
-		return new ApiException("processing_failed", `This file needs ${program}, but ffmpeg isn't installed on the server.`);
+		return new ApiException(
+			"processing_failed",
+			`This file needs ${program}, but ffmpeg isn't installed on the server.`,
+		);
 	if (error.killed || error.code === "ERR_CHILD_PROCESS_STDIO_MAXBUFFER")
-		return new ApiException("processing_failed", "This file took too long to process. It may be damaged.");
+		return new ApiException(
+			"processing_failed",
+			"This file took too long to process. It may be damaged.",
+		);
 	const isTransient =
 		typeof error.code !== "number" ||
 		error.code === INTERRUPTED_EXIT_CODE ||
@@ -57,11 +66,15 @@ export async function runFfmpeg(
 		["-f", DEMUXERS[format]],
 		["-i", `file:${path}`],
 	].flat();
-	const { stdout } = await executeFile(program, [...inputArguments, ...outputArguments], {
-		...options,
-		killSignal: "SIGKILL",
-		maxBuffer: MAX_OUTPUT_BYTES,
-	}).catch((error: ExecFileException) => {
+	const { stdout } = await executeFile(
+		program,
+		[...inputArguments, ...outputArguments],
+		{
+			...options,
+			killSignal: "SIGKILL",
+			maxBuffer: MAX_OUTPUT_BYTES,
+		},
+	).catch((error: ExecFileException) => {
 		throw convertFailure(program, error);
 	});
 	return stdout;

@@ -16,7 +16,10 @@ const MIN_SPEED = 4;
 const ENCODER_ARGUMENTS: Record<AudioCopyRow["copy"], string[][]> = {
 	playable: [["-f", "flac"]],
 	small: [
-		["-filter:a", "aformat=sample_rates=44100|48000:channel_layouts=mono|stereo"],
+		[
+			"-filter:a",
+			"aformat=sample_rates=44100|48000:channel_layouts=mono|stereo",
+		],
 		["-codec:a", "aac"],
 		["-aac_coder", "fast"],
 		["-b:a", String(SMALL_COPY_BITRATE)],
@@ -53,14 +56,24 @@ export class TranscodeService {
 		].flat();
 		try {
 			await runFfmpeg("ffmpeg", input, outputArguments, {
-				timeout: BASE_TIMEOUT_MS + Math.round(input.durationMs / MIN_SPEED),
+				timeout:
+					BASE_TIMEOUT_MS + Math.round(input.durationMs / MIN_SPEED),
 				signal,
 			});
 			const hash = createHash("sha256");
-			for await (const chunk of createReadStream(outputPath)) hash.update(chunk);
-			await this.storage.writeObject(fileKey, createReadStream(outputPath));
+			for await (const chunk of createReadStream(outputPath))
+				hash.update(chunk);
+			await this.storage.writeObject(
+				fileKey,
+				createReadStream(outputPath),
+			);
 			const { size } = await stat(outputPath);
-			return { copy, fileKey, sizeBytes: size, contentHash: hash.digest("hex") };
+			return {
+				copy,
+				fileKey,
+				sizeBytes: size,
+				contentHash: hash.digest("hex"),
+			};
 		} finally {
 			await rm(directory, { recursive: true, force: true });
 		}

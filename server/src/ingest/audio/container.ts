@@ -44,18 +44,24 @@ const CONTAINER_TYPES: Record<string, ContainerType> = {
 
 async function detectType(head: Buffer): Promise<ContainerType> {
 	// file-type does not know the 64-bit and big-endian variants of WAV.
-	if (/^(RF64|RIFX).{4}WAVE/s.test(head.toString("latin1", 0, 12))) return "wav";
+	if (/^(RF64|RIFX).{4}WAVE/s.test(head.toString("latin1", 0, 12)))
+		return "wav";
 	const fileType = await fileTypeFromBuffer(head).catch(() => undefined);
 	// A recorded stream starts in the middle of a frame, so it has no signature.
 	if (!fileType) return "mp3";
 	const type = CONTAINER_TYPES[fileType.ext];
 	if (type) return type;
-	const name = fileType.ext === "asf" ? "Windows Media" : fileType.ext.toUpperCase();
+	const name =
+		fileType.ext === "asf" ? "Windows Media" : fileType.ext.toUpperCase();
 	throw new UnsupportedFormatException(`the content of this file is ${name}`);
 }
 
 /** Ignores the outer length field, which recorders and taggers often leave stale. */
-async function listChunks(reader: FileReader, startOffset: number, isLittleEndian: boolean): Promise<Map<string, Chunk>> {
+async function listChunks(
+	reader: FileReader,
+	startOffset: number,
+	isLittleEndian: boolean,
+): Promise<Map<string, Chunk>> {
 	const chunks = new Map<string, Chunk>();
 	let position = startOffset + 12;
 	for (let index = 0; index < MAX_CHUNK_COUNT; index++) {
@@ -66,7 +72,10 @@ async function listChunks(reader: FileReader, startOffset: number, isLittleEndia
 			isLittleEndian ? header.readUInt32LE(4) : header.readUInt32BE(4),
 			reader.fileInfo.size - offset,
 		);
-		chunks.set(header.toString("latin1", 0, 4).toLowerCase(), { offset, length });
+		chunks.set(header.toString("latin1", 0, 4).toLowerCase(), {
+			offset,
+			length,
+		});
 		position = offset + length + (length % 2);
 	}
 	return chunks;
@@ -77,15 +86,25 @@ export async function detectContainer(reader: FileReader): Promise<Container> {
 	const id3Offsets: number[] = [];
 	let startOffset = 0;
 	while (id3Offsets.length < MAX_ID3_TAG_COUNT) {
-		const tagLength = getId3TagLength(await readBytes(reader, startOffset, ID3_HEADER_BYTES));
+		const tagLength = getId3TagLength(
+			await readBytes(reader, startOffset, ID3_HEADER_BYTES),
+		);
 		if (tagLength === 0) break;
 		id3Offsets.push(startOffset);
-		const padding = await readBytes(reader, startOffset + tagLength, SIGNATURE_BYTES);
+		const padding = await readBytes(
+			reader,
+			startOffset + tagLength,
+			SIGNATURE_BYTES,
+		);
 		startOffset += tagLength + Math.max(padding.findIndex(Boolean), 0);
 	}
-	const type = await detectType(await readBytes(reader, startOffset, SIGNATURE_BYTES));
+	const type = await detectType(
+		await readBytes(reader, startOffset, SIGNATURE_BYTES),
+	);
 	const chunks =
-		type === "wav" || type === "aiff" ? await listChunks(reader, startOffset, type === "wav") : new Map<string, Chunk>();
+		type === "wav" || type === "aiff"
+			? await listChunks(reader, startOffset, type === "wav")
+			: new Map<string, Chunk>();
 	const id3Chunk = chunks.get("id3 ");
 	if (id3Chunk) id3Offsets.unshift(id3Chunk.offset);
 	return { type, startOffset, id3Offsets, chunks };

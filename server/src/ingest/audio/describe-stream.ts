@@ -15,7 +15,11 @@ const MAX_ORDINARY_M4A_SECONDS = 20 * 60;
 
 type Header = Partial<IFormat>;
 
-function buildStream(format: "m4a" | "flac" | "wav", codec: string, header: Header): AudioStream | null {
+function buildStream(
+	format: "m4a" | "flac" | "wav",
+	codec: string,
+	header: Header,
+): AudioStream | null {
 	const { duration, bitrate, sampleRate, numberOfChannels } = header;
 	if (!duration || !bitrate || !sampleRate || !numberOfChannels) return null;
 	return {
@@ -32,23 +36,49 @@ function buildStream(format: "m4a" | "flac" | "wav", codec: string, header: Head
 
 function describeM4a(header: Header): AudioStream | null {
 	const { trackInfo = [], codec, duration = 0 } = header;
-	if (trackInfo.some(({ codecName = "" }) => PROTECTED_CODECS.includes(codecName)))
+	if (
+		trackInfo.some(({ codecName = "" }) =>
+			PROTECTED_CODECS.includes(codecName),
+		)
+	)
 		throw new UnsupportedFormatException("this file is copy-protected");
-	const isOrdinary = trackInfo.length === 1 && codec === "MPEG-4/AAC" && duration <= MAX_ORDINARY_M4A_SECONDS;
-	return isOrdinary ? buildStream("m4a", "AAC", { ...header, bitsPerSample: undefined }) : null;
+	const isOrdinary =
+		trackInfo.length === 1 &&
+		codec === "MPEG-4/AAC" &&
+		duration <= MAX_ORDINARY_M4A_SECONDS;
+	return isOrdinary
+		? buildStream("m4a", "AAC", { ...header, bitsPerSample: undefined })
+		: null;
 }
 
-function describeWav(header: Header, { chunks }: Container): AudioStream | null {
-	const { codec = "", sampleRate = 0, numberOfChannels = 0, bitsPerSample = 0 } = header;
+function describeWav(
+	header: Header,
+	{ chunks }: Container,
+): AudioStream | null {
+	const {
+		codec = "",
+		sampleRate = 0,
+		numberOfChannels = 0,
+		bitsPerSample = 0,
+	} = header;
 	const bitrate = sampleRate * numberOfChannels * bitsPerSample;
-	const isOrdinary = PCM_CODECS.includes(codec) && PCM_BIT_DEPTHS.includes(bitsPerSample) && header.bitrate === bitrate;
+	const isOrdinary =
+		PCM_CODECS.includes(codec) &&
+		PCM_BIT_DEPTHS.includes(bitsPerSample) &&
+		header.bitrate === bitrate;
 	// music-metadata prefers the `fact` chunk, which editors leave stale.
 	const duration = ((chunks.get("data")?.length ?? 0) * 8) / bitrate;
-	return isOrdinary ? buildStream("wav", "PCM", { ...header, duration }) : null;
+	return isOrdinary
+		? buildStream("wav", "PCM", { ...header, duration })
+		: null;
 }
 
 /** Describes an ordinary MP3, AAC, M4A, FLAC or WAV file. Returns null for a file that needs ffprobe. */
-export async function describeStream(reader: FileReader, container: Container, header: Header): Promise<AudioStream | null> {
+export async function describeStream(
+	reader: FileReader,
+	container: Container,
+	header: Header,
+): Promise<AudioStream | null> {
 	switch (container.type) {
 		case "mp3":
 			return scanFrames(reader, container.startOffset);

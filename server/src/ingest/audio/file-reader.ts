@@ -1,5 +1,9 @@
 import { BYTES_PER_MB } from "@cratewell/models/limits";
-import { fromFile, type IRandomAccessTokenizer, ReadAheadTokenizer } from "strtok3";
+import {
+	fromFile,
+	type IRandomAccessTokenizer,
+	ReadAheadTokenizer,
+} from "strtok3";
 
 export type FileReader = IRandomAccessTokenizer;
 
@@ -14,7 +18,10 @@ export async function withFileReader<Result>(
 	const file = await fromFile(path, { maxBufferSize: MAX_READ_BYTES });
 	try {
 		return await readFile(
-			new ReadAheadTokenizer(file, { maxBufferSize: MAX_READ_BYTES, windowSize: READ_AHEAD_BYTES }),
+			new ReadAheadTokenizer(file, {
+				maxBufferSize: MAX_READ_BYTES,
+				windowSize: READ_AHEAD_BYTES,
+			}),
 		);
 	} finally {
 		await file.close();
@@ -22,7 +29,11 @@ export async function withFileReader<Result>(
 }
 
 /** Returns fewer than `length` bytes at the end of the file. */
-export async function readBytes(reader: FileReader, position: number, length: number): Promise<Buffer> {
+export async function readBytes(
+	reader: FileReader,
+	position: number,
+	length: number,
+): Promise<Buffer> {
 	const remainingLength = Math.max(reader.fileInfo.size - position, 0);
 	const bytes = Buffer.alloc(Math.min(length, remainingLength));
 	await reader.peekBuffer(bytes, { position });

@@ -7,11 +7,23 @@ export interface FrameHeader {
 }
 
 const HEADER_BYTES = 7;
-const MPEG1_KBPS = [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
-const MPEG2_KBPS = [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160];
+const MPEG1_KBPS = [
+	0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320,
+];
+const MPEG2_KBPS = [
+	0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160,
+];
 /** By the version field: MPEG 2.5, reserved, MPEG 2 and MPEG 1. */
-const MP3_SAMPLE_RATES = [[11_025, 12_000, 8_000], [], [22_050, 24_000, 16_000], [44_100, 48_000, 32_000]];
-const AAC_SAMPLE_RATES = [96_000, 88_200, 64_000, 48_000, 44_100, 32_000, 24_000, 22_050, 16_000, 12_000, 11_025, 8_000, 7_350];
+const MP3_SAMPLE_RATES = [
+	[11_025, 12_000, 8_000],
+	[],
+	[22_050, 24_000, 16_000],
+	[44_100, 48_000, 32_000],
+];
+const AAC_SAMPLE_RATES = [
+	96_000, 88_200, 64_000, 48_000, 44_100, 32_000, 24_000, 22_050, 16_000,
+	12_000, 11_025, 8_000, 7_350,
+];
 const AAC_CHANNEL_COUNTS = [null, 1, 2, 3, 4, 5, 6, 8];
 
 /** ISO/IEC 11172-3, section 2.4.1.3. */
@@ -26,7 +38,9 @@ function parseMp3Header(bits: number): FrameHeader | null {
 	const isMono = ((bits >>> 6) & 0b11) === 0b11;
 	return {
 		format: "mp3",
-		byteLength: Math.floor((sampleCount * kbps * 1000) / 8 / sampleRate) + paddingBytes,
+		byteLength:
+			Math.floor((sampleCount * kbps * 1000) / 8 / sampleRate) +
+			paddingBytes,
 		sampleCount,
 		sampleRate,
 		channelCount: isMono ? 1 : 2,
@@ -48,11 +62,16 @@ function parseAdtsHeader(bits: number, lengthBits: number): FrameHeader | null {
 }
 
 /** Returns null unless an MP3 or ADTS frame header starts at `offset`. */
-export function parseFrameHeader(bytes: Buffer, offset: number): FrameHeader | null {
-	if (bytes[offset] !== 0xff || offset + HEADER_BYTES > bytes.length) return null;
+export function parseFrameHeader(
+	bytes: Buffer,
+	offset: number,
+): FrameHeader | null {
+	if (bytes[offset] !== 0xff || offset + HEADER_BYTES > bytes.length)
+		return null;
 	const bits = bytes.readUInt32BE(offset);
 	const syncAndLayer = bits >>> 16;
 	if ((syncAndLayer & 0xffe6) === 0xffe2) return parseMp3Header(bits);
-	if ((syncAndLayer & 0xfff6) === 0xfff0) return parseAdtsHeader(bits, bytes.readUInt32BE(offset + 3));
+	if ((syncAndLayer & 0xfff6) === 0xfff0)
+		return parseAdtsHeader(bits, bytes.readUInt32BE(offset + 3));
 	return null;
 }

@@ -1,6 +1,10 @@
 import type { AudioFormat, Chapter } from "@cratewell/models/track";
 import { z } from "zod";
-import { type FfmpegInput, runFfmpeg, UnreadableAudioException } from "../../transcode/ffmpeg";
+import {
+	type FfmpegInput,
+	runFfmpeg,
+	UnreadableAudioException,
+} from "../../transcode/ffmpeg";
 import { UnsupportedFormatException } from "../ingest.exceptions";
 import type { RawTag } from "../tags/extract-tags";
 import type { AudioStream } from "./audio-stream";
@@ -39,14 +43,24 @@ interface ProbedFile {
 }
 
 /** Covers and the chapter pictures of audiobooks are video streams too. */
-function isVideo({ codec_type, codec_name, disposition }: ProbedStream): boolean {
-	return codec_type === "video" && !disposition.attached_pic && !STILL_IMAGE_CODECS.includes(codec_name);
+function isVideo({
+	codec_type,
+	codec_name,
+	disposition,
+}: ProbedStream): boolean {
+	return (
+		codec_type === "video" &&
+		!disposition.attached_pic &&
+		!STILL_IMAGE_CODECS.includes(codec_name)
+	);
 }
 
 function getFormat(containerFormat: AudioFormat, codec: string): AudioFormat {
 	if (containerFormat !== "m4a" || codec === "aac") return containerFormat;
 	if (codec === "alac") return "alac";
-	throw new UnsupportedFormatException(`the audio in this file is ${codec.toUpperCase()}`);
+	throw new UnsupportedFormatException(
+		`the audio in this file is ${codec.toUpperCase()}`,
+	);
 }
 
 function isPlayable(format: AudioFormat, codec: string): boolean {
@@ -55,32 +69,48 @@ function isPlayable(format: AudioFormat, codec: string): boolean {
 }
 
 /** For a file that was written to a pipe, whose header has no length. */
-async function sumPacketSeconds(input: FfmpegInput, timeout: number): Promise<number> {
+async function sumPacketSeconds(
+	input: FfmpegInput,
+	timeout: number,
+): Promise<number> {
 	const outputArguments = [
 		["-select_streams", "a:0"],
 		["-show_entries", "packet=duration_time"],
 		["-print_format", "csv=print_section=0"],
 	].flat();
-	const output = await runFfmpeg("ffprobe", input, outputArguments, { timeout });
-	return output.split("\n").reduce((sum, line) => sum + (Number.parseFloat(line) || 0), 0);
+	const output = await runFfmpeg("ffprobe", input, outputArguments, {
+		timeout,
+	});
+	return output
+		.split("\n")
+		.reduce((sum, line) => sum + (Number.parseFloat(line) || 0), 0);
 }
 
 /** Describes an unusual file, and decodes its first packets to check that it holds audio. */
-export async function probeFile(input: FfmpegInput, timeout: number): Promise<ProbedFile> {
+export async function probeFile(
+	input: FfmpegInput,
+	timeout: number,
+): Promise<ProbedFile> {
 	const outputArguments = [
 		["-show_streams", "-show_chapters", "-show_format"],
 		["-count_frames", "-read_intervals", "%+#50"],
 		["-print_format", "json"],
 	].flat();
-	const output = await runFfmpeg("ffprobe", input, outputArguments, { timeout });
+	const output = await runFfmpeg("ffprobe", input, outputArguments, {
+		timeout,
+	});
 	const report = reportSchema.parse(JSON.parse(output));
-	if (report.streams.some(isVideo)) throw new UnsupportedFormatException("this file is a video");
-	const audio = report.streams.find((stream) => stream.codec_type === "audio");
+	if (report.streams.some(isVideo))
+		throw new UnsupportedFormatException("this file is a video");
+	const audio = report.streams.find(
+		(stream) => stream.codec_type === "audio",
+	);
 	if (!audio) throw new UnreadableAudioException();
 	const codec = audio.codec_name;
 	const format = getFormat(input.format, codec);
 	if (!audio.nb_read_frames) throw new UnreadableAudioException();
-	const durationSeconds = audio.duration || (await sumPacketSeconds(input, timeout));
+	const durationSeconds =
+		audio.duration || (await sumPacketSeconds(input, timeout));
 	return {
 		stream: {
 			format,
@@ -92,7 +122,13 @@ export async function probeFile(input: FfmpegInput, timeout: number): Promise<Pr
 			channelCount: audio.channels,
 			bitrate: audio.bit_rate,
 		},
-		tags: Object.entries(report.format.tags).map(([id, value]) => ({ id, value })),
-		chapters: report.chapters.map(({ start_time, tags }) => ({ title: tags.title ?? "", startMs: start_time * 1000 })),
+		tags: Object.entries(report.format.tags).map(([id, value]) => ({
+			id,
+			value,
+		})),
+		chapters: report.chapters.map(({ start_time, tags }) => ({
+			title: tags.title ?? "",
+			startMs: start_time * 1000,
+		})),
 	};
 }

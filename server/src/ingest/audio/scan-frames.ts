@@ -11,11 +11,20 @@ const MAX_GAP_BYTES = 16 * BLOCK_BYTES;
 /** Any data has bytes that look like one header, but only audio has this many in a row. */
 const CONFIRMING_FRAME_COUNT = 3;
 
-function isSameStream(frame: FrameHeader, other: FrameHeader | null): other is FrameHeader {
-	return frame.format === other?.format && frame.sampleRate === other.sampleRate;
+function isSameStream(
+	frame: FrameHeader,
+	other: FrameHeader | null,
+): other is FrameHeader {
+	return (
+		frame.format === other?.format && frame.sampleRate === other.sampleRate
+	);
 }
 
-function startsFrameSequence(block: Buffer, offset: number, firstFrame: FrameHeader): boolean {
+function startsFrameSequence(
+	block: Buffer,
+	offset: number,
+	firstFrame: FrameHeader,
+): boolean {
 	let nextOffset = offset + firstFrame.byteLength;
 	for (let count = 1; count < CONFIRMING_FRAME_COUNT; count++) {
 		const frame = parseFrameHeader(block, nextOffset);
@@ -29,19 +38,30 @@ function startsFrameSequence(block: Buffer, offset: number, firstFrame: FrameHea
  * Describes an MP3 or raw AAC file by counting its frames. music-metadata finds a stream in any
  * data, and its duration is wrong where the Xing header is missing, or stale after a cut or a join.
  */
-export async function scanFrames(reader: FileReader, startOffset: number): Promise<AudioStream> {
+export async function scanFrames(
+	reader: FileReader,
+	startOffset: number,
+): Promise<AudioStream> {
 	let lastFrame: FrameHeader | null = null;
 	let durationSeconds = 0;
 	let audioBytes = 0;
 	let gapBytes = 0;
 	let position = startOffset;
 	while (position < reader.fileInfo.size && gapBytes < MAX_GAP_BYTES) {
-		const block = await readBytes(reader, position, BLOCK_BYTES + LOOKAHEAD_BYTES);
+		const block = await readBytes(
+			reader,
+			position,
+			BLOCK_BYTES + LOOKAHEAD_BYTES,
+		);
 		let offset = 0;
 		while (offset < Math.min(block.length, BLOCK_BYTES)) {
 			const frame = parseFrameHeader(block, offset);
-			const isContinuation = frame && gapBytes === 0 && isSameStream(frame, lastFrame);
-			if (frame && (isContinuation || startsFrameSequence(block, offset, frame))) {
+			const isContinuation =
+				frame && gapBytes === 0 && isSameStream(frame, lastFrame);
+			if (
+				frame &&
+				(isContinuation || startsFrameSequence(block, offset, frame))
+			) {
 				lastFrame = frame;
 				durationSeconds += frame.sampleCount / frame.sampleRate;
 				audioBytes += frame.byteLength;
@@ -55,7 +75,9 @@ export async function scanFrames(reader: FileReader, startOffset: number): Promi
 		position += offset;
 	}
 	if (!lastFrame)
-		throw new UnsupportedFormatException("this file holds no MP3, AAC, ALAC, FLAC, WAV or AIFF audio");
+		throw new UnsupportedFormatException(
+			"this file holds no MP3, AAC, ALAC, FLAC, WAV or AIFF audio",
+		);
 	const { format, sampleRate, channelCount } = lastFrame;
 	return {
 		format,

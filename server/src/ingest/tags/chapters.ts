@@ -16,7 +16,10 @@ export function listId3Chapters(rawTags: RawTag[]): Chapter[] {
 	return rawTags
 		.filter(({ id }) => id === "CHAP")
 		.flatMap(({ value }) => chapterFrameSchema.safeParse(value).data ?? [])
-		.map(({ info, frames }) => ({ title: String(frames.get("TIT2") ?? ""), startMs: info.startTime }));
+		.map(({ info, frames }) => ({
+			title: String(frames.get("TIT2") ?? ""),
+			startMs: info.startTime,
+		}));
 }
 
 /** Reads `CHAPTER001=00:01:30.000` and `CHAPTER001NAME=Title`. */
@@ -26,7 +29,15 @@ export function listVorbisChapters(tags: CleanTags): Chapter[] {
 			.filter(([key]) => VORBIS_CHAPTER_KEY.test(key))
 			.map(([key, [time = ""]]) => ({
 				title: block.get(`${key}NAME`)?.[0] ?? "",
-				startMs: 1000 * time.split(":").reduce((seconds, part) => seconds * 60 + Number.parseFloat(part), 0),
+				startMs:
+					1000 *
+					time
+						.split(":")
+						.reduce(
+							(seconds, part) =>
+								seconds * 60 + Number.parseFloat(part),
+							0,
+						),
 			})),
 	);
 }
@@ -43,12 +54,25 @@ function cleanChapters(chapters: Chapter[], durationMs: number): Chapter[] {
 		.map(({ title, startMs }) => ({ title, startMs: Math.round(startMs) }))
 		.filter(({ startMs }) => startMs >= 0 && startMs < durationMs)
 		.sort((left, right) => left.startMs - right.startMs)
-		.filter(({ startMs }, index, sorted) => startMs !== sorted[index - 1]?.startMs)
+		.filter(
+			({ startMs }, index, sorted) =>
+				startMs !== sorted[index - 1]?.startMs,
+		)
 		.slice(0, LIMITS.chaptersPerTrack)
-		.map(({ title, startMs }, index) => ({ title: cleanName(title) || `Chapter ${index + 1}`, startMs }));
+		.map(({ title, startMs }, index) => ({
+			title: cleanName(title) || `Chapter ${index + 1}`,
+			startMs,
+		}));
 }
 
 /** Returns the first of `candidates` that divides the track into two or more chapters. */
-export function selectChapters(candidates: Chapter[][], durationMs: number): Chapter[] | null {
-	return candidates.map((chapters) => cleanChapters(chapters, durationMs)).find((chapters) => chapters.length > 1) ?? null;
+export function selectChapters(
+	candidates: Chapter[][],
+	durationMs: number,
+): Chapter[] | null {
+	return (
+		candidates
+			.map((chapters) => cleanChapters(chapters, durationMs))
+			.find((chapters) => chapters.length > 1) ?? null
+	);
 }

@@ -1,6 +1,6 @@
 import { isUtf8 } from "node:buffer";
-import { LIMITS } from "@cratewell/models/limits";
 import { textDecode } from "@borewit/text-codec";
+import { LIMITS } from "@cratewell/models/limits";
 import type { RawTag } from "./extract-tags";
 import { readLyricsFrame } from "./lyrics-frame";
 import { TAG_ALIASES, type TagField } from "./tag-aliases";
@@ -16,7 +16,11 @@ const BEYOND_LATIN1 = /[\u0100-\uffff]/;
 const CONTROL_CHARACTER = /[^\P{Cc}\t\n\r]|[\ufeff\ufffe]/gu;
 
 function normalizeKey(id: string): string {
-	return id.toUpperCase().replace(KEY_NAMESPACE, "").replace(LYRICS_KEY_SUFFIX, "").replace(/[\s_\0-]/g, "");
+	return id
+		.toUpperCase()
+		.replace(KEY_NAMESPACE, "")
+		.replace(LYRICS_KEY_SUFFIX, "")
+		.replace(/[\s_\0-]/g, "");
 }
 
 /** Fields that are Latin-1 by their standard hold UTF-8 or Windows-1252 in practice. */
@@ -27,7 +31,13 @@ function repairEncoding(text: string): string {
 }
 
 function cleanText(text: string, maxLength: number): string {
-	return text.replace(CONTROL_CHARACTER, "").normalize("NFC").trim().slice(0, maxLength).toWellFormed().trimEnd();
+	return text
+		.replace(CONTROL_CHARACTER, "")
+		.normalize("NFC")
+		.trim()
+		.slice(0, maxLength)
+		.toWellFormed()
+		.trimEnd();
 }
 
 /** Makes `text` a single line within the length limit of names. */
@@ -36,7 +46,10 @@ export function cleanName(text: string): string {
 }
 
 function readValues(value: unknown): string[] {
-	const text = typeof value === "string" || typeof value === "number" ? String(value) : readLyricsFrame(value);
+	const text =
+		typeof value === "string" || typeof value === "number"
+			? String(value)
+			: readLyricsFrame(value);
 	return text
 		.split("\0")
 		.map((part) => cleanText(repairEncoding(part), LIMITS.lyricsLength))
@@ -48,7 +61,10 @@ export function cleanTags(tagBlocks: RawTag[][]): CleanTags {
 		const valuesByKey = new Map<string, string[]>();
 		for (const { id, value } of block) {
 			const key = normalizeKey(id);
-			valuesByKey.set(key, (valuesByKey.get(key) ?? []).concat(readValues(value)));
+			valuesByKey.set(
+				key,
+				(valuesByKey.get(key) ?? []).concat(readValues(value)),
+			);
 		}
 		return valuesByKey;
 	});
@@ -57,6 +73,8 @@ export function cleanTags(tagBlocks: RawTag[][]): CleanTags {
 /** Lists the values of `field` under each key that has any, the most trusted first. */
 export function listValueGroups(tags: CleanTags, field: TagField): string[][] {
 	return tags
-		.flatMap((block) => TAG_ALIASES[field].map((key) => block.get(key) ?? []))
+		.flatMap((block) =>
+			TAG_ALIASES[field].map((key) => block.get(key) ?? []),
+		)
 		.filter((values) => values.length > 0);
 }

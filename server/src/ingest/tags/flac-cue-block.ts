@@ -10,7 +10,10 @@ const TRACK_BYTES = 36;
 const INDEX_POINT_BYTES = 12;
 const MAX_BLOCK_COUNT = 256;
 
-async function findCueBlock(reader: FileReader, startOffset: number): Promise<Buffer | null> {
+async function findCueBlock(
+	reader: FileReader,
+	startOffset: number,
+): Promise<Buffer | null> {
 	let position = startOffset + "fLaC".length;
 	for (let index = 0; index < MAX_BLOCK_COUNT; index++) {
 		const header = await readBytes(reader, position, 4);
@@ -26,7 +29,11 @@ async function findCueBlock(reader: FileReader, startOffset: number): Promise<Bu
 }
 
 /** Reads the untitled tracks of a FLAC file's binary cue sheet, which music-metadata skips. */
-export async function readFlacCueBlock(reader: FileReader, container: Container, sampleRate: number | null): Promise<Chapter[]> {
+export async function readFlacCueBlock(
+	reader: FileReader,
+	container: Container,
+	sampleRate: number | null,
+): Promise<Chapter[]> {
 	if (container.type !== "flac" || !sampleRate) return [];
 	const block = await findCueBlock(reader, container.startOffset);
 	const chapters: Chapter[] = [];
@@ -35,12 +42,24 @@ export async function readFlacCueBlock(reader: FileReader, container: Container,
 		const trackSample = block.readBigUInt64BE(offset);
 		const pointCount = block.readUInt8(offset + TRACK_BYTES - 1);
 		offset += TRACK_BYTES;
-		const endOffset = Math.min(offset + pointCount * INDEX_POINT_BYTES, block.length);
-		for (; offset + INDEX_POINT_BYTES <= endOffset; offset += INDEX_POINT_BYTES) {
+		const endOffset = Math.min(
+			offset + pointCount * INDEX_POINT_BYTES,
+			block.length,
+		);
+		for (
+			;
+			offset + INDEX_POINT_BYTES <= endOffset;
+			offset += INDEX_POINT_BYTES
+		) {
 			// Index point 0 is the pregap. The track starts at index point 1.
 			if (block.readUInt8(offset + 8) !== 1) continue;
-			const startSample = Number(trackSample + block.readBigUInt64BE(offset));
-			chapters.push({ title: "", startMs: (startSample / sampleRate) * 1000 });
+			const startSample = Number(
+				trackSample + block.readBigUInt64BE(offset),
+			);
+			chapters.push({
+				title: "",
+				startMs: (startSample / sampleRate) * 1000,
+			});
 		}
 	}
 	return chapters;

@@ -8,7 +8,9 @@ const STARTS_LINE = /^[\r\n]/;
 const lyricsFrameSchema = z.object({
 	text: z.string().default(""),
 	timeStampFormat: z.number().optional(),
-	syncText: z.array(z.object({ text: z.string(), timestamp: z.number() })).default([]),
+	syncText: z
+		.array(z.object({ text: z.string(), timestamp: z.number() }))
+		.default([]),
 });
 type TimedText = z.infer<typeof lyricsFrameSchema>["syncText"];
 
@@ -29,9 +31,14 @@ export function readLyricsFrame(value: unknown): string {
 	const { data: frame } = lyricsFrameSchema.safeParse(value);
 	if (!frame?.syncText.length) return frame?.text ?? "";
 	const lines = joinSyllables(frame.syncText);
-	const hasMilliseconds = frame.timeStampFormat === TimestampFormat.milliseconds;
+	const hasMilliseconds =
+		frame.timeStampFormat === TimestampFormat.milliseconds;
 	return formatLyrics({
-		lyrics: lines.map(({ text }) => text.replace(LINE_BREAK, " ").trim()).join("\n"),
-		lyricTimings: hasMilliseconds ? lines.map((line) => line.timestamp) : null,
+		lyrics: lines
+			.map(({ text }) => text.replace(LINE_BREAK, " ").trim())
+			.join("\n"),
+		lyricTimings: hasMilliseconds
+			? lines.map((line) => line.timestamp)
+			: null,
 	});
 }

@@ -1,6 +1,11 @@
 import { ARTIST_SEPARATOR } from "@cratewell/models/album-key";
 import { type Lyrics, parseLyrics } from "@cratewell/models/lyrics";
-import { type ReplayGain, UNKNOWN_ALBUM, UNKNOWN_ARTIST, VARIOUS_ARTISTS } from "@cratewell/models/track";
+import {
+	type ReplayGain,
+	UNKNOWN_ALBUM,
+	UNKNOWN_ARTIST,
+	VARIOUS_ARTISTS,
+} from "@cratewell/models/track";
 import { type CleanTags, cleanName, listValueGroups } from "./clean-tags";
 import type { TagField } from "./tag-aliases";
 
@@ -23,7 +28,11 @@ function mapNameList(tags: CleanTags, field: TagField): string | null {
 }
 
 /** Returns the number that `pattern` captures in the first value that it matches. */
-function mapNumber(tags: CleanTags, field: TagField, pattern: RegExp): number | null {
+function mapNumber(
+	tags: CleanTags,
+	field: TagField,
+	pattern: RegExp,
+): number | null {
 	for (const value of listValueGroups(tags, field).flat()) {
 		const digits = pattern.exec(value)?.[1];
 		if (digits) return Number(digits.replace(",", "."));
@@ -38,7 +47,8 @@ function mapReplayGain(tags: CleanTags): ReplayGain | null {
 		albumGainDb: mapNumber(tags, "albumGainDb", DECIMAL),
 		albumPeak: mapNumber(tags, "albumPeak", DECIMAL) || null,
 	};
-	const hasGain = replayGain.trackGainDb !== null || replayGain.albumGainDb !== null;
+	const hasGain =
+		replayGain.trackGainDb !== null || replayGain.albumGainDb !== null;
 	return hasGain ? replayGain : null;
 }
 
@@ -57,7 +67,9 @@ export function mapTags(tags: CleanTags, fileName: string) {
 	const albumArtist = mapNameList(tags, "albumArtist");
 	const isCompilation = TRUE_FLAG.test(mapName(tags, "compilation") ?? "");
 	return {
-		title: mapName(tags, "title") ?? (cleanName(fileName.replace(FILE_EXTENSION, "")) || fileName),
+		title:
+			mapName(tags, "title") ??
+			(cleanName(fileName.replace(FILE_EXTENSION, "")) || fileName),
 		artist: mapNameList(tags, "artist") ?? UNKNOWN_ARTIST,
 		albumArtist: albumArtist ?? (isCompilation ? VARIOUS_ARTISTS : null),
 		album: mapName(tags, "album") ?? UNKNOWN_ALBUM,

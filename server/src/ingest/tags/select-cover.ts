@@ -6,7 +6,10 @@ const FRONT_COVER_LABEL = /front/i;
 /** Many taggers store the front cover as "Other", and MP4 has no picture types. */
 const UNTYPED_LABEL = /^(other|covr)$/i;
 
-const pictureSchema = z.object({ data: z.instanceof(Uint8Array), type: z.string().optional() });
+const pictureSchema = z.object({
+	data: z.instanceof(Uint8Array),
+	type: z.string().optional(),
+});
 
 /** `label` is the picture type, or the tag's key where that names it, as in APEv2. */
 function getPictureRank(label: string): number {
@@ -20,12 +23,18 @@ export async function selectCover(rawTags: RawTag[]): Promise<Buffer | null> {
 		.filter(({ value }) => typeof value === "object")
 		.flatMap(({ id, value }) => {
 			const picture = pictureSchema.safeParse(value).data;
-			return picture ? { image: picture.data, rank: getPictureRank(picture.type ?? id) } : [];
+			return picture
+				? {
+						image: picture.data,
+						rank: getPictureRank(picture.type ?? id),
+					}
+				: [];
 		})
 		.sort((left, right) => left.rank - right.rank);
 	for (const { image } of pictures) {
 		const size = await readImageSize(image).catch(() => null);
-		if (size) return Buffer.from(image.buffer, image.byteOffset, image.length);
+		if (size)
+			return Buffer.from(image.buffer, image.byteOffset, image.length);
 	}
 	return null;
 }
