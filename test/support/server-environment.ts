@@ -43,6 +43,7 @@ export async function createServerEnvironment(
 			PORT: String(port),
 			STORAGE_DIR: storageDirectory,
 			LOG_LEVEL: "error",
+			PROCESS_COUNT: "1",
 			...overrides,
 		},
 		getSignInCode: inbox.getSignInCode,

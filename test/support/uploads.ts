@@ -1,6 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { request } from "node:http";
-import { buildUploadRequest } from "@cratewell/dev-server/upload-file";
+import {
+	buildUploadRequest,
+	waitUntilProcessed,
+} from "@cratewell/dev-server/upload-file";
 import { waitUntil } from "@cratewell/dev-server/wait-until";
 import type { TestAccount } from "./accounts";
 
@@ -49,6 +52,16 @@ export async function sendPart(
 		body: content.subarray(startOffset, endOffset),
 	});
 	return { status: response.status, body: await response.json() };
+}
+
+/** Uploads `content` in one request, and waits until it is ready or failed. */
+export async function uploadContent(
+	uploader: Uploader,
+	content: Buffer<ArrayBuffer>,
+) {
+	const { id, uploadUrl } = await createUpload(uploader, content);
+	await sendPart(uploadUrl, content);
+	return waitUntilProcessed(uploader.api, id);
 }
 
 /** Opens a PUT of the bytes from `startOffset` on. The caller writes its body, and ends or destroys it. */

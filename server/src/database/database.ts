@@ -2,8 +2,10 @@ import { join } from "node:path";
 import { Logger, type OnApplicationShutdown } from "@nestjs/common";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { runMigrations } from "graphile-worker";
 import { Pool } from "pg";
-import { SERVER_DIRECTORY } from "../settings/settings";
+import { SERVER_DIRECTORY, type Settings } from "../settings/settings";
+import { createOrm } from "./orm";
 
 const MIGRATION_LOCK_ID = 1;
 
@@ -17,10 +19,15 @@ export class Database implements OnApplicationShutdown {
 	readonly orm: NodePgDatabase;
 	private readonly logger = new Logger(Database.name);
 
-	constructor(databaseUrl: string) {
+	constructor(settings: Settings) {
 		this.pool = new Pool({
-			connectionString: databaseUrl,
+			connectionString: settings.DATABASE_URL,
+			max: settings.DATABASE_POOL_SIZE,
 			connectionTimeoutMillis: 10_000,
+			keepAlive: true,
+			keepAliveInitialDelayMillis: 10_000,
+			// Frees the row locks of a server that vanished without closing its connections.
+			idle_in_transaction_session_timeout: 60_000,
 		});
 		// Without these listeners, a dropped connection is an uncaught exception.
 		const logConnectionError = (error: Error) =>
@@ -29,7 +36,7 @@ export class Database implements OnApplicationShutdown {
 		this.pool.on("connect", (client) =>
 			client.on("error", logConnectionError),
 		);
-		this.orm = drizzle({ client: this.pool, casing: "snake_case" });
+		this.orm = createOrm(this.pool);
 	}
 
 	async applyMigrations(): Promise<void> {
@@ -41,6 +48,7 @@ export class Database implements OnApplicationShutdown {
 			await migrate(drizzle({ client }), {
 				migrationsFolder: join(SERVER_DIRECTORY, "migrations"),
 			});
+			await runMigrations({ pgPool: this.pool });
 		} finally {
 			// Closing the connection releases the advisory lock.
 			client.release(true);

@@ -48,6 +48,7 @@ export class NotificationService implements OnModuleInit, OnModuleDestroy {
 		const client = new Client({
 			connectionString: this.settings.DATABASE_URL,
 			keepAlive: true,
+			keepAliveInitialDelayMillis: 10_000,
 			connectionTimeoutMillis: 10_000,
 		});
 		this.client = client;

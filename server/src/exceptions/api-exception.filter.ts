@@ -11,6 +11,7 @@ import {
 	InvalidRequestException,
 	RecordNotFoundException,
 } from "./api.exception";
+import { convertOutageError } from "./outage";
 
 /** Reads the status of an error raised by Nest or Fastify. */
 function getFrameworkStatus(error: unknown): number {
@@ -31,6 +32,8 @@ function convertToApiException(error: unknown): ApiException {
 		);
 	if (status < 500 && error instanceof Error)
 		return new InvalidRequestException("request", error.message);
+	const outage = convertOutageError(error);
+	if (outage) return outage;
 	return new ApiException(
 		"internal_error",
 		"Something went wrong on the server. Try again.",

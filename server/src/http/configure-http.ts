@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import { SERVER_TIME_HEADER } from "@cratewell/models/headers";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import { registerAuthentication } from "../auth/authentication";
@@ -6,6 +7,8 @@ import { ApiExceptionFilter } from "../exceptions/api-exception.filter";
 import type { Settings } from "../settings/settings";
 import { registerBodyParsers } from "./body-parsers";
 import { registerOpenApiPage } from "./openapi";
+import { registerRequestLog } from "./request-log";
+import { buildSecurityHeaders } from "./security-headers";
 import { SchemaValidationPipe } from "./validation.pipe";
 import { registerWebApp } from "./web-app";
 
@@ -17,6 +20,13 @@ export async function configureHttp(
 	app.setGlobalPrefix("api");
 	app.useGlobalPipes(new SchemaValidationPipe());
 	app.useGlobalFilters(new ApiExceptionFilter());
+	app.useSecurityHeaders(buildSecurityHeaders(settings));
+	await app.register(import("@fastify/compress"), {
+		globalDecompression: false,
+		encodings: ["br", "gzip"],
+		customTypes: /^application\/json/,
+		brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+	});
 	if (settings.CORS_ORIGINS.length > 0) {
 		await app.register(import("@fastify/cors"), {
 			origin: settings.CORS_ORIGINS,
@@ -27,8 +37,11 @@ export async function configureHttp(
 	}
 	fastify.addHook("onSend", (_request, reply, payload, done) => {
 		reply.header(SERVER_TIME_HEADER, Date.now());
+		if (!reply.hasHeader("cache-control"))
+			reply.header("cache-control", "no-store");
 		done(null, payload);
 	});
+	registerRequestLog(fastify);
 	registerAuthentication(fastify, app.get(SessionService));
 	registerBodyParsers(fastify);
 	registerOpenApiPage(app);

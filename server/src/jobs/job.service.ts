@@ -1,33 +1,29 @@
 import {
+	Inject,
 	Injectable,
-	Logger,
 	type OnApplicationBootstrap,
 	type OnModuleDestroy,
 } from "@nestjs/common";
 import { sql } from "drizzle-orm";
-import {
-	type CronItem,
-	parseCronItems,
-	type Runner,
-	run,
-	type TaskList,
-	Logger as WorkerLogger,
-} from "graphile-worker";
+import { type CronItem, parseCronItems, type TaskList } from "graphile-worker";
 import { z } from "zod";
 import { Database, type QueryExecutor } from "../database/database";
 import { unwrapQueryError } from "../logging/logger";
+import { jobDuration } from "../metrics/metrics";
+import { SETTINGS, type Settings } from "../settings/settings";
 import type { JobDefinition, JobHandler } from "./job";
-
-const JOB_CONCURRENCY = 4;
+import { JobRunner } from "./job-runner";
 
 @Injectable()
 export class JobService implements OnApplicationBootstrap, OnModuleDestroy {
-	private readonly logger = new Logger(JobService.name);
 	private readonly tasks: TaskList = {};
 	private readonly cronItems: CronItem[] = [];
-	private runner?: Runner;
+	private runner?: JobRunner;
 
-	constructor(private readonly database: Database) {}
+	constructor(
+		@Inject(SETTINGS) private readonly settings: Settings,
+		private readonly database: Database,
+	) {}
 
 	/** Pass a transaction as `executor` to commit the job together with its cause. */
 	async enqueueJob<Payload>(
@@ -49,12 +45,15 @@ export class JobService implements OnApplicationBootstrap, OnModuleDestroy {
 		if (this.tasks[job.name])
 			throw new Error(`Job ${job.name} already has a handler`);
 		this.tasks[job.name] = async (payload, { job: row, abortSignal }) => {
+			const stopTimer = jobDuration.startTimer({ name: job.name });
 			try {
 				await handler(job.payloadSchema.parse(payload), {
 					isLast: row.attempts >= row.max_attempts,
 					signal: abortSignal,
 				});
+				stopTimer({ outcome: "success" });
 			} catch (error) {
+				stopTimer({ outcome: "failure" });
 				// graphile-worker logs and stores the error's message.
 				throw unwrapQueryError(error);
 			}
@@ -75,17 +74,14 @@ export class JobService implements OnApplicationBootstrap, OnModuleDestroy {
 		});
 	}
 
-	async onApplicationBootstrap(): Promise<void> {
-		this.runner = await run({
-			pgPool: this.database.pool,
+	onApplicationBootstrap(): void {
+		if (this.settings.SERVER_ROLE === "api") return;
+		this.runner = new JobRunner(this.database.pool, {
 			taskList: this.tasks,
 			parsedCronItems: parseCronItems(this.cronItems),
-			concurrency: JOB_CONCURRENCY,
-			noHandleSignals: true,
-			logger: new WorkerLogger(() => (level, message) => {
-				if (level === "error") this.logger.error(message);
-			}),
+			concurrency: this.settings.JOB_CONCURRENCY,
 		});
+		this.runner.start();
 	}
 
 	async onModuleDestroy(): Promise<void> {

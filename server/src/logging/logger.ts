@@ -2,6 +2,7 @@ import type { LoggerService } from "@nestjs/common";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import { type Logger, pino } from "pino";
+import { getErrorCode } from "../exceptions/error-code";
 import type { Settings } from "../settings/settings";
 
 /** Drizzle's wrapper lists the query's parameters, which hold user data and token hashes. */
@@ -12,13 +13,23 @@ export function unwrapQueryError(error: unknown): unknown {
 function serializeError(error: unknown) {
 	const cause = unwrapQueryError(error);
 	return cause instanceof Error
-		? { type: cause.name, message: cause.message, stack: cause.stack }
+		? {
+				type: cause.name,
+				code: getErrorCode(cause) || undefined,
+				message: cause.message,
+				stack: cause.stack,
+			}
 		: { message: String(cause) };
 }
 
 export function createLogger(settings: Settings): Logger {
 	return pino({
 		level: settings.LOG_LEVEL,
+		hooks: {
+			// Some of Fastify's own warnings quote the request's URL.
+			streamWrite: (line) =>
+				line.replace(/signature=[\w-]+/gi, "signature=REDACTED"),
+		},
 		serializers: {
 			err: serializeError,
 			// The route pattern omits the query string, where signatures travel.

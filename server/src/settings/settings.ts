@@ -1,4 +1,5 @@
 import { createRequire } from "node:module";
+import { availableParallelism } from "node:os";
 import { dirname, resolve } from "node:path";
 import { z } from "zod";
 import { addDefaultUser } from "./database-url";
@@ -15,10 +16,22 @@ const commaListSchema = z
 	.transform((text) => text.split(",").map((item) => item.trim()))
 	.default([]);
 
-const environmentSchema = z.object({
+/** Two such servers fit in PostgreSQL's default of 100 connections. */
+const MAX_DEFAULT_PROCESS_COUNT = 4;
+
+function createIntegerSchema(min: number, max: number) {
+	return z.coerce
+		.number(`must be a number from ${min} to ${max}`)
+		.int()
+		.min(min)
+		.max(max);
+}
+
+const commonSchema = z.object({
 	DATABASE_URL: z
 		.string("must be set to a postgres:// address")
 		.regex(/^postgres(ql)?:\/\//, "must be a postgres:// address"),
+	DATABASE_POOL_SIZE: createIntegerSchema(5, 1_000).default(10),
 	SIGNING_SECRET: z
 		.string("must be set to at least 32 random characters")
 		.min(32, "must be at least 32 characters"),
@@ -34,17 +47,19 @@ const environmentSchema = z.object({
 			protocol: /^https?$/,
 			error: "must be the http:// or https:// address that clients use",
 		})
-		.overwrite((url) => url.replace(/\/+$/, "")),
-	STORAGE_DIR: z
-		.string("must be set to a directory")
-		.overwrite((path) => resolve(path)),
+		.overwrite((url) => url.replace(/\/+$/, ""))
+		.refine((url) => url.split("/").length <= 3, "must have no path"),
 	HOST: z.string().default("127.0.0.1"),
-	PORT: z.coerce
-		.number("must be a number from 0 to 65535")
-		.int()
-		.min(0)
-		.max(65_535)
-		.default(4000),
+	PORT: createIntegerSchema(0, 65_535).default(4000),
+	METRICS_HOST: z.string().default("127.0.0.1"),
+	METRICS_PORT: createIntegerSchema(1, 65_535).optional(),
+	SERVER_ROLE: z
+		.enum(["all", "api", "worker"], "must be all, api or worker")
+		.default("all"),
+	PROCESS_COUNT: createIntegerSchema(1, 256).default(
+		Math.min(availableParallelism(), MAX_DEFAULT_PROCESS_COUNT),
+	),
+	JOB_CONCURRENCY: createIntegerSchema(1, 256).default(4),
 	WEB_DIR: z
 		.string()
 		.overwrite((path) => resolve(path))
@@ -59,8 +74,30 @@ const environmentSchema = z.object({
 		.default("info"),
 });
 
-export type Settings = z.infer<typeof environmentSchema>;
+const diskSettingsSchema = commonSchema.extend({
+	STORAGE_DIR: z
+		.string("must be set to a directory, unless S3_BUCKET is set")
+		.overwrite((path) => resolve(path)),
+});
 
+const s3EndpointSchema = z.url({
+	protocol: /^https?$/,
+	error: "must be the store's http:// or https:// address",
+});
+
+const s3SettingsSchema = commonSchema.extend({
+	S3_BUCKET: z.string(),
+	S3_ENDPOINT: s3EndpointSchema,
+	S3_PUBLIC_ENDPOINT: s3EndpointSchema.optional(),
+	S3_REGION: z.string().default("us-east-1"),
+	S3_ACCESS_KEY_ID: z.string("must be set when S3_BUCKET is set"),
+	S3_SECRET_ACCESS_KEY: z.string("must be set when S3_BUCKET is set"),
+});
+
+export type S3Settings = z.infer<typeof s3SettingsSchema>;
+export type Settings = z.infer<typeof diskSettingsSchema> | S3Settings;
+
+/** A setting, or what it names, is unusable. Each line of the message tells the operator what to fix. */
 export class SettingsError extends Error {}
 
 export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
@@ -68,7 +105,10 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
 	const variables = Object.entries(environment).filter(
 		([, value]) => value !== "",
 	);
-	const result = environmentSchema.safeParse(Object.fromEntries(variables));
+	const schema = environment.S3_BUCKET
+		? s3SettingsSchema
+		: diskSettingsSchema;
+	const result = schema.safeParse(Object.fromEntries(variables));
 	if (result.success)
 		return {
 			...result.data,

@@ -49,6 +49,11 @@ async function createDirectory(path: string): Promise<void> {
 export class DiskStorage implements Storage {
 	constructor(private readonly rootDirectory: string) {}
 
+	async initialize(): Promise<void> {
+		await createDirectory(this.rootDirectory);
+		await this.checkAvailability();
+	}
+
 	async writeObject(key: string, content: ObjectContent): Promise<void> {
 		const stagedKey = `${key}.${randomUUID()}.tmp`;
 		await this.stageObject(stagedKey, content);
@@ -129,6 +134,10 @@ export class DiskStorage implements Storage {
 
 	async deletePrefix(prefix: string): Promise<void> {
 		await rm(this.resolvePath(prefix), { recursive: true, force: true });
+	}
+
+	async abortWrites(): Promise<void> {
+		// An interrupted write leaves an ordinary file.
 	}
 
 	checkAvailability(): Promise<void> {

@@ -38,3 +38,20 @@ export function getImageKey(
 ): string {
 	return `${getArtworkPrefix(userId, artworkKey)}${size}`;
 }
+
+/** Returns null for a key outside every track and artwork prefix. */
+export function parseObjectKey(key: string) {
+	const [, directory, recordId, name] = key.split("/");
+	if (
+		!recordId ||
+		!name ||
+		(directory !== "tracks" && directory !== "artwork")
+	)
+		return null;
+	return {
+		recordId,
+		isOriginal: name === "original",
+		/** An upload part, or the temporary file of a write. */
+		isIntermediate: /\.(part|tmp)$/.test(name),
+	};
+}

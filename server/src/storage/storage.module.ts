@@ -1,18 +1,19 @@
 import { Global, Module, type OnModuleInit } from "@nestjs/common";
 import { JobService } from "../jobs/job.service";
-import { SETTINGS, type Settings } from "../settings/settings";
+import { SETTINGS } from "../settings/settings";
 import { deletePrefixJob } from "./delete-prefix.job";
-import { DiskStorage } from "./disk-storage";
+import { openStorage } from "./open-storage";
+import { OrphanSweepService } from "./orphan-sweep.service";
 import { Storage } from "./storage";
 
 @Global()
 @Module({
 	providers: [
+		OrphanSweepService,
 		{
 			provide: Storage,
 			inject: [SETTINGS],
-			useFactory: (settings: Settings) =>
-				new DiskStorage(settings.STORAGE_DIR),
+			useFactory: openStorage,
 		},
 	],
 	exports: [Storage],

@@ -22,6 +22,9 @@ export class ObjectNotFoundError extends Error {
 
 /** Files by key. Abstract so that Nest can use the class as an injection token. */
 export abstract class Storage {
+	/** Creates the directory or bucket if it is missing. */
+	abstract initialize(): Promise<void>;
+
 	/** Atomic, and durable once it resolves. */
 	abstract writeObject(key: string, content: ObjectContent): Promise<void>;
 
@@ -49,7 +52,6 @@ export abstract class Storage {
 		options: DirectUrlOptions,
 	): Promise<string | null>;
 
-	/** Lists the objects under a prefix. Keys that share a prefix are adjacent. */
 	abstract listObjects(prefix: string): AsyncIterable<StoredObject>;
 
 	/** Ignores keys that have no object. */
@@ -57,6 +59,9 @@ export abstract class Storage {
 
 	/** Deletes every object under a prefix from `storage-keys.ts`. Succeeds if there is none. */
 	abstract deletePrefix(prefix: string): Promise<void>;
+
+	/** Frees the space of interrupted writes that `listObjects` does not show. */
+	abstract abortWrites(startedBefore: Date): Promise<void>;
 
 	/** Rejects if the store cannot be used. */
 	abstract checkAvailability(): Promise<void>;

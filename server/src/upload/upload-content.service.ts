@@ -1,15 +1,20 @@
 import { createHash, randomUUID } from "node:crypto";
 import type { IncomingMessage } from "node:http";
 import type { UploadProgress } from "@cratewell/models/upload";
-import { Injectable } from "@nestjs/common";
+import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
 import type { UploadPartRow, UploadRow } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
 import { ObjectNotFoundError, Storage } from "../storage/storage";
-import { getAudioKey, getUploadPartKey } from "../storage/storage-keys";
+import {
+	getAudioKey,
+	getTrackPrefix,
+	getUploadPartKey,
+} from "../storage/storage-keys";
 import { BodyReader } from "./body-reader";
 import { getBodyRange } from "./byte-range";
 import {
 	ContentMismatchException,
+	UploadNotFoundException,
 	WrongOffsetException,
 } from "./upload.exceptions";
 import { UploadStateService } from "./upload-state.service";
@@ -28,7 +33,9 @@ function getProgress({ receivedBytes, status }: UploadRow): UploadProgress {
  * on any process, and none holds a lock or a database connection while it waits for its client.
  */
 @Injectable()
-export class UploadContentService {
+export class UploadContentService implements OnApplicationShutdown {
+	private readonly activeWrites = new Set<Promise<unknown>>();
+
 	constructor(
 		private readonly storage: Storage,
 		private readonly uploadStateService: UploadStateService,
@@ -38,27 +45,45 @@ export class UploadContentService {
 		uploadId: string,
 		request: IncomingMessage,
 	): Promise<UploadProgress> {
-		const upload = await this.uploadStateService.getUploadRow(uploadId);
+		const upload = await this.uploadStateService.findUpload(uploadId);
+		if (!upload) throw new UploadNotFoundException();
 		if (upload.status !== "uploading") return getProgress(upload);
 		const range = getBodyRange(request.headers, upload.sizeBytes);
 		if (range.startOffset > upload.receivedBytes)
 			throw new WrongOffsetException(upload.receivedBytes);
 
 		const reader = new BodyReader(request, range, upload.receivedBytes);
-		try {
-			await this.storeBody(upload, reader);
-		} catch (error) {
-			if (error instanceof ApiException) throw error;
-			// The request that ends an upload deletes the files that this one was using.
-			const { status } =
-				await this.uploadStateService.getUploadRow(uploadId);
-			if (status === "uploading") throw error;
-		} finally {
-			reader.discardRemainder();
-		}
-		return getProgress(
-			await this.uploadStateService.getUploadRow(uploadId),
-		);
+		const write = this.storeBody(upload, reader);
+		this.activeWrites.add(write);
+		const [outcome] = await Promise.allSettled([write]);
+		this.activeWrites.delete(write);
+		reader.discardRemainder();
+
+		const progress = await this.reloadProgress(upload);
+		// A storage error is expected if another request ended the upload and deleted its parts.
+		if (
+			outcome.status === "rejected" &&
+			(progress.status === "uploading" ||
+				outcome.reason instanceof ApiException)
+		)
+			throw outcome.reason;
+		return progress;
+	}
+
+	/** Lets the PUTs that shutdown has cut record their parts before the database closes. */
+	async onApplicationShutdown(): Promise<void> {
+		await Promise.allSettled(this.activeWrites);
+	}
+
+	private async reloadProgress({
+		id,
+		userId,
+	}: UploadRow): Promise<UploadProgress> {
+		const upload = await this.uploadStateService.findUpload(id);
+		if (upload) return getProgress(upload);
+		// The upload was cancelled meanwhile, perhaps before this request wrote its last file.
+		await this.storage.deletePrefix(getTrackPrefix(userId, id));
+		throw new UploadNotFoundException();
 	}
 
 	private async storeBody(
@@ -79,10 +104,8 @@ export class UploadContentService {
 			if (await this.uploadStateService.recordPart(part)) continue;
 
 			await this.storage.deleteObjects([part.key]);
-			const { status } = await this.uploadStateService.getUploadRow(
-				upload.id,
-			);
-			if (status !== "uploading") return;
+			const current = await this.uploadStateService.findUpload(upload.id);
+			if (current?.status !== "uploading") return;
 		}
 	}
 

@@ -12,7 +12,6 @@ import { ingestJob } from "../ingest/ingest.job";
 import { JobService } from "../jobs/job.service";
 import { deletePrefixJob } from "../storage/delete-prefix.job";
 import { getTrackPrefix } from "../storage/storage-keys";
-import { UploadNotFoundException } from "./upload.exceptions";
 
 function isUploading(uploadId: string) {
 	return and(eq(uploads.id, uploadId), eq(uploads.status, "uploading"));
@@ -34,9 +33,8 @@ export class UploadStateService {
 			.prepare("find_upload");
 	}
 
-	async getUploadRow(uploadId: string): Promise<UploadRow> {
+	async findUpload(uploadId: string): Promise<UploadRow | undefined> {
 		const [upload] = await this.findQuery.execute({ uploadId });
-		if (!upload) throw new UploadNotFoundException();
 		return upload;
 	}
 

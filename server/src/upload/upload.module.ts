@@ -1,11 +1,17 @@
 import { Module } from "@nestjs/common";
 import { UploadController } from "./upload.controller";
 import { UploadService } from "./upload.service";
+import { UploadCleanupService } from "./upload-cleanup.service";
 import { UploadContentService } from "./upload-content.service";
 import { UploadStateService } from "./upload-state.service";
 
 @Module({
 	controllers: [UploadController],
-	providers: [UploadContentService, UploadService, UploadStateService],
+	providers: [
+		UploadCleanupService,
+		UploadContentService,
+		UploadService,
+		UploadStateService,
+	],
 })
 export class UploadModule {}
