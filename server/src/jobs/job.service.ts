@@ -33,7 +33,7 @@ export class JobService implements OnApplicationBootstrap, OnModuleDestroy {
 		runAt?: Date,
 	): Promise<void> {
 		await executor.execute(
-			sql`SELECT 1 FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null})`,
+			sql`SELECT 1 FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, queue_name => ${job.getQueueName?.(payload) ?? null}, run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null})`,
 		);
 	}
 

@@ -5,6 +5,8 @@ export interface JobDefinition<Payload> {
 	payloadSchema: z.ZodType<Payload>;
 	/** Defaults to 25, with exponential backoff between attempts. */
 	maxAttempts?: number;
+	/** Jobs with the same queue name run one at a time, across all processes. */
+	getQueueName?(payload: Payload): string;
 }
 
 export interface JobAttempt {

@@ -60,6 +60,10 @@ const commonSchema = z.object({
 		Math.min(availableParallelism(), MAX_DEFAULT_PROCESS_COUNT),
 	),
 	JOB_CONCURRENCY: createIntegerSchema(1, 256).default(4),
+	SMALL_COPY_CACHE_GB: z.coerce
+		.number("must be a number above 0")
+		.positive()
+		.default(10),
 	WEB_DIR: z
 		.string()
 		.overwrite((path) => resolve(path))

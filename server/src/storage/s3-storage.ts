@@ -10,6 +10,7 @@ import {
 	GetObjectCommand,
 	HeadBucketCommand,
 	ListMultipartUploadsCommand,
+	ListPartsCommand,
 	NoSuchKey,
 	NotFound,
 	paginateListObjectsV2,
@@ -164,14 +165,15 @@ export class S3Storage implements Storage {
 		const { Uploads = [] } = await this.client.send(
 			new ListMultipartUploadsCommand({ Bucket: this.bucket }),
 		);
-		for (const { Key, UploadId, Initiated } of Uploads) {
-			if (Key && Initiated && Initiated < startedBefore)
-				await this.client.send(
-					new AbortMultipartUploadCommand({
-						...this.locateObject(Key),
-						UploadId,
-					}),
-				);
+		for (const { Key, UploadId } of Uploads) {
+			const upload = { Bucket: this.bucket, Key, UploadId };
+			// The first part dates the upload, because SeaweedFS omits `Initiated`.
+			const { Parts } = await this.client.send(
+				new ListPartsCommand({ ...upload, MaxParts: 1 }),
+			);
+			const startedAt = Parts?.[0]?.LastModified;
+			if (startedAt && startedAt < startedBefore)
+				await this.client.send(new AbortMultipartUploadCommand(upload));
 		}
 	}
 

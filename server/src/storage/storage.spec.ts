@@ -8,6 +8,7 @@ import { buffer, text } from "node:stream/consumers";
 import {
 	CreateMultipartUploadCommand,
 	ListMultipartUploadsCommand,
+	UploadPartCommand,
 } from "@aws-sdk/client-s3";
 import {
 	listKeys,
@@ -149,8 +150,17 @@ describe.runIf(S3_VARIABLES)("S3 storage", () => {
 			const storage = await openStorage(settings);
 			const client = createS3Client(settings);
 			const bucket = { Bucket: settings.S3_BUCKET };
-			await client.send(
+			const { UploadId } = await client.send(
 				new CreateMultipartUploadCommand({ ...bucket, Key: key }),
+			);
+			await client.send(
+				new UploadPartCommand({
+					...bucket,
+					Key: key,
+					UploadId,
+					PartNumber: 1,
+					Body: content,
+				}),
 			);
 			await storage.abortWrites(addDays(Date.now(), cutoffDays));
 			const { Uploads = [] } = await client.send(

@@ -90,13 +90,16 @@ export class UploadStateService {
 		});
 	}
 
-	/** Returns false if another request had already ended the upload. */
-	markFailed({ id, userId }: UploadRow, error: ErrorBody): Promise<boolean> {
+	/** Deletes the upload's files. Returns false if its status has changed since the row was read. */
+	markFailed(
+		{ id, userId, status }: UploadRow,
+		error: ErrorBody,
+	): Promise<boolean> {
 		return this.database.orm.transaction(async (transaction) => {
 			const { rowCount } = await transaction
 				.update(uploads)
 				.set({ status: "failed", error, lastActiveAt: sql`now()` })
-				.where(isUploading(id));
+				.where(and(eq(uploads.id, id), eq(uploads.status, status)));
 			if (!rowCount) return false;
 			await this.jobService.enqueueJob(transaction, deletePrefixJob, {
 				prefix: getTrackPrefix(userId, id),

@@ -13,5 +13,6 @@ import { UploadStateService } from "./upload-state.service";
 		UploadService,
 		UploadStateService,
 	],
+	exports: [UploadStateService],
 })
 export class UploadModule {}

@@ -20,13 +20,11 @@ function reserveMegabytes(
 	sizeMb,
 	contentHash = randomBytes(32).toString("hex"),
 ) {
-	return http
-		.post("/api/uploads")
-		.send({
-			fileName: "song.mp3",
-			sizeBytes: sizeMb * BYTES_PER_MB,
-			contentHash,
-		});
+	return http.post("/api/uploads").send({
+		fileName: "song.mp3",
+		sizeBytes: sizeMb * BYTES_PER_MB,
+		contentHash,
+	});
 }
 
 async function reserveIdleMegabytes(account, sizeMb, idleMinutes, contentHash) {
