@@ -1,0 +1,53 @@
+/** Plain or LRC lyrics, by track title. */
+export const LYRICS: Record<string, string[]> = {
+	"Windows Down": [
+		"[00:00.20]We left the city with the porch light on",
+		"[00:02.70]A bag of peaches and a tank half gone",
+		"[00:05.30]You read the map like a paperback",
+		"[00:07.90]Skipped to the ending and never looked back",
+		"[00:10.50]Windows down, windows down",
+		"[00:13.10]Let the evening blow us out of town",
+		"[00:15.70]All that gold on the telephone line",
+		"[00:18.30]None of it ours, and we're doing fine",
+	],
+	"Apricot Sky": [
+		"Supper's on the tailgate, radio low",
+		"Nobody's asking how far we'll go",
+		"Dust on the dashboard, sun in your eye",
+		"Two small shadows and an apricot sky",
+		"",
+		"Stay a little, stay a little",
+		"The dark can wait its turn",
+		"Stay a little, stay a little",
+		"There's daylight left to burn",
+	],
+	"Deep End": [
+		"[00:00.20]Blue tiles shiver in the afternoon",
+		"[00:04.00]The lifeguard's humming last year's tune",
+		"[00:07.90]I count to three and I count again",
+		"[00:11.80]Meet me down at the deep end",
+		"[00:15.70]Where the noise goes soft and the light beams bend",
+		"[00:19.60]Meet me down at the deep end",
+	],
+	"Bracken Path": [
+		"[00:00.20]Up where the wall gives way to fern",
+		"[00:05.00]I left a stone at every turn",
+		"[00:10.00]If you come late, if you come slow",
+		"[00:15.00]The hill will tell you where to go",
+	],
+	"Kettle and Rain": [
+		"Boots by the doorway, coat on the nail",
+		"Seeds in a saucer, three days of mail",
+		"One song inside and one on the pane",
+		"I know the words to kettle and rain",
+		"",
+		"Let the lane flood, let the gate swing",
+		"Nothing needs mending until the spring",
+	],
+	"Soft Focus": [
+		"[00:00.20]Streetlights bloom on the night bus glass",
+		"[00:05.10]I let my stop and the next one pass",
+		"[00:10.20]Every edge that I knew by day",
+		"[00:15.30]Turns to colour and drifts away",
+	],
+};
