@@ -6,6 +6,10 @@ export const DEV_DATABASE_URL = addDefaultUser(
 	process.env,
 );
 
+export const DEV_DATABASE_NAME = decodeURIComponent(
+	new URL(DEV_DATABASE_URL).pathname.slice(1),
+);
+
 /** Returns the address of another database on the same PostgreSQL server. */
 export function getDatabaseUrl(databaseName: string): string {
 	const url = new URL(DEV_DATABASE_URL);

@@ -1,5 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 
+const STARTUP_TIMEOUT_MS = 180_000;
+
 /** Polls `check` until it returns a truthy value, and returns that value. */
 export async function waitUntil<Value>(
 	description: string,
@@ -14,5 +16,17 @@ export async function waitUntil<Value>(
 	}
 	throw new Error(
 		`Timed out after ${timeoutMs} ms waiting until ${description}`,
+	);
+}
+
+/** Polls a starting server until `url` answers with a success status, and returns that response. */
+export function waitUntilServing(url: string): Promise<Response> {
+	return waitUntil(
+		`${url} answers`,
+		async () => {
+			const response = await fetch(url).catch(() => undefined);
+			return response?.ok && response;
+		},
+		STARTUP_TIMEOUT_MS,
 	);
 }
