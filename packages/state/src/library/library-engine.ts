@@ -13,6 +13,7 @@ import { LibraryState } from "./library-state";
 import { memoizeByKey } from "./memoize-by-key";
 import { Mixes } from "./mixes";
 import { Playlists } from "./playlists";
+import { AlbumRepair } from "./repair/album-repair";
 import { Search } from "./search";
 import { SearchHistory } from "./search-history";
 import { Songs } from "./songs";
@@ -42,6 +43,7 @@ export class LibraryEngine {
 	readonly search: Search;
 	readonly searchHistory: SearchHistory;
 	readonly editor: TrackEditor;
+	readonly repair: AlbumRepair;
 	readonly outbox: Omit<EditQueue, "submitOperations">;
 	private readonly state: LibraryState;
 	private readonly sync: SyncEngine;
@@ -76,6 +78,7 @@ export class LibraryEngine {
 		this.search = new Search(state, this);
 		this.searchHistory = new SearchHistory(state, queue);
 		this.editor = new TrackEditor(state, queue);
+		this.repair = new AlbumRepair(state, this.albums, this.editor);
 		sync.startSync();
 	}
 

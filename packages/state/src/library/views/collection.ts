@@ -11,6 +11,8 @@ export interface Change<Item> {
 
 /** Immutable items by id. Sorted lists and groups follow its changes instead of rebuilding. */
 export class Collection<Item extends Identified> {
+	/** Increases with each change. */
+	version = 0;
 	private readonly items = new Map<string, Item>();
 	private readonly listeners: ((changes: Change<Item>[]) => void)[] = [];
 
@@ -44,7 +46,8 @@ export class Collection<Item extends Identified> {
 			else this.items.delete(id);
 			changes.push({ id, previous, next });
 		}
-		if (changes.length > 0)
-			for (const listener of this.listeners) listener(changes);
+		if (changes.length === 0) return;
+		this.version++;
+		for (const listener of this.listeners) listener(changes);
 	}
 }

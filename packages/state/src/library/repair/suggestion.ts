@@ -1,0 +1,75 @@
+import { normalizeName } from "@cratewell/models/album-key";
+import { type Track, VARIOUS_ARTISTS } from "@cratewell/models/track";
+
+export type RepairFields = Partial<
+	Pick<Track, "artist" | "albumArtist" | "album" | "discNo" | "trackNo">
+>;
+
+export interface TrackRepair {
+	trackId: string;
+	/** Both hold the changed fields only. */
+	before: RepairFields;
+	after: RepairFields;
+}
+
+interface AlbumPreview {
+	title: string;
+	artist: string;
+	trackIds: readonly string[];
+}
+
+export interface RepairSuggestion {
+	/** Stays the same while the same albums, or the same folder, cause it. */
+	id: string;
+	kind: "mixedArtists" | "featuredArtists" | "discTitles" | "untaggedFolder";
+	/** The albums that the tracks are in now. */
+	before: readonly (AlbumPreview & { albumId: string })[];
+	/** The one album that they would form. */
+	after: AlbumPreview;
+	repairs: readonly TrackRepair[];
+}
+
+export type Group<Item> = [Item, ...Item[]];
+
+export function groupItems<Item>(
+	items: readonly Item[],
+	getKey: (item: Item) => string,
+): Group<Item>[] {
+	const groups = new Map<string, Group<Item>>();
+	for (const item of items) {
+		const key = getKey(item);
+		const group = groups.get(key);
+		if (group) group.push(item);
+		else groups.set(key, [item]);
+	}
+	return [...groups.values()];
+}
+
+/** Given one name for each track, returns the one that most tracks have, else Various Artists. */
+export function chooseAlbumArtist(artistNames: readonly string[]): string {
+	const majority = groupItems(artistNames, normalizeName).find(
+		(names) => names.length * 2 > artistNames.length,
+	);
+	return majority?.[0] ?? VARIOUS_ARTISTS;
+}
+
+/** Returns the repair that gives `track` the defined values of `target`, or none if it has them. */
+export function createTrackRepairs(
+	track: Track,
+	target: RepairFields,
+): TrackRepair[] {
+	const fieldNames = (Object.keys(target) as (keyof RepairFields)[]).filter(
+		(name) => target[name] !== undefined && target[name] !== track[name],
+	);
+	const pickFields = (source: RepairFields) =>
+		Object.fromEntries(fieldNames.map((name) => [name, source[name]]));
+	return fieldNames.length > 0
+		? [
+				{
+					trackId: track.id,
+					before: pickFields(track),
+					after: pickFields(target),
+				},
+			]
+		: [];
+}
