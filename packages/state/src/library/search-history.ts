@@ -1,5 +1,5 @@
 import { normalizeName } from "@cratewell/models/album-key";
-import { compareText } from "@cratewell/models/compare";
+
 import { requiredNameSchema } from "@cratewell/models/fields";
 import {
 	SEARCH_HISTORY_LENGTH,
@@ -17,24 +17,22 @@ function overlaySearches(
 	pulledEvents: SearchEvent[],
 	entries: readonly OutboxEntry[],
 ): string[] {
-	let events = [...pulledEvents];
-	for (const { operation, stamp } of entries) {
-		if (operation.kind === "recordSearch")
-			events.push({ query: operation.query, at: stamp });
-		else events = events.filter(({ at }) => at > stamp);
+	let queries = pulledEvents.map(({ query }) => query);
+	for (const { operation } of entries) {
+		if (operation.kind === "clearSearches") queries = [];
+		if (operation.kind !== "recordSearch") continue;
+		const key = normalizeName(operation.query);
+		queries = [
+			operation.query,
+			...queries.filter((query) => normalizeName(query) !== key),
+		].slice(0, SEARCH_HISTORY_LENGTH);
 	}
-	const queries = events
-		.sort((left, right) => compareText(right.at, left.at))
-		.map(({ query }) => query);
-	const keys = queries.map(normalizeName);
-	return queries
-		.filter((query, index) => keys.indexOf(normalizeName(query)) === index)
-		.slice(0, SEARCH_HISTORY_LENGTH);
+	return queries;
 }
 
 /** The account's recent searches. */
 export class SearchHistory {
-	/** Newest first, each query once. */
+	/** Newest first, each query once. It follows other devices' searches while it is subscribed to. */
 	readonly queriesAtom: Atom<readonly string[]>;
 	private readonly state: LibraryState;
 	private readonly queue: EditQueue;
@@ -53,9 +51,23 @@ export class SearchHistory {
 				isSearchOperation(operation),
 			),
 		);
-		this.queriesAtom = atom((get) =>
-			overlaySearches(get(this.pulledEvents.valueAtom), get(entriesAtom)),
+		const cursorAtom = state.createAtom(
+			() => state.localCopy.replica.head.cursor,
 		);
+		const observerAtom = atom(null);
+		observerAtom.onMount = () => {
+			this.refreshHistory();
+			return state.context.store.sub(cursorAtom, () =>
+				this.refreshHistory(),
+			);
+		};
+		this.queriesAtom = atom((get) => {
+			get(observerAtom);
+			return overlaySearches(
+				get(this.pulledEvents.valueAtom),
+				get(entriesAtom),
+			);
+		});
 	}
 
 	/** Call it only when the user acts on a result. A blank or invalid query is ignored. */
@@ -70,7 +82,7 @@ export class SearchHistory {
 		return this.queue.submitOperations(() => [{ kind: "clearSearches" }]);
 	}
 
-	/** Call it when the history is shown, to fetch other devices' searches. Never rejects. */
+	/** Fetches other devices' searches. Never rejects. */
 	refreshHistory(): Promise<void> {
 		return this.pullHistory().catch((error: unknown) =>
 			reportUnexpectedError(this.state.context, error),

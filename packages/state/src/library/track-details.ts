@@ -1,42 +1,21 @@
-import type { Track, TrackDetail } from "@cratewell/models/track";
-import {
-	convertToTrackValues,
-	hasDetailValues,
-} from "@cratewell/models/track-edit";
+import type { TrackDetail } from "@cratewell/models/track";
 import { type Atom, atom } from "jotai/vanilla";
 import { unsubscribeOnAbort } from "../store";
 import { reportUnexpectedError } from "../sync/background-task";
 import type { OutboxEntry } from "../sync/outbox";
+import {
+	buildDetailState,
+	type DetailCache,
+	type DetailState,
+	EMPTY_CONTENT,
+	hasContent,
+	isDetailEdit,
+	type StoredDetail,
+} from "./detail-state";
 import type { LibraryState } from "./library-state";
 import { memoizeByKey } from "./memoize-by-key";
 
 const DETAIL_PREFIX = "library:detail:";
-
-export type DetailContent = Pick<
-	TrackDetail,
-	"lyrics" | "lyricTimings" | "chapters"
->;
-type StoredDetail = DetailContent & Pick<Track, "detailVersion">;
-
-export type DetailState =
-	/** `unavailable`: the device has no copy and the server cannot be reached. */
-	| { status: "loading" | "unavailable" }
-	/** `isOutdated`: the server has a newer version, which editing this one would overwrite. */
-	| ({ status: "ready"; isOutdated: boolean } & DetailContent);
-
-const EMPTY_CONTENT: DetailContent = {
-	lyrics: null,
-	lyricTimings: null,
-	chapters: null,
-};
-
-function hasContent(track: Track): boolean {
-	return track.hasLyrics || track.hasChapters;
-}
-
-function isDetailEdit({ operation }: OutboxEntry): boolean {
-	return operation.kind === "editTracks" && hasDetailValues(operation.fields);
-}
 
 /** Lyrics and chapters, which sync pages leave out. They are fetched on demand and then kept on the device. */
 export class TrackDetails {
@@ -44,9 +23,8 @@ export class TrackDetails {
 	readonly getDetailAtom: (trackId: string) => Atom<DetailState>;
 	private readonly state: LibraryState;
 	private readonly observedIds = new Set<string>();
-	/** Undefined until loaded; null if loading failed. */
-	private readonly getLoadedAtom = memoizeByKey((_trackId: string) =>
-		atom<StoredDetail | null>(),
+	private readonly getCacheAtom = memoizeByKey((_trackId: string) =>
+		atom<DetailCache>({}),
 	);
 
 	constructor(state: LibraryState) {
@@ -94,7 +72,10 @@ export class TrackDetails {
 			const stored = await context.storage.readValue<StoredDetail>(
 				DETAIL_PREFIX + trackId,
 			);
-			if (stored) context.store.set(this.getLoadedAtom(trackId), stored);
+			if (stored)
+				context.store.set(this.getCacheAtom(trackId), {
+					detail: stored,
+				});
 			const track = localCopy.replica.log.tracks.get(trackId);
 			if (!track || stored?.detailVersion === track.detailVersion) return;
 			// A stored version may be ahead of the pulled one, so only the server can replace it.
@@ -135,16 +116,16 @@ export class TrackDetails {
 		const { storage, store } = this.state.context;
 		const detail = { detailVersion, lyrics, lyricTimings, chapters };
 		await storage.writeEntries([[DETAIL_PREFIX + id, detail]]);
-		store.set(this.getLoadedAtom(id), detail);
+		store.set(this.getCacheAtom(id), { detail });
 	}
 
 	private refreshDetail(trackId: string): Promise<void> {
 		const { context } = this.state;
 		return this.loadDetail(trackId).catch((error: unknown) => {
-			context.store.set(
-				this.getLoadedAtom(trackId),
-				(loaded) => loaded ?? null,
-			);
+			context.store.set(this.getCacheAtom(trackId), (cache) => ({
+				...cache,
+				hasFailed: true,
+			}));
 			reportUnexpectedError(context, error);
 		});
 	}
@@ -164,23 +145,11 @@ export class TrackDetails {
 
 	private createDetailAtom(trackId: string): Atom<DetailState> {
 		const { state } = this;
-		const inputsAtom = state.createDeepEqualAtom(() => {
-			const track = state.localCopy.replica.log.tracks.get(trackId);
-			const edits = state.activeEntries
-				.filter(isDetailEdit)
-				.flatMap(({ operation }) =>
-					operation.kind === "editTracks" &&
-					operation.trackIds.includes(trackId)
-						? operation.fields
-						: [],
-				);
-			return {
-				isLoaded: state.localCopy.isLoaded,
-				version: track?.detailVersion,
-				isEmpty: track && !hasContent(track),
-				edits,
-			};
-		});
+		const inputsAtom = state.createDeepEqualAtom(() => ({
+			isLoaded: state.localCopy.isLoaded,
+			track: state.localCopy.replica.log.tracks.get(trackId),
+			edits: state.activeEntries.filter(isDetailEdit),
+		}));
 		const observerAtom = atom(null);
 		observerAtom.onMount = () => {
 			this.observedIds.add(trackId);
@@ -189,24 +158,13 @@ export class TrackDetails {
 		};
 		return atom((get): DetailState => {
 			get(observerAtom);
-			const { isLoaded, version, isEmpty, edits } = get(inputsAtom);
-			const loaded = get(this.getLoadedAtom(trackId));
-			if (version === undefined)
-				return { status: isLoaded ? "unavailable" : "loading" };
-			const content = isEmpty ? EMPTY_CONTENT : loaded;
-			if (!content)
-				return { status: content === null ? "unavailable" : "loading" };
-			const { lyrics, lyricTimings, chapters }: DetailContent =
-				Object.assign({}, content, ...edits.map(convertToTrackValues));
-			const isOutdated =
-				!isEmpty && (loaded?.detailVersion ?? 0) < version;
-			return {
-				status: "ready",
-				isOutdated,
-				lyrics,
-				lyricTimings,
-				chapters,
-			};
+			const { isLoaded, track, edits } = get(inputsAtom);
+			if (!track) return { status: isLoaded ? "unavailable" : "loading" };
+			return buildDetailState(
+				track,
+				get(this.getCacheAtom(trackId)),
+				edits,
+			);
 		});
 	}
 }

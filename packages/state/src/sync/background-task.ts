@@ -4,8 +4,9 @@ import { unsubscribeOnAbort } from "../store";
 
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_EARLY_RETRY_COUNT = 3;
 
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
 	return Math.min(
 		FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1),
 		MAX_RETRY_DELAY_MS,
@@ -29,6 +30,7 @@ export class BackgroundTask {
 	private queuedRun?: Promise<boolean>;
 	private retryTimer?: ReturnType<typeof setTimeout>;
 	private failureCount = 0;
+	private earlyRetryCount = 0;
 
 	constructor(
 		context: AccountContext,
@@ -56,6 +58,15 @@ export class BackgroundTask {
 		return this.queuedRun;
 	}
 
+	/**
+	 * Like `requestRun`, for an automatic trigger such as a reconnect. It skips the backoff only a few
+	 * times, because a request that always fails while others succeed causes a reconnect each time.
+	 */
+	suggestRun(): void {
+		if (this.failureCount > 0) this.earlyRetryCount++;
+		if (this.earlyRetryCount <= MAX_EARLY_RETRY_COUNT) this.requestRun();
+	}
+
 	private async attemptRun(): Promise<boolean> {
 		const { signal } = this.context;
 		clearTimeout(this.retryTimer);
@@ -63,6 +74,7 @@ export class BackgroundTask {
 		try {
 			await this.runTask();
 			this.failureCount = 0;
+			this.earlyRetryCount = 0;
 			return true;
 		} catch (error) {
 			reportUnexpectedError(this.context, error);

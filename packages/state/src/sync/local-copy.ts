@@ -18,11 +18,12 @@ interface ChangeNotice {
 export class LocalCopy {
 	readonly replica: Replica;
 	readonly outbox: Outbox;
+	/** Names both the storage lock and the message topic. */
+	readonly channelName: string;
 	isLoaded = false;
 	private readonly context: AccountContext;
 	private readonly onChange: () => void;
-	/** Names both the storage lock and the message topic. */
-	private readonly channelName: string;
+
 	private readonly deletionListeners = new Set<
 		(trackIds: string[]) => void
 	>();
@@ -33,7 +34,7 @@ export class LocalCopy {
 		this.onChange = onChange;
 		this.channelName = `library:${context.userId}`;
 		this.replica = new Replica(context.storage);
-		this.outbox = new Outbox(context);
+		this.outbox = new Outbox(context, () => this.replica.head.pulledAtMs);
 		unsubscribeOnAbort(
 			context.signal,
 			context.platform.instances.onMessage<ChangeNotice>(
@@ -101,7 +102,9 @@ export class LocalCopy {
 		const isCommitted = await this.runLocked(async () => {
 			await replica.readStoredChanges();
 			if (replica.head.cursor !== cursor) return false;
-			await (page ? replica.commitPage(page) : replica.startResync());
+			await (page
+				? replica.commitPage(page, this.context.clock.getTimeMs())
+				: replica.startResync());
 			await replica.compactLog().catch(this.context.reportError);
 			return true;
 		});

@@ -40,10 +40,12 @@ export class Outbox {
 	entries: readonly OutboxEntry[] = [];
 	readonly images = new Map<string, PendingImage>();
 	private readonly context: AccountContext;
+	private readonly getPulledAtMs: () => number;
 	private readonly unsavedIds = new Set<string>();
 
-	constructor(context: AccountContext) {
+	constructor(context: AccountContext, getPulledAtMs: () => number) {
 		this.context = context;
+		this.getPulledAtMs = getPulledAtMs;
 	}
 
 	/** Updates `entries` synchronously, and reverts that if the write fails. */
@@ -140,14 +142,17 @@ export class Outbox {
 	private createEntry(operation: Operation): OutboxEntry {
 		const { clock, platform } = this.context;
 		const lastEntry = this.entries[this.entries.length - 1];
-		// The clock may have been set back since an unsent edit, which this one must still beat.
-		const minimumStampMs =
-			lastEntry?.status === "pending"
-				? Date.parse(lastEntry.stamp) + 1
-				: 0;
+		// An edit must beat everything that the user saw when making it, even if the clock was set back.
+		const lastStamp = this.entries
+			.filter(({ status }) => status !== "refused")
+			.pop()?.stamp;
+		const seenUntilMs = Math.max(
+			this.getPulledAtMs(),
+			lastStamp ? Date.parse(lastStamp) : 0,
+		);
 		const stampMs = Math.max(
 			Date.parse(clock.createStamp()),
-			minimumStampMs,
+			seenUntilMs + 1,
 		);
 		return {
 			id: platform.createId(),

@@ -19,6 +19,8 @@ interface Head {
 	cursor: string | null;
 	/** True once a sync has reached its last page. */
 	hasSynced: boolean;
+	/** When the last page was committed, on the server's clock. */
+	pulledAtMs: number;
 	/** The last committed segment. */
 	sequence: number;
 	/** The last segment that a full compaction replaced. */
@@ -37,6 +39,7 @@ export class Replica {
 	head: Readonly<Head> = {
 		cursor: null,
 		hasSynced: false,
+		pulledAtMs: 0,
 		sequence: 0,
 		compactedSequence: 0,
 		playlistSequence: 0,
@@ -75,9 +78,14 @@ export class Replica {
 		});
 	}
 
-	async commitPage(receivedPage: SyncPage): Promise<void> {
+	async commitPage(
+		receivedPage: SyncPage,
+		pulledAtMs: number,
+	): Promise<void> {
 		const page = this.addResyncRemovals(receivedPage);
 		const { resync, hasSynced, sequence, playlistSequence } = this.head;
+		// An idle long poll ends with an empty page, which is not worth a write.
+		if (page.cursor === this.head.cursor && hasSynced && !resync) return;
 		const playlists = await this.writePlaylists(page);
 		const segment = {
 			tracks: convertToLibraryTracks(page.tracks),
@@ -86,6 +94,7 @@ export class Replica {
 		};
 		await this.commitSegments([segment], {
 			cursor: page.cursor,
+			pulledAtMs,
 			hasSynced: hasSynced || !page.hasMore,
 			playlistSequence:
 				playlists === this.playlists ? playlistSequence : sequence + 1,
@@ -103,6 +112,8 @@ export class Replica {
 	}
 
 	async compactLog(): Promise<void> {
+		// A resync tells the tracks that it has received from the old ones by their segment.
+		if (this.head.resync) return;
 		const compaction = this.log.planCompaction();
 		if (!compaction) return;
 		await this.commitSegments(

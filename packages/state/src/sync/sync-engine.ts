@@ -1,20 +1,12 @@
-import { ApiError, hasErrorCode } from "@cratewell/api/api-error";
-import { MAX_SYNC_WAIT_SECONDS } from "@cratewell/models/sync";
+import { ApiError } from "@cratewell/api/api-error";
 import type { TrackDetail } from "@cratewell/models/track";
 import type { AccountContext } from "../session/account-context";
-import { unsubscribeOnAbort, waitForDelay } from "../store";
-import {
-	BackgroundTask,
-	getRetryDelayMs,
-	reportUnexpectedError,
-} from "./background-task";
+import { unsubscribeOnAbort } from "../store";
+import { BackgroundTask } from "./background-task";
+import { ChangePuller } from "./change-puller";
 import type { LocalCopy } from "./local-copy";
-import { isSearchOperation } from "./operation";
 import type { OutboxEntry } from "./outbox";
 import { sendOperation } from "./send-operation";
-
-/** Changes that follow each other faster than this arrive together. */
-const POLL_INTERVAL_MS = 150;
 
 /** Fetches the results of operations that sync pages do not carry. */
 interface SyncHooks {
@@ -22,15 +14,13 @@ interface SyncHooks {
 	pullSearchHistory(): Promise<void>;
 }
 
-/** Sends the outbox and pulls the server's changes. Any instance may do both; one at a time long-polls. */
+/** Sends the outbox, and decides when to send and pull. */
 export class SyncEngine {
 	private readonly context: AccountContext;
 	private readonly localCopy: LocalCopy;
 	private readonly hooks: SyncHooks;
 	private readonly pushTask: BackgroundTask;
-	private readonly pullTask: BackgroundTask;
-	/** Aborted to end the current long poll, or the delay after it. */
-	private pollController = new AbortController();
+	private readonly puller: ChangePuller;
 
 	constructor(
 		context: AccountContext,
@@ -43,34 +33,42 @@ export class SyncEngine {
 		this.pushTask = new BackgroundTask(context, "library-push", () =>
 			this.sendPendingEntries(),
 		);
-		this.pullTask = new BackgroundTask(context, "library-pull", () =>
-			this.pullChanges(),
+		this.puller = new ChangePuller(
+			context,
+			localCopy,
+			hooks.pullSearchHistory,
 		);
 	}
 
 	/** Loads the local copy, then keeps it in sync until the session ends. */
 	startSync(): void {
-		const { platform, store, connectivity, signal, userId, reportError } =
-			this.context;
-		const restartSync = () => {
+		const { platform, store, connectivity, signal } = this.context;
+		const resumeSync = () => {
 			// A connection that was opened before a suspension or a network change may be dead.
-			this.pollController.abort();
-			this.syncNow();
+			this.puller.abortPoll();
+			this.pushTask.suggestRun();
+			this.puller.task.suggestRun();
 		};
-		unsubscribeOnAbort(signal, platform.onForeground(restartSync));
+		unsubscribeOnAbort(signal, platform.onForeground(resumeSync));
 		unsubscribeOnAbort(
 			signal,
 			store.sub(connectivity.isOnlineAtom, () => {
-				if (store.get(connectivity.isOnlineAtom)) restartSync();
+				if (store.get(connectivity.isOnlineAtom)) resumeSync();
 			}),
 		);
-		unsubscribeOnAbort(signal, () => this.pollController.abort());
+		// The instance that made an edit may close before it has sent it.
+		unsubscribeOnAbort(
+			signal,
+			platform.instances.onMessage(this.localCopy.channelName, () =>
+				this.pushTask.suggestRun(),
+			),
+		);
+
 		new BackgroundTask(this.context, "library-load", () =>
 			this.localCopy.readStorage(),
 		).requestRun();
-		platform.instances
-			.runExclusive(`library-poll:${userId}`, () => this.pollForChanges())
-			.catch(reportError);
+		this.pushOutbox();
+		this.puller.startPolling();
 	}
 
 	/** Resolves to false if an entry could not be sent. */
@@ -80,16 +78,22 @@ export class SyncEngine {
 
 	async syncNow(): Promise<boolean> {
 		const isPushed = await this.pushOutbox();
-		return (await this.pullTask.requestRun()) && isPushed;
+		return (await this.puller.task.requestRun()) && isPushed;
 	}
 
 	private async sendPendingEntries(): Promise<void> {
 		// Another instance may have sent entries since this one last read them.
 		await this.localCopy.readStorage();
+		// Images go last, so that a slow or failing upload holds up nothing else. Stamps decide the result.
 		const entries = this.localCopy.outbox.listSendableEntries();
-		for (const entry of entries)
+		const isImage = ({ operation }: OutboxEntry) =>
+			operation.kind === "replaceArtwork";
+		const orderedEntries = entries
+			.filter((entry) => !isImage(entry))
+			.concat(entries.filter(isImage));
+		for (const entry of orderedEntries)
 			await this.localCopy.updateOutboxEntry(await this.sendEntry(entry));
-		if (entries.length > 0) this.pullTask.requestRun();
+		if (entries.length > 0) this.puller.task.requestRun();
 	}
 
 	/** Resolves to `entry` with its new status. Rejects if it must be sent again. */
@@ -113,76 +117,5 @@ export class SyncEngine {
 				};
 		}
 		return { ...entry, status: "sent" };
-	}
-
-	/** Pulls up to the last page, which then holds the result of every entry that was sent before. */
-	private async pullChanges(): Promise<void> {
-		await this.localCopy.readStorage();
-		const sentEntries = this.localCopy.outbox.entries.filter(
-			({ status }) => status === "sent",
-		);
-		let isCurrent = false;
-		while (!isCurrent) isCurrent = await this.pullPage(this.context.signal);
-		if (sentEntries.some(({ operation }) => isSearchOperation(operation)))
-			await this.hooks.pullSearchHistory();
-		await this.localCopy.deleteOutboxEntries(sentEntries);
-	}
-
-	/** Resolves to true if it stored the last page. */
-	private async pullPage(
-		signal: AbortSignal,
-		waitSeconds?: number,
-	): Promise<boolean> {
-		const { cursor } = this.localCopy.replica.head;
-		const page = await this.context.api.library
-			.getChanges(
-				{ since: cursor ?? undefined, wait: waitSeconds },
-				signal,
-			)
-			.catch((error: unknown) => {
-				if (!hasErrorCode(error, "cursor_expired")) throw error;
-				return null;
-			});
-		return (
-			(await this.localCopy.commitResponse(cursor, page)) &&
-			page?.hasMore === false
-		);
-	}
-
-	private async pollForChanges(): Promise<void> {
-		let isCurrent = false;
-		let failureCount = 0;
-		while (!this.context.signal.aborted) {
-			this.pollController = new AbortController();
-			const { signal } = this.pollController;
-			try {
-				if (isCurrent)
-					isCurrent = await this.pullPage(
-						signal,
-						MAX_SYNC_WAIT_SECONDS,
-					);
-				if (!isCurrent) isCurrent = await this.pullTask.requestRun();
-				failureCount = isCurrent ? 0 : failureCount + 1;
-				// Covers the entries of an earlier launch, or of an instance that has closed.
-				if (
-					isCurrent &&
-					this.localCopy.outbox.entries.some(
-						({ status }) => status !== "refused",
-					)
-				)
-					this.syncNow();
-			} catch (error) {
-				reportUnexpectedError(this.context, error);
-				// The next request must not wait, because only a response ends the offline state.
-				isCurrent = false;
-				failureCount++;
-			}
-			await waitForDelay(
-				failureCount > 0
-					? getRetryDelayMs(failureCount)
-					: POLL_INTERVAL_MS,
-				signal,
-			);
-		}
 	}
 }
