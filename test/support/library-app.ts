@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import type { Api } from "@cratewell/api/api";
 import { ApiError } from "@cratewell/api/api-error";
 import type { User } from "@cratewell/models/user";
@@ -71,6 +72,8 @@ function interceptRequests(device: LibraryDevice, api: LibraryApi): LibraryApi {
 export async function launchLibrary(device: LibraryDevice) {
 	const controller = new AbortController();
 	const { signal } = controller;
+	// Node warns of a leak past ten listeners, and the engine has more subscriptions than that.
+	setMaxListeners(50, signal);
 	const store = createStore();
 	const reportedErrors: unknown[] = [];
 	const stop = () => controller.abort();

@@ -33,18 +33,19 @@ export function planInsertion(
 	// No position lies between two equal ones, so the following entries that share it move as well.
 	let endIndex = index;
 	while (entries[endIndex]?.position === lowerBound) endIndex++;
+	const upperBound = entries[endIndex]?.position ?? null;
+	const isUsable = ({ position }: PlaylistEntry) =>
+		position.length <= MAX_POSITION_LENGTH &&
+		position > (lowerBound ?? "") &&
+		(upperBound === null || position < upperBound);
 	try {
+		const movedEntries = newEntries.concat(entries.slice(index, endIndex));
 		const plannedEntries = assignPositions(
-			newEntries.concat(entries.slice(index, endIndex)),
+			movedEntries,
 			lowerBound,
-			entries[endIndex]?.position ?? null,
+			upperBound,
 		);
-		if (
-			plannedEntries.every(
-				({ position }) => position.length <= MAX_POSITION_LENGTH,
-			)
-		)
-			return plannedEntries;
+		if (plannedEntries.every(isUsable)) return plannedEntries;
 	} catch {
 		// The API accepts positions from other programs that fractional-indexing rejects as bounds.
 	}

@@ -1,7 +1,7 @@
 import { foldText } from "./text-keys";
 
 /** Punctuation that separates words in a query. Apostrophes and periods belong to their word. */
-const WORD_SEPARATOR = /[\s,;:/&+()[\]_\u2010-\u2015-]+/;
+const WORD_SEPARATOR = /[,;:/&+()[\]_\u2010-\u2015-]/g;
 
 export interface Searchable {
 	id: string;
@@ -19,9 +19,8 @@ export function findMatches(
 ): string[] {
 	const phrase = foldText(query);
 	if (!phrase) return [];
-	const queryWords = query
-		.split(WORD_SEPARATOR)
-		.map(foldText)
+	const queryWords = foldText(query.replace(WORD_SEPARATOR, " "))
+		.split(" ")
 		.filter(Boolean);
 	// The longest word rejects the most items, so it is tested first.
 	const [longestWord = phrase, ...otherWords] = [...new Set(queryWords)].sort(
