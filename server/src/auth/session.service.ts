@@ -2,6 +2,7 @@ import { createHash, randomBytes } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { eq, sql } from "drizzle-orm";
 import { Database } from "../database/database";
+import { buildAccountNotification } from "../database/notification.service";
 import { sessions } from "../database/schema/auth";
 
 export interface Session {
@@ -48,9 +49,16 @@ export class SessionService {
 		return session;
 	}
 
+	/** The notification ends the session's long poll with a 401. */
 	async deleteSession(sessionId: string): Promise<void> {
-		await this.database.orm
+		const { orm } = this.database;
+		const [session] = await orm
 			.delete(sessions)
-			.where(eq(sessions.id, sessionId));
+			.where(eq(sessions.id, sessionId))
+			.returning({ userId: sessions.userId });
+		if (session)
+			await orm.execute(
+				sql`SELECT ${buildAccountNotification(session.userId)}`,
+			);
 	}
 }
