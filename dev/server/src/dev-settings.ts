@@ -1,21 +1,31 @@
+import { networkInterfaces } from "node:os";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { lanNetwork } from "lan-network";
 import { DEV_DATABASE_NAME, DEV_DATABASE_URL } from "./postgres";
+import { PreflightError } from "./preflight";
 
 export const DEV_DIRECTORY = join(import.meta.dirname, "../..");
 export const LOOPBACK_ADDRESS = "127.0.0.1";
 
-export async function readDevSettings() {
+function findLanAddress(): string {
+	const network = Object.values(networkInterfaces())
+		.flat()
+		.find((entry) => entry?.family === "IPv4" && !entry.internal);
+	const address = process.env.LAN_ADDRESS || network?.address;
+	if (!address)
+		throw new PreflightError(
+			"No network address found: join the phone's network, or set LAN_ADDRESS.",
+		);
+	return address;
+}
+
+export function readDevSettings() {
 	const { values: flags } = parseArgs({
 		options: { lan: { type: "boolean" } },
 	});
-	const network = flags.lan
-		? await lanNetwork({ noProbe: true, noDhcp: true })
-		: undefined;
 	return {
 		/** This machine's address for a phone. Set only with `--lan`. */
-		lanAddress: network?.address,
+		lanAddress: flags.lan ? findLanAddress() : undefined,
 		/** Keyed by the environment variable that overrides each port. */
 		ports: {
 			PORT: Number(process.env.PORT || 4000),
@@ -25,7 +35,7 @@ export async function readDevSettings() {
 	};
 }
 
-export type DevSettings = Awaited<ReturnType<typeof readDevSettings>>;
+export type DevSettings = ReturnType<typeof readDevSettings>;
 
 export function getPublicApiUrl({ lanAddress, ports }: DevSettings): string {
 	return `http://${lanAddress ?? "localhost"}:${ports.PORT}`;

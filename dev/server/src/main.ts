@@ -1,17 +1,12 @@
-import {
-	parseSettings,
-	SettingsError,
-} from "@cratewell/server/settings/settings";
-import { startServer } from "@cratewell/server/start-server";
+import { runProcess } from "@cratewell/server/process/run-process";
+import { reportStartupFailure } from "@cratewell/server/process/startup-failure";
+import { parseSettings } from "@cratewell/server/settings/settings";
 
 try {
-	const app = await startServer({
+	await runProcess({
 		settings: parseSettings(process.env),
 		receiptVerifiers: [],
 	});
-	app.enableShutdownHooks();
 } catch (error) {
-	if (!(error instanceof SettingsError)) throw error;
-	process.stderr.write(`${error.message}\n`);
-	process.exit(1);
+	reportStartupFailure(error);
 }

@@ -35,7 +35,7 @@ function printBanner(settings: DevSettings): void {
 }
 
 async function startDevEnvironment(supervisor: Supervisor): Promise<void> {
-	const settings = await readDevSettings();
+	const settings = readDevSettings();
 	await assertPortsFree(settings.ports);
 	await prepareDatabase();
 	await warnIfFfmpegMissing();
