@@ -14,11 +14,11 @@ export default defineConfig({
 		entryPaths.map((path) => [basename(path, ".ts"), join("./src", path)]),
 	),
 	platform: "node",
-	// Workspace packages are TypeScript, so they are bundled. npm packages stay external.
+	// Workspace packages and the decorator helpers are bundled. npm packages stay external.
 	external: (id, importer) =>
 		importer !== undefined &&
 		/^[@a-z]/.test(id) &&
-		!id.startsWith("@cratewell/"),
+		!/^@(cratewell|oxc-project)\//.test(id),
 	// A flat directory lets a module find its worker at `./name.worker.js`.
 	output: {
 		dir: "dist",
