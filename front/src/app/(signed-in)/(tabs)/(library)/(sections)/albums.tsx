@@ -1,0 +1,1 @@
+export { AlbumsSection as default } from "~/pages/library/albums-section";

@@ -1,0 +1,1 @@
+export { ArtistsSection as default } from "~/pages/library/artists-section";

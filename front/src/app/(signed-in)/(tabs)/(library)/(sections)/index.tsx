@@ -1,0 +1,1 @@
+export { SongsSection as default } from "~/pages/library/songs-section";

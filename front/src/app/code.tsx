@@ -1,0 +1,1 @@
+export { CodePage as default } from "~/pages/sign-in/code-page";

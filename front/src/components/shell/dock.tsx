@@ -1,0 +1,51 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { useLayout } from "~/hooks/use-layout";
+import { TabBar } from "./tab-bar";
+
+interface DockProps extends BottomTabBarProps {
+	onHeightChange(height: number): void;
+}
+
+/** What floats over the bottom of every tab: banners, the player and, on phones, the tab bar. */
+export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
+	const { isWide } = useLayout();
+	const { left, right, bottom } = useSafeAreaInsets();
+	return (
+		<View
+			style={styles.dock}
+			onLayout={({ nativeEvent: { layout } }) => {
+				// Browsers report a covered screen as empty, which would shift its lists.
+				if (layout.width > 0) onHeightChange(layout.height);
+			}}
+		>
+			<View
+				style={
+					isWide
+						? styles.cards(8, 0, right, bottom)
+						: styles.cards(6, left, right, 0)
+				}
+			></View>
+			{!isWide && <TabBar {...tabBarProps} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	dock: { position: "absolute", left: 0, right: 0, bottom: 0 },
+	cards: (
+		gap: number,
+		marginLeft: number,
+		marginRight: number,
+		marginBottom: number,
+	) => ({
+		gap,
+		paddingHorizontal: gap,
+		paddingBottom: gap,
+		marginLeft,
+		marginRight,
+		marginBottom,
+	}),
+});

@@ -1,0 +1,11 @@
+declare module "iconsax-react-nativejs/dist/cjs/*" {
+	import type { Icon } from "iconsax-react-nativejs";
+
+	const icon: Icon;
+	export default icon;
+}
+
+declare module "*.woff2" {
+	const url: string;
+	export default url;
+}

@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { ListSkeleton } from "~/components/skeleton";
+import { useAccount } from "~/hooks/use-client";
+import { EmptyState } from "~/primitives/empty-state";
+
+export function EmptyLibrary() {
+	const { t } = useTranslation();
+	if (!useAtomValue(useAccount().library.hasSyncedAtom))
+		return <ListSkeleton />;
+	return (
+		<EmptyState
+			icon="library"
+			title={t("library.empty.title")}
+			message={t("library.empty.message")}
+			action={{
+				label: t("common.navigation.upload"),
+				icon: "upload",
+				onPress: () => router.navigate("/upload"),
+			}}
+		/>
+	);
+}

@@ -1,0 +1,67 @@
+import { usePathname } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { LIBRARY_SECTIONS } from "~/components/shell/destinations";
+import { Text } from "~/primitives/text";
+import { Touchable } from "~/primitives/touchable";
+import { SIZES } from "~/theme/tokens";
+
+export function SectionTabs() {
+	const { t } = useTranslation();
+	const pathname = usePathname();
+	return (
+		<View
+			role="navigation"
+			aria-label={t("common.navigation.library")}
+			style={styles.container}
+		>
+			<ScrollView
+				horizontal
+				showsHorizontalScrollIndicator={false}
+				contentContainerStyle={styles.tabs}
+			>
+				{LIBRARY_SECTIONS.map(({ href, labelKey }) => {
+					const isActive = pathname === href;
+					return (
+						<Touchable
+							key={href}
+							href={href}
+							label={t(labelKey)}
+							aria-current={isActive && "page"}
+							accessibilityState={{ selected: isActive }}
+							feedback="dim"
+							style={styles.tab(isActive)}
+						>
+							<Text
+								variant="item"
+								color={isActive ? "text" : "secondary"}
+							>
+								{t(labelKey)}
+							</Text>
+						</Touchable>
+					);
+				})}
+			</ScrollView>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	container: {
+		borderBottomWidth: 1,
+		borderBottomColor: theme.colors.divider,
+	},
+	tabs: {
+		flexGrow: 1,
+		justifyContent: "space-between",
+		paddingHorizontal: 8,
+	},
+	tab: (isActive: boolean) => ({
+		minHeight: SIZES.touchTarget,
+		justifyContent: "center",
+		paddingHorizontal: 8,
+		borderBottomWidth: 2,
+		borderBottomColor: isActive ? theme.colors.text : "transparent",
+	}),
+}));

@@ -1,0 +1,60 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { DURATIONS_MS, RADII } from "~/theme/tokens";
+import { closeSheet } from "./sheet-store";
+
+const ANIMATION = { duration: DURATIONS_MS.fade };
+
+// The library's own background and handle announce themselves as sliders.
+function Background() {
+	return <View style={styles.background} />;
+}
+
+function Handle() {
+	return <View style={styles.handle} />;
+}
+
+export function BottomSheetFrame({ children }: PropsWithChildren) {
+	const insets = useSafeAreaInsets();
+	return (
+		<BottomSheet
+			enablePanDownToClose
+			enableOverDrag={false}
+			onClose={closeSheet}
+			topInset={insets.top + 24}
+			animationConfigs={ANIMATION}
+			accessible={false}
+			accessibilityRole="none"
+			accessibilityLabel={null}
+			backgroundComponent={Background}
+			handleComponent={Handle}
+		>
+			<BottomSheetScrollView
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={{ paddingBottom: insets.bottom + 8 }}
+			>
+				{children}
+			</BottomSheetScrollView>
+		</BottomSheet>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	background: {
+		...StyleSheet.absoluteFillObject,
+		borderTopLeftRadius: RADII.sheet,
+		borderTopRightRadius: RADII.sheet,
+		backgroundColor: theme.colors.surface,
+	},
+	handle: {
+		alignSelf: "center",
+		width: 36,
+		height: 4,
+		marginVertical: 10,
+		borderRadius: RADII.pill,
+		backgroundColor: theme.colors.outline,
+	},
+}));

@@ -1,0 +1,90 @@
+import { useIsFocused } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { Modal, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet } from "react-native-unistyles";
+import { useLayout } from "~/hooks/use-layout";
+import { KeyboardAvoidingView } from "../keyboard";
+import { Text } from "../text";
+import { BottomSheetFrame } from "./bottom-sheet-frame";
+import { DialogFrame } from "./dialog-frame";
+import { closeSheet, sheetAtom } from "./sheet-store";
+import { ToastHost } from "./toast";
+
+const FLEX_STYLE = { flex: 1 };
+
+function SheetHost() {
+	const sheet = useAtomValue(sheetAtom);
+	const { isWide } = useLayout();
+	// A sheet must not outlive its screen, or its account.
+	useEffect(() => closeSheet, []);
+	if (!sheet) return null;
+
+	const Frame = isWide ? DialogFrame : BottomSheetFrame;
+	const defaultHeader = (
+		<Text
+			role="heading"
+			aria-level={2}
+			variant="heading"
+			style={styles.title}
+		>
+			{sheet.title}
+		</Text>
+	);
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			supportedOrientations={["portrait", "landscape"]}
+			aria-label={sheet.title}
+			onRequestClose={closeSheet}
+		>
+			<GestureHandlerRootView>
+				<KeyboardAvoidingView behavior="padding" style={FLEX_STYLE}>
+					<View
+						style={styles.layer}
+						onAccessibilityEscape={closeSheet}
+					>
+						<View
+							style={styles.scrim(!(isWide && sheet.anchor))}
+							onStartShouldSetResponder={() => true}
+							onResponderRelease={(event) => {
+								// Keeps the browser from clicking what is under the scrim after a touch.
+								event.preventDefault();
+								closeSheet();
+							}}
+						/>
+						<Frame key={sheet.id} anchor={sheet.anchor}>
+							{sheet.header === undefined
+								? defaultHeader
+								: sheet.header}
+							{sheet.content}
+						</Frame>
+					</View>
+				</KeyboardAvoidingView>
+			</GestureHandlerRootView>
+		</Modal>
+	);
+}
+
+/** Renders sheets and toasts. A modal route needs its own, because iOS presents only from the top screen. */
+export function OverlayHost() {
+	if (!useIsFocused()) return null;
+	return (
+		<>
+			<SheetHost />
+			<ToastHost />
+		</>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	layer: { flex: 1 },
+	scrim: (isVisible: boolean) => ({
+		...StyleSheet.absoluteFillObject,
+		backgroundColor: isVisible ? theme.colors.scrim : "transparent",
+	}),
+	title: { paddingHorizontal: 16, paddingVertical: 8 },
+}));

@@ -1,0 +1,73 @@
+import { AccessibilityInfo, View } from "react-native";
+import Toast, {
+	type ToastConfig,
+	type ToastConfigParams,
+} from "react-native-toast-message";
+import { StyleSheet } from "react-native-unistyles";
+import { useBottomInset } from "~/hooks/use-layout";
+import { RADII, SIZES } from "~/theme/tokens";
+import { Button } from "../button";
+import { Text } from "../text";
+
+interface ToastAction {
+	label: string;
+	onPress(): void;
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+	AccessibilityInfo.announceForAccessibility(message);
+	Toast.show({
+		text1: message,
+		props: { action },
+		visibilityTime: action ? 8_000 : 4_000,
+	});
+}
+
+function ToastCard({
+	text1: message,
+	isVisible,
+	hide,
+	props,
+}: ToastConfigParams<{ action?: ToastAction }>) {
+	const { action } = props;
+	if (!isVisible) return null;
+	function runAction() {
+		hide();
+		action?.onPress();
+	}
+	return (
+		<View role="alert" style={styles.card}>
+			<Text color="onButton" style={styles.message}>
+				{message}
+			</Text>
+			{action && <Button label={action.label} onPress={runAction} />}
+		</View>
+	);
+}
+
+const CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
+
+export function ToastHost() {
+	return (
+		<Toast
+			type="message"
+			config={CONFIG}
+			position="bottom"
+			bottomOffset={useBottomInset()}
+		/>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	card: {
+		maxWidth: SIZES.form,
+		minHeight: SIZES.touchTarget,
+		marginHorizontal: 16,
+		flexDirection: "row",
+		alignItems: "center",
+		borderRadius: RADII.card,
+		backgroundColor: theme.colors.button,
+		boxShadow: "0 5px 15px rgba(0, 0, 0, 0.25)",
+	},
+	message: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: 12 },
+}));

@@ -1,0 +1,22 @@
+import type { ReactElement, Ref } from "react";
+
+export interface VirtualListHandle {
+	scrollToIndex(index: number): void;
+}
+
+export interface VirtualListProps<Item> {
+	items: readonly Item[];
+	getKey(item: Item, index: number): string;
+	renderItem(item: Item, index: number): ReactElement | null;
+	/** Exact in browsers. Phones measure each row, since large text makes it taller. Keep a function stable. */
+	itemHeight: number | ((item: Item) => number);
+	/** Rows of one type are recycled into each other on phones. */
+	getItemType?(item: Item): string;
+	header?: ReactElement | null;
+	footer?: ReactElement | null;
+	/** Shown when `items` is empty. */
+	empty?: ReactElement | null;
+	paddingHorizontal?: number;
+	onScroll?(offset: number): void;
+	ref?: Ref<VirtualListHandle>;
+}

@@ -1,0 +1,48 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useImperativeHandle, useRef } from "react";
+import { useBottomInset } from "~/hooks/use-layout";
+import type { VirtualListProps } from "./virtual-list-props";
+
+export function VirtualList<Item>({
+	items,
+	getKey,
+	renderItem,
+	getItemType,
+	header,
+	footer,
+	empty,
+	paddingHorizontal,
+	onScroll,
+	ref,
+}: VirtualListProps<Item>) {
+	const listRef = useRef<FlashListRef<Item>>(null);
+	const paddingBottom = useBottomInset();
+	useImperativeHandle(ref, () => ({
+		scrollToIndex: (index) =>
+			listRef.current?.scrollToIndex({ index, animated: false }),
+	}));
+	return (
+		<FlashList
+			ref={listRef}
+			data={items}
+			keyExtractor={getKey}
+			getItemType={getItemType}
+			renderItem={({ item, index }) => renderItem(item, index)}
+			ListHeaderComponent={header}
+			ListFooterComponent={footer}
+			ListEmptyComponent={empty}
+			contentContainerStyle={{
+				flexGrow: 1,
+				paddingBottom,
+				paddingHorizontal,
+			}}
+			onScroll={
+				onScroll &&
+				((event) => onScroll(event.nativeEvent.contentOffset.y))
+			}
+			maintainVisibleContentPosition={{ disabled: true }}
+			keyboardDismissMode="on-drag"
+			keyboardShouldPersistTaps="handled"
+		/>
+	);
+}

@@ -1,0 +1,118 @@
+import { useVirtualizer } from "@tanstack/react-virtual";
+import {
+	type CSSProperties,
+	useCallback,
+	useImperativeHandle,
+	useLayoutEffect,
+	useRef,
+	useState,
+} from "react";
+import { type LayoutChangeEvent, View } from "react-native";
+import { useBottomInset } from "~/hooks/use-layout";
+import type { VirtualListProps } from "./virtual-list-props";
+
+const OVERSCAN_PIXELS = 400;
+const COLUMN_STYLE: CSSProperties = {
+	display: "flex",
+	flexDirection: "column",
+};
+const SCROLLER_STYLE: CSSProperties = {
+	...COLUMN_STYLE,
+	flex: "1 1 0",
+	overflow: "hidden auto",
+	contain: "strict",
+};
+const ROW_STYLE: CSSProperties = {
+	...COLUMN_STYLE,
+	position: "absolute",
+	width: "100%",
+	contain: "size layout style",
+};
+
+/** FlashList misplaces rows after a long jump in browsers, so rows are placed from their known heights. */
+export function VirtualList<Item>({
+	items,
+	getKey,
+	renderItem,
+	itemHeight,
+	header,
+	footer,
+	empty,
+	paddingHorizontal,
+	onScroll,
+	ref,
+}: VirtualListProps<Item>) {
+	const scrollerRef = useRef<HTMLDivElement>(null);
+	const [headerHeight, setHeaderHeight] = useState(0);
+	const paddingBottom = useBottomInset();
+	const getHeight = useCallback(
+		(index: number) =>
+			typeof itemHeight === "number"
+				? itemHeight
+				: itemHeight(items[index] as Item),
+		[itemHeight, items],
+	);
+	const virtualizer = useVirtualizer({
+		count: items.length,
+		getScrollElement: () => scrollerRef.current,
+		estimateSize: getHeight,
+		scrollMargin: headerHeight,
+		overscan:
+			items.length > 0
+				? Math.ceil(OVERSCAN_PIXELS / getHeight(items.length - 1))
+				: 0,
+	});
+	// biome-ignore lint/correctness/useExhaustiveDependencies: the virtualizer caches what getHeight returned.
+	useLayoutEffect(() => virtualizer.measure(), [virtualizer, getHeight]);
+	useImperativeHandle(ref, () => ({
+		scrollToIndex: (index) =>
+			virtualizer.scrollToIndex(index, { align: "start" }),
+	}));
+
+	function measureHeader({ nativeEvent: { layout } }: LayoutChangeEvent) {
+		// A covered screen has no width, and must keep its offsets for when it shows again.
+		if (layout.width > 0) setHeaderHeight(layout.height);
+	}
+
+	return (
+		<div
+			ref={scrollerRef}
+			style={{
+				...SCROLLER_STYLE,
+				paddingBottom,
+				paddingInline: paddingHorizontal,
+				scrollPaddingBottom: paddingBottom,
+			}}
+			onScroll={
+				onScroll && ((event) => onScroll(event.currentTarget.scrollTop))
+			}
+		>
+			<View onLayout={measureHeader}>{header}</View>
+			<div
+				style={{
+					position: "relative",
+					flexShrink: 0,
+					height: virtualizer.getTotalSize(),
+				}}
+			>
+				{virtualizer.getVirtualItems().map(({ index, start, size }) => {
+					const item = items[index] as Item;
+					return (
+						<div
+							key={getKey(item, index)}
+							style={{
+								...ROW_STYLE,
+								top: start - headerHeight,
+								height: size,
+							}}
+						>
+							{renderItem(item, index)}
+						</div>
+					);
+				})}
+			</div>
+			{items.length === 0 && empty}
+			{footer}
+		</div>
+	);
+}

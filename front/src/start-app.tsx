@@ -1,0 +1,36 @@
+// Unistyles must be configured before any stylesheet is created.
+import "./theme/configure-styles";
+import { type Client, startClient } from "@cratewell/state/client";
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { getDefaultStore } from "jotai";
+import { use } from "react";
+import { reportError } from "./diagnostics/report-error";
+import { ClientContext } from "./hooks/use-client";
+import { createPlatform } from "./platform/create-platform";
+import { configureTranslations } from "./translations/configure-translations";
+
+/** What an entry point hands to the app. */
+interface AppServices {
+	serverUrl: string;
+}
+
+function App({ clientPromise }: { clientPromise: Promise<Client> }) {
+	return (
+		<ClientContext value={use(clientPromise)}>
+			<ExpoRoot context={require.context("./app")} />
+		</ClientContext>
+	);
+}
+
+/** Starts the engines at once, so that the lock screen and the car work with no screen mounted. */
+export function startApp({ serverUrl }: AppServices): void {
+	configureTranslations();
+	const clientPromise = startClient({
+		store: getDefaultStore(),
+		platform: createPlatform(serverUrl),
+		signal: new AbortController().signal,
+		reportError,
+	});
+	registerRootComponent(() => <App clientPromise={clientPromise} />);
+}

@@ -1,0 +1,35 @@
+export const common = {
+	appName: "Cratewell",
+	back: "Back",
+	cancel: "Cancel",
+	close: "Close",
+	dismiss: "Dismiss",
+	loading: "Loading",
+	moreOptions: "More options for {{name}}",
+	songCount_one: "{{count, number}} song",
+	songCount_other: "{{count, number}} songs",
+	albumCount_one: "{{count, number}} album",
+	albumCount_other: "{{count, number}} albums",
+	hours: "{{value}} hr",
+	minutes: "{{value}} min",
+	seconds: "{{value}} sec",
+	storage: "Storage",
+	storageUsed: "{{used}} of {{quota}} used",
+	navigation: {
+		main: "Main",
+		library: "Library",
+		upload: "Upload",
+		downloads: "Downloads",
+		account: "Account",
+	},
+	notFound: {
+		title: "There's nothing here",
+		message: "It may have been renamed or deleted.",
+		action: "Go to Library",
+	},
+	errors: {
+		unreachable:
+			"Cratewell can't be reached. Check your connection and try again.",
+		unexpected: "Something went wrong. Try again.",
+	},
+} as const;

@@ -1,0 +1,55 @@
+import { ApiError } from "@cratewell/api/api-error";
+import { millisecondsToHours } from "date-fns/millisecondsToHours";
+import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
+import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
+import { t } from "i18next";
+
+const BYTE_UNITS = ["B", "kB", "MB", "GB", "TB"];
+
+function splitDuration(durationMs: number) {
+	return {
+		hours: millisecondsToHours(durationMs),
+		minutes: millisecondsToMinutes(durationMs) % 60,
+		seconds: millisecondsToSeconds(durationMs) % 60,
+	};
+}
+
+/** "2:31" or "1:02:31". */
+export function formatClockTime(durationMs: number): string {
+	const { hours, minutes, seconds } = splitDuration(Math.max(0, durationMs));
+	const padNumber = (value: number) => String(value).padStart(2, "0");
+	return hours > 0
+		? `${hours}:${padNumber(minutes)}:${padNumber(seconds)}`
+		: `${minutes}:${padNumber(seconds)}`;
+}
+
+/** "48 sec", "42 min" or "1 hr 5 min". */
+export function formatDuration(durationMs: number): string {
+	const { hours, minutes, seconds } = splitDuration(durationMs);
+	const minutesText = t("common.minutes", { value: minutes });
+	if (hours > 0)
+		return `${t("common.hours", { value: hours })} ${minutesText}`;
+	return minutes > 0 ? minutesText : t("common.seconds", { value: seconds });
+}
+
+/** Decimal units with three significant digits: "17.7 kB", "1 GB". */
+export function formatBytes(byteCount: number): string {
+	const rounded = Number(byteCount.toPrecision(3));
+	const exponent = Math.floor(Math.log10(Math.max(1, rounded)) / 3);
+	return `${rounded / 1000 ** exponent} ${BYTE_UNITS[exponent]}`;
+}
+
+/** Joins the facts that are present: "2019 · 10 songs". */
+export function formatFacts(
+	...facts: (string | number | null | undefined | false)[]
+): string {
+	return facts.filter(Boolean).join(" · ");
+}
+
+/** A sentence for users. Only the server's own messages are passed on. */
+export function formatError(error: unknown): string {
+	if (!(error instanceof ApiError)) return t("common.errors.unexpected");
+	return error.code === "unreachable"
+		? t("common.errors.unreachable")
+		: error.message;
+}

@@ -1,0 +1,32 @@
+import { availableParallelism } from "node:os";
+import { getLaunchOptions } from "@cratewell/test/support/chromium";
+import { defineConfig } from "@playwright/test";
+
+// A test runs at phone size. Tag it @desktop to run it wide instead, or @responsive to run it at both sizes.
+export default defineConfig({
+	testDir: "test/browser",
+	testIgnore: "**/*.long.spec.ts",
+	timeout: 120_000,
+	expect: { timeout: 20_000 },
+	fullyParallel: true,
+	forbidOnly: true,
+	workers: Math.max(2, Math.min(availableParallelism() - 1, 4)),
+	reporter: "list",
+	use: {
+		launchOptions: getLaunchOptions(),
+		actionTimeout: 20_000,
+		screenshot: "only-on-failure",
+	},
+	projects: [
+		{
+			name: "phone",
+			grepInvert: /@desktop/,
+			use: { viewport: { width: 390, height: 844 }, hasTouch: true },
+		},
+		{
+			name: "desktop",
+			grep: /@desktop|@responsive/,
+			use: { viewport: { width: 1440, height: 900 } },
+		},
+	],
+});
