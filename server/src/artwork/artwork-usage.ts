@@ -1,6 +1,7 @@
 import { and, eq, exists, isNull, ne, not, sql } from "drizzle-orm";
 import { artworks } from "../database/schema/artworks";
 import { tracks } from "../database/schema/tracks";
+import { matchesAnyId } from "../database/sql-expressions";
 import type { LockedAccount } from "../user/account-lock.service";
 import { adjustUsage } from "../user/usage";
 
@@ -13,7 +14,9 @@ export async function updateArtworkUsage(
 	artworkKeys: Iterable<string | null | undefined>,
 ): Promise<number> {
 	const { transaction, account } = locked;
-	const keys = [...new Set(artworkKeys)].filter(Boolean);
+	const keys = [...new Set(artworkKeys)].filter(
+		(key) => typeof key === "string",
+	);
 	if (keys.length === 0) return 0;
 	const isInUse = exists(
 		transaction
@@ -31,7 +34,7 @@ export async function updateArtworkUsage(
 		.set({ isCounted: not(artworks.isCounted), lastUsedAt: sql`now()` })
 		.where(
 			and(
-				sql`${artworks.key} = ANY(${sql.param(keys)}::uuid[])`,
+				matchesAnyId(artworks.key, keys),
 				eq(artworks.userId, account.id),
 				ne(artworks.isCounted, isInUse),
 			),
