@@ -10,7 +10,6 @@ import { ParserPool } from "../parser/parser-pool";
 import { Storage } from "../storage/storage";
 import { getAudioKey, getTrackPrefix } from "../storage/storage-keys";
 import { TranscodeService } from "../transcode/transcode.service";
-import { UploadNotFoundException } from "../upload/upload.exceptions";
 import { UploadStateService } from "../upload/upload-state.service";
 import { ingestJob } from "./ingest.job";
 import {
@@ -42,12 +41,7 @@ export class IngestService implements OnModuleInit {
 	}
 
 	async ingestUpload(uploadId: string, attempt: JobAttempt): Promise<void> {
-		const upload = await this.uploadStateService
-			.getUploadRow(uploadId)
-			.catch((error) => {
-				if (error instanceof UploadNotFoundException) return null;
-				throw error;
-			});
+		const upload = await this.uploadStateService.findUpload(uploadId);
 		if (upload?.status !== "processing") return;
 		try {
 			const processed = await this.storage.withLocalFile(
