@@ -30,7 +30,8 @@ function runFfmpeg(sections: Section[], outputArguments: string[]) {
 export async function measureReplayGain(sections: Section[]): Promise<string> {
 	const { stderr } = await runFfmpeg(sections, [
 		"-af",
-		"replaygain",
+		// The filter takes stereo, and the default upmix would lower each channel by 3 dB.
+		"pan=stereo|c0=c0|c1=c0,replaygain",
 		"-f",
 		"null",
 		"-",
