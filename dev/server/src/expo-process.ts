@@ -51,7 +51,7 @@ export async function startExpoProcess(
 				EXPO_OFFLINE: "1",
 				EXPO_NO_TELEMETRY: "1",
 				// Bonjour listens on every interface, even with --localhost.
-				EXPO_UNSTABLE_BONJOUR: lanAddress ? "1" : "0",
+				EXPO_UNSTABLE_BONJOUR: "0",
 				EXPO_PUBLIC_SERVER_URL: getPublicApiUrl(settings),
 				REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
 			},
