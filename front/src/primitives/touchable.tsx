@@ -54,8 +54,20 @@ export function Touchable({
 		onContextMenu?.(event);
 	}
 
+	// react-native-web presses only buttons with Space, but toggles need it too.
+	function toggleOnSpace(event: GestureResponderEvent) {
+		if (Reflect.get(event.nativeEvent, "key") !== " ") return;
+		event.preventDefault();
+		onPress?.(event);
+	}
+
 	// react-native-web forwards these to the DOM. React Native ignores them.
-	const webProps = { href, onContextMenu: onContextMenu && openContextMenu };
+	const webProps = {
+		href,
+		onKeyDown:
+			props["aria-checked"] === undefined ? undefined : toggleOnSpace,
+		onContextMenu: onContextMenu && openContextMenu,
+	};
 
 	return (
 		<Pressable
