@@ -14,7 +14,7 @@ import { createMemoryDevice } from "./memory-device";
 
 type LibraryApi = Api["library"];
 
-export interface LibraryRequest {
+interface LibraryRequest {
 	name: keyof LibraryApi;
 	parameters: unknown[];
 	/** Sends the request to the server. */

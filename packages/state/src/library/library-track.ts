@@ -24,12 +24,12 @@ export function convertToLibraryTracks(
 			: artist;
 		const artists =
 			albumArtist === artist ? artist : `${artist} ${albumArtist}`;
-		return {
-			...track,
+		// V8 gives each result of a spread with added keys its own shape, which slows every later read.
+		return Object.assign({}, track, {
 			titleSortKey: createSortKey(title),
 			artistSortKey: getNameSortKey(artist),
 			albumSortKey: getNameSortKey(album),
 			searchText: createSearchText(title, artists, album),
-		};
+		});
 	});
 }

@@ -70,6 +70,14 @@ describe("search", () => {
 		});
 	});
 
+	it("matches a single letter only at the start of a word", async () => {
+		const { library, trackIds } = await launchOfflineLibrary([
+			{ title: "Blue Sky" },
+			{ title: "Mist" },
+		]);
+		expect(library.search.getResults("s").trackIds).toEqual([trackIds[0]]);
+	});
+
 	it("finds nothing for a blank query", async () => {
 		const { library } = await launchOfflineLibrary([{}]);
 		expect(library.search.getResults("  ").trackIds).toEqual([]);

@@ -4,7 +4,7 @@ import type { Albums } from "./albums";
 import type { Artists } from "./artists";
 import type { LibraryState } from "./library-state";
 import type { Playlists } from "./playlists";
-import { findMatches, type Searchable } from "./search-ranking";
+import { type Searchable, SearchIndex } from "./search-index";
 import type { Collection } from "./views/collection";
 import { SortedList } from "./views/sorted-list";
 
@@ -16,29 +16,30 @@ export interface SearchResults {
 	playlistIds: readonly string[];
 }
 
-type SearchIndex = Record<
+type SearchIndexes = Record<
 	"tracks" | "albums" | "artists" | "playlists",
-	readonly Searchable[]
+	SearchIndex
 >;
 
 function createIndexAtom<Item extends Searchable>(
 	state: LibraryState,
 	getCollection: () => Collection<Item>,
-): Atom<readonly Searchable[]> {
+): Atom<SearchIndex> {
 	let list: SortedList<Item> | undefined;
-	return state.createAtom(() => {
+	const itemsAtom = state.createAtom(() => {
 		list ??= new SortedList(getCollection(), {
 			compareItems: (left, right) =>
 				compareText(left.searchText, right.searchText),
 		});
 		return list.getItems();
 	});
+	return atom((get) => new SearchIndex(get(itemsAtom)));
 }
 
 /** Searches the local copy, ignoring case, accents and punctuation. */
 export class Search {
 	private readonly state: LibraryState;
-	private readonly indexAtom: Atom<SearchIndex>;
+	private readonly indexesAtom: Atom<SearchIndexes>;
 
 	constructor(
 		state: LibraryState,
@@ -52,28 +53,28 @@ export class Search {
 		const artistsAtom = createIndexAtom(state, () =>
 			sources.artists.getCollection(),
 		);
-		this.indexAtom = atom((get) => ({
+		this.indexesAtom = atom((get) => ({
 			tracks: get(tracksAtom),
 			albums: get(albumsAtom),
 			artists: get(artistsAtom),
-			playlists: get(sources.playlists.listAtom),
+			playlists: new SearchIndex(get(sources.playlists.listAtom)),
 		}));
 	}
 
 	/** Call it when the search field gains focus, so that the first keystroke does not build the index. */
 	prepareIndex(): void {
-		this.state.context.store.get(this.indexAtom);
+		this.state.context.store.get(this.indexesAtom);
 	}
 
 	/** Returns results that follow the library. Each call creates an atom, so memoize it by `query`. */
 	createResultsAtom(query: string): Atom<SearchResults> {
 		return atom((get) => {
-			const index = query.trim() ? get(this.indexAtom) : undefined;
+			const indexes = query.trim() ? get(this.indexesAtom) : undefined;
 			return {
-				trackIds: findMatches(index?.tracks ?? [], query),
-				albumIds: findMatches(index?.albums ?? [], query),
-				artistIds: findMatches(index?.artists ?? [], query),
-				playlistIds: findMatches(index?.playlists ?? [], query),
+				trackIds: indexes?.tracks.findMatches(query) ?? [],
+				albumIds: indexes?.albums.findMatches(query) ?? [],
+				artistIds: indexes?.artists.findMatches(query) ?? [],
+				playlistIds: indexes?.playlists.findMatches(query) ?? [],
 			};
 		});
 	}

@@ -6,7 +6,7 @@ interface Column {
 }
 
 /**
- * Records of one shape, stored by column with each distinct value once. That is a third of the size
+ * Records of one shape, stored by column with each distinct value once. That is under half the size
  * of a JSON array, and decoded records share their strings.
  */
 export interface RecordTable<Item> {

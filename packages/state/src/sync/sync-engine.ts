@@ -43,31 +43,31 @@ export class SyncEngine {
 	/** Loads the local copy, then keeps it in sync until the session ends. */
 	startSync(): void {
 		const { platform, store, connectivity, signal } = this.context;
-		const resumeSync = () => {
-			// A connection that was opened before a suspension or a network change may be dead.
-			this.puller.abortPoll();
-			this.pushTask.suggestRun();
-			this.puller.task.suggestRun();
-		};
-		unsubscribeOnAbort(signal, platform.onForeground(resumeSync));
-		unsubscribeOnAbort(
-			signal,
-			store.sub(connectivity.isOnlineAtom, () => {
-				if (store.get(connectivity.isOnlineAtom)) resumeSync();
+		const isOnline = () => store.get(connectivity.isOnlineAtom);
+		// A long poll that was opened before a suspension or a network change may be dead.
+		const subscriptions = [
+			platform.onForeground(() => {
+				this.puller.abortPoll();
+				this.syncNow();
 			}),
-		);
-		// The instance that made an edit may close before it has sent it.
-		unsubscribeOnAbort(
-			signal,
-			platform.instances.onMessage(this.localCopy.channelName, () =>
-				this.pushTask.suggestRun(),
-			),
-		);
-
-		new BackgroundTask(this.context, "library-load", () =>
+			store.sub(connectivity.isOnlineAtom, () => {
+				if (!isOnline()) return;
+				this.puller.abortPoll();
+				this.pushTask.suggestRun();
+				this.puller.task.suggestRun();
+			}),
+			// The instance that made an edit may close before it has sent it.
+			platform.instances.onMessage(this.localCopy.channelName, () => {
+				if (isOnline()) this.pushTask.suggestRun();
+			}),
+		];
+		for (const unsubscribe of subscriptions)
+			unsubscribeOnAbort(signal, unsubscribe);
+		const loadTask = new BackgroundTask(this.context, "library-load", () =>
 			this.localCopy.readStorage(),
-		).requestRun();
-		this.pushOutbox();
+		);
+		for (const task of [loadTask, this.pushTask, this.puller.task])
+			task.requestRun();
 		this.puller.startPolling();
 	}
 

@@ -88,6 +88,8 @@ export class SortedList<Item extends Identified> {
 	/** For each id whose position is outdated, the version by which it is listed. */
 	private readonly outdatedItems = new Map<string, Item | undefined>();
 	private items: Item[];
+	/** The ids of `items`. Replaced on each change, because callers hold it. */
+	private ids: string[];
 	private idList?: IdList;
 
 	constructor(source: Collection<Item>, order: ListOrder<Item>) {
@@ -100,6 +102,7 @@ export class SortedList<Item extends Identified> {
 		this.items = (includesItem ? items.filter(includesItem) : items).sort(
 			this.compareItems,
 		);
+		this.ids = this.items.map(({ id }) => id);
 		source.onChange((changes) => {
 			for (const change of changes) this.recordChange(change);
 		});
@@ -109,7 +112,7 @@ export class SortedList<Item extends Identified> {
 		const items = this.getItems();
 		const { getSectionKey } = this.order;
 		this.idList ??= {
-			ids: items.map(({ id }) => id),
+			ids: this.ids,
 			sections: getSectionKey ? findSections(items, getSectionKey) : [],
 		};
 		return this.idList;
@@ -121,26 +124,40 @@ export class SortedList<Item extends Identified> {
 		const addedItems = [...this.outdatedItems.keys()].flatMap(
 			(id) => this.filterItem(this.source.getItem(id)) ?? [],
 		);
-		this.items =
-			this.outdatedItems.size > MAX_SPLICE_COUNT
-				? this.items
-						.filter(({ id }) => !this.outdatedItems.has(id))
-						.concat(addedItems)
-						.sort(this.compareItems)
-				: this.spliceItems(addedItems);
+		if (this.outdatedItems.size > MAX_SPLICE_COUNT)
+			this.mergeItems(addedItems);
+		else this.spliceItems(addedItems);
 		this.outdatedItems.clear();
 		this.idList = undefined;
 		return this.items;
 	}
 
-	private spliceItems(addedItems: Item[]): Item[] {
+	private mergeItems(addedItems: Item[]): void {
+		this.items = this.items
+			.filter(({ id }) => !this.outdatedItems.has(id))
+			.concat(addedItems)
+			.sort(this.compareItems);
+		this.ids = this.items.map(({ id }) => id);
+	}
+
+	private spliceItems(addedItems: Item[]): void {
 		const items = this.items.slice();
+		const ids = this.ids.slice();
 		const findIndex = (item: Item) =>
 			findBoundary(items, (other) => this.compareItems(other, item) < 0);
-		for (const item of this.outdatedItems.values())
-			if (item) items.splice(findIndex(item), 1);
-		for (const item of addedItems) items.splice(findIndex(item), 0, item);
-		return items;
+		for (const item of this.outdatedItems.values()) {
+			if (!item) continue;
+			const index = findIndex(item);
+			items.splice(index, 1);
+			ids.splice(index, 1);
+		}
+		for (const item of addedItems) {
+			const index = findIndex(item);
+			items.splice(index, 0, item);
+			ids.splice(index, 0, item.id);
+		}
+		this.items = items;
+		this.ids = ids;
 	}
 
 	private recordChange(change: Change<Item>): void {
