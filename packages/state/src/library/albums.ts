@@ -1,8 +1,8 @@
-import { compareText } from "@cratewell/models/compare";
 import type { Track } from "@cratewell/models/track";
 import type { Atom } from "jotai/vanilla";
 import { type Album, createAlbumGrouping } from "./album";
 import type { LibraryState } from "./library-state";
+import { compareByTitle } from "./library-track";
 import { createListAtomGetter, type ListAtomGetter } from "./list-atoms";
 import { memoizeByKey } from "./memoize-by-key";
 import { createShortId } from "./text-keys";
@@ -11,13 +11,6 @@ import { createGroupCollection } from "./views/group-collection";
 import type { SortRule } from "./views/sort-rule";
 
 export type AlbumSort = "title" | "artist" | "year" | "recentlyAdded";
-
-function compareByTitle(left: Album, right: Album): number {
-	return (
-		compareText(left.titleSortKey, right.titleSortKey) ||
-		compareText(left.artistSortKey, right.artistSortKey)
-	);
-}
 
 const SORT_RULES: Record<AlbumSort, SortRule<Album>> = {
 	title: {

@@ -1,3 +1,4 @@
+import { compareText } from "@cratewell/models/compare";
 import type { Track } from "@cratewell/models/track";
 import { memoizeByKey } from "./memoize-by-key";
 import { createSearchText, createSortKey, foldText } from "./text-keys";
@@ -8,6 +9,15 @@ export interface LibraryTrack extends Track {
 	artistSortKey: string;
 	albumSortKey: string;
 	searchText: string;
+}
+
+type Titled = Pick<LibraryTrack, "titleSortKey" | "artistSortKey">;
+
+export function compareByTitle(left: Titled, right: Titled): number {
+	return (
+		compareText(left.titleSortKey, right.titleSortKey) ||
+		compareText(left.artistSortKey, right.artistSortKey)
+	);
 }
 
 export function convertToLibraryTracks(

@@ -6,7 +6,7 @@ import {
 import type { Atom } from "jotai/vanilla";
 import { compareInAlbumOrder } from "./album";
 import type { LibraryState } from "./library-state";
-import type { LibraryTrack } from "./library-track";
+import { compareByTitle, type LibraryTrack } from "./library-track";
 import { createListAtomGetter, type ListAtomGetter } from "./list-atoms";
 import { memoizeByKey } from "./memoize-by-key";
 import type { SortRule } from "./views/sort-rule";
@@ -26,13 +26,6 @@ function compareByAlbum(left: LibraryTrack, right: LibraryTrack): number {
 		? compareInAlbumOrder(left, right)
 		: compareText(left.albumSortKey, right.albumSortKey) ||
 				compareText(left.albumKey, right.albumKey);
-}
-
-function compareByTitle(left: LibraryTrack, right: LibraryTrack): number {
-	return (
-		compareText(left.titleSortKey, right.titleSortKey) ||
-		compareText(left.artistSortKey, right.artistSortKey)
-	);
 }
 
 const SORT_RULES: Record<SongSort, SortRule<LibraryTrack>> = {

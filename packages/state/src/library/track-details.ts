@@ -1,3 +1,4 @@
+import { hasErrorCode } from "@cratewell/api/api-error";
 import type { TrackDetail } from "@cratewell/models/track";
 import { type Atom, atom } from "jotai/vanilla";
 import { unsubscribeOnAbort } from "../store";
@@ -23,6 +24,8 @@ export class TrackDetails {
 	readonly getDetailAtom: (trackId: string) => Atom<DetailState>;
 	private readonly state: LibraryState;
 	private readonly observedIds = new Set<string>();
+	/** The tracks to fetch again after a reconnect. */
+	private readonly retryIds = new Set<string>();
 	private readonly getCacheAtom = memoizeByKey((_trackId: string) =>
 		atom<DetailCache>({}),
 	);
@@ -54,9 +57,10 @@ export class TrackDetails {
 		unsubscribeOnAbort(
 			signal,
 			store.sub(connectivity.isOnlineAtom, () => {
-				if (store.get(connectivity.isOnlineAtom))
-					for (const trackId of this.observedIds)
-						this.refreshDetail(trackId);
+				if (!store.get(connectivity.isOnlineAtom)) return;
+				const trackIds = [...this.retryIds];
+				this.retryIds.clear();
+				this.reloadStoredDetails(trackIds).catch(reportError);
 			}),
 		);
 	}
@@ -126,6 +130,9 @@ export class TrackDetails {
 				...cache,
 				hasFailed: true,
 			}));
+			// Each internal error causes a reconnect, so retrying it then would never pause.
+			if (!hasErrorCode(error, "internal_error"))
+				this.retryIds.add(trackId);
 			reportUnexpectedError(context, error);
 		});
 	}

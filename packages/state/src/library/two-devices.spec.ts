@@ -191,6 +191,15 @@ describe("lyrics", () => {
 		});
 	});
 
+	it("load by themselves after a reconnect", async () => {
+		const { phone, trackId } = await launchWithLyrics();
+		const app = await restartOffline(phone);
+		await waitForDetail(app, trackId, { status: "unavailable" });
+		app.device.isOffline = false;
+		app.context.connectivity.setReachability(false);
+		await waitForDetail(app, trackId, { lyrics: "First" });
+	});
+
 	it("follow another device's edit", async () => {
 		const { phone, laptop, trackId } = await launchWithLyrics();
 		await waitForDetail(phone, trackId, { lyrics: "First" });

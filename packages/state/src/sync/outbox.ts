@@ -36,7 +36,7 @@ function compareEntries(left: OutboxEntry, right: OutboxEntry): number {
  * no lock. The other methods that touch storage need LocalCopy's.
  */
 export class Outbox {
-	/** In the order of sending. Replaced on each change. */
+	/** Oldest first. Replaced on each change. */
 	entries: readonly OutboxEntry[] = [];
 	readonly images = new Map<string, PendingImage>();
 	private readonly context: AccountContext;
@@ -54,8 +54,8 @@ export class Outbox {
 		image?: PendingImage,
 	): Promise<void> {
 		const writes: [string, unknown][] = [];
-		const newEntries = operations.map((operation) => {
-			const entry = this.createEntry(operation);
+		const newEntries = this.createEntries(operations);
+		for (const entry of newEntries) {
 			const imageId = getImageId(entry);
 			if (imageId && image) {
 				this.images.set(imageId, image);
@@ -63,9 +63,8 @@ export class Outbox {
 			}
 			writes.push([ENTRY_PREFIX + entry.id, entry]);
 			this.unsavedIds.add(entry.id);
-			this.entries = this.entries.concat(entry);
-			return entry;
-		});
+		}
+		this.entries = this.entries.concat(newEntries);
 		try {
 			await this.context.storage.writeEntries(writes);
 		} catch (error) {
@@ -132,14 +131,14 @@ export class Outbox {
 		);
 		for (const entry of this.entries) {
 			const key = ENTRY_PREFIX + entry.id;
-			// Views compare entries by identity, so an unchanged one keeps its object.
+			// Keeps an entry that is still being written, and the object of an unchanged one.
 			if ((entriesByKey.get(key) ?? entry).status === entry.status)
 				entriesByKey.set(key, entry);
 		}
 		this.entries = [...entriesByKey.values()].sort(compareEntries);
 	}
 
-	private createEntry(operation: Operation): OutboxEntry {
+	private createEntries(operations: Operation[]): OutboxEntry[] {
 		const { clock, platform } = this.context;
 		const lastEntry = this.entries[this.entries.length - 1];
 		// An edit must beat everything that the user saw when making it, even if the clock was set back.
@@ -154,13 +153,13 @@ export class Outbox {
 			Date.parse(clock.createStamp()),
 			seenUntilMs + 1,
 		);
-		return {
+		return operations.map((operation, index) => ({
 			id: platform.createId(),
-			sequence: (lastEntry?.sequence ?? 0) + 1,
-			stamp: new Date(stampMs).toISOString(),
+			sequence: (lastEntry?.sequence ?? 0) + 1 + index,
+			stamp: new Date(stampMs + index).toISOString(),
 			operation,
 			status: "pending",
-		};
+		}));
 	}
 
 	private removeFromMemory(entries: readonly OutboxEntry[]): void {

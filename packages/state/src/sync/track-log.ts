@@ -22,7 +22,7 @@ interface StoredSegment extends Omit<Segment, "tracks"> {
 	tracks: RecordTable<LibraryTrack>;
 }
 
-export interface Compaction {
+interface Compaction {
 	segments: Segment[];
 	/** The segments that `segments` replace, oldest first. */
 	obsoleteKeys: string[];
