@@ -1,4 +1,4 @@
-import { execa } from "execa";
+import { assertFfmpegInstalled } from "@cratewell/server/process/assert-ffmpeg";
 import getPort from "get-port";
 import { DatabaseError } from "pg";
 import {
@@ -50,9 +50,9 @@ export async function prepareDatabase(): Promise<void> {
 }
 
 export async function warnIfFfmpegMissing(): Promise<void> {
-	const { failed } = await execa("ffmpeg", ["-version"], { reject: false });
-	if (failed)
+	await assertFfmpegInstalled().catch((error: Error) =>
 		console.warn(
-			"Warning: ffmpeg is not on PATH. The demo library plays without it, but files that need converting, such as ALAC and AIFF, will fail.",
-		);
+			`Warning: ${error.message} The demo library plays without it, but ALAC and AIFF uploads will fail.`,
+		),
+	);
 }
