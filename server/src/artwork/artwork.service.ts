@@ -1,6 +1,5 @@
 import { hash, randomUUID } from "node:crypto";
 import { artworkSizeSchema } from "@cratewell/models/artwork";
-import { fitsQuota } from "@cratewell/models/plan";
 import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
 import { SignInRequiredException } from "../auth/auth.exceptions";
@@ -10,8 +9,6 @@ import { ParserFailedException, ParserPool } from "../parser/parser-pool";
 import { Storage } from "../storage/storage";
 import { getArtworkPrefix, getImageKey } from "../storage/storage-keys";
 import { AccountLockService } from "../user/account-lock.service";
-import { QuotaExceededException } from "../user/usage";
-import { UserService } from "../user/user.service";
 import { UnreadableImageException } from "./artwork.exceptions";
 
 const RENDER_TIMEOUT_MS = 45_000;
@@ -27,7 +24,6 @@ export class ArtworkService {
 		private readonly database: Database,
 		private readonly parserPool: ParserPool,
 		private readonly storage: Storage,
-		private readonly userService: UserService,
 	) {
 		this.findQuery = database.orm
 			.select({ key: artworks.key, isCounted: artworks.isCounted })
@@ -77,9 +73,6 @@ export class ArtworkService {
 		contentHash: string,
 		image: Buffer,
 	): Promise<string> {
-		// Only saves work: the transaction that counts the cover checks again under the lock.
-		if (!fitsQuota(await this.userService.getUser(userId), image.length))
-			throw new QuotaExceededException();
 		const { images, ...description } = await this.parserPool
 			.runTask("renderArtwork", [image], RENDER_TIMEOUT_MS)
 			.catch((error) => {

@@ -68,12 +68,11 @@ export class IngestService implements OnModuleInit {
 			[path, fileName, probeTimeoutMs],
 			timeoutMs,
 		);
-		const { format, playableFormat, durationMs } = fields;
 		const playableCopy =
-			playableFormat === format
+			fields.playableFormat === fields.format
 				? null
 				: await this.transcodeService.convertAudio(
-						{ path, format, durationMs },
+						{ ...fields, path },
 						{
 							copy: "playable",
 							fileKey: getAudioKey(userId, id, "playable"),

@@ -10,6 +10,9 @@ export interface FfmpegInput {
 	format: AudioFormat;
 }
 
+/** The lowest rate that all browsers and phones play. */
+export const MIN_PLAYABLE_SAMPLE_RATE = 8_000;
+
 const DEMUXERS: Record<AudioFormat, string> = {
 	mp3: "mp3",
 	aac: "aac",

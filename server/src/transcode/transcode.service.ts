@@ -3,10 +3,15 @@ import { createReadStream } from "node:fs";
 import { mkdtemp, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import type { Track } from "@cratewell/models/track";
 import { Injectable } from "@nestjs/common";
 import type { AudioCopyRow } from "../database/schema/audio-copies";
 import { Storage } from "../storage/storage";
-import { type FfmpegInput, runFfmpeg } from "./ffmpeg";
+import {
+	type FfmpegInput,
+	MIN_PLAYABLE_SAMPLE_RATE,
+	runFfmpeg,
+} from "./ffmpeg";
 
 export const SMALL_COPY_BITRATE = 96_000;
 const BASE_TIMEOUT_MS = 120_000;
@@ -40,18 +45,22 @@ export class TranscodeService {
 
 	/** Converts the first audio stream of `input`, and stores the result under `fileKey`. */
 	async convertAudio(
-		input: FfmpegInput & { durationMs: number },
+		input: FfmpegInput & Pick<Track, "durationMs" | "sampleRate">,
 		{ copy, fileKey }: Pick<AudioCopyRow, "copy" | "fileKey">,
 		signal: AbortSignal,
 	): Promise<ConvertedAudio> {
 		// Not a pipe: both muxers seek back to complete their header.
 		const directory = await mkdtemp(join(tmpdir(), "cratewell-transcode-"));
 		const outputPath = join(directory, "output");
+		const needsResampling =
+			input.sampleRate !== null &&
+			input.sampleRate < MIN_PLAYABLE_SAMPLE_RATE;
 		const outputArguments = [
 			["-map", "0:a:0"],
 			["-map_metadata", "-1"],
 			["-map_chapters", "-1"],
 			...ENCODER_ARGUMENTS[copy],
+			needsResampling ? ["-ar", String(MIN_PLAYABLE_SAMPLE_RATE)] : [],
 			["-nostdin", `file:${outputPath}`],
 		].flat();
 		try {

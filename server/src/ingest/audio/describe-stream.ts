@@ -1,4 +1,5 @@
 import type { IFormat } from "music-metadata";
+import { MIN_PLAYABLE_SAMPLE_RATE } from "../../transcode/ffmpeg";
 import { UnsupportedFormatException } from "../ingest.exceptions";
 import type { AudioStream } from "./audio-stream";
 import type { Container } from "./container";
@@ -65,7 +66,8 @@ function describeWav(
 	const isOrdinary =
 		PCM_CODECS.includes(codec) &&
 		PCM_BIT_DEPTHS.includes(bitsPerSample) &&
-		header.bitrate === bitrate;
+		header.bitrate === bitrate &&
+		sampleRate >= MIN_PLAYABLE_SAMPLE_RATE;
 	// music-metadata prefers the `fact` chunk, which editors leave stale.
 	const duration = ((chunks.get("data")?.length ?? 0) * 8) / bitrate;
 	return isOrdinary

@@ -7,6 +7,8 @@ export interface FrameHeader {
 }
 
 const HEADER_BYTES = 7;
+const MAX_XING_END_OFFSET = 42;
+const LAME_DELAY_OFFSET = 141;
 const MPEG1_KBPS = [
 	0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320,
 ];
@@ -74,4 +76,18 @@ export function parseFrameHeader(
 	if ((syncAndLayer & 0xfff6) === 0xfff0)
 		return parseAdtsHeader(bits, bytes.readUInt32BE(offset + 3));
 	return null;
+}
+
+/** Counts the samples that players skip, from a file's first frame: a Xing frame, and the encoder's delay and padding. */
+export function countSilentSamples(frame: FrameHeader, bytes: Buffer): number {
+	const xingOffset = bytes
+		.toString("latin1", 0, MAX_XING_END_OFFSET)
+		.search(/Xing|Info/);
+	if (frame.format !== "mp3" || xingOffset === -1) return 0;
+	const fieldOffset = xingOffset + LAME_DELAY_OFFSET;
+	if (fieldOffset + 3 > frame.byteLength) return frame.sampleCount;
+	const delayAndPadding = bytes.readUIntBE(fieldOffset, 3);
+	return (
+		frame.sampleCount + (delayAndPadding >>> 12) + (delayAndPadding & 0xfff)
+	);
 }

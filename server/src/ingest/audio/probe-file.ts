@@ -2,6 +2,7 @@ import type { AudioFormat, Chapter } from "@cratewell/models/track";
 import { z } from "zod";
 import {
 	type FfmpegInput,
+	MIN_PLAYABLE_SAMPLE_RATE,
 	runFfmpeg,
 	UnreadableAudioException,
 } from "../../transcode/ffmpeg";
@@ -63,8 +64,15 @@ function getFormat(containerFormat: AudioFormat, codec: string): AudioFormat {
 	);
 }
 
-function isPlayable(format: AudioFormat, codec: string): boolean {
-	if (format === "wav") return PLAYABLE_WAV_CODEC.test(codec);
+function isPlayable(
+	format: AudioFormat,
+	{ codec_name, sample_rate }: ProbedStream,
+): boolean {
+	if (format === "wav")
+		return (
+			PLAYABLE_WAV_CODEC.test(codec_name) &&
+			sample_rate >= MIN_PLAYABLE_SAMPLE_RATE
+		);
 	return format !== "alac" && format !== "aiff";
 }
 
@@ -114,7 +122,7 @@ export async function probeFile(
 	return {
 		stream: {
 			format,
-			playableFormat: isPlayable(format, codec) ? format : "flac",
+			playableFormat: isPlayable(format, audio) ? format : "flac",
 			codec: LINEAR_PCM_CODEC.test(codec) ? "PCM" : codec.toUpperCase(),
 			durationMs: durationSeconds * 1000,
 			sampleRate: audio.sample_rate,

@@ -1,7 +1,11 @@
 import { UnsupportedFormatException } from "../ingest.exceptions";
 import type { AudioStream } from "./audio-stream";
 import { type FileReader, readBytes } from "./file-reader";
-import { type FrameHeader, parseFrameHeader } from "./frame-header";
+import {
+	countSilentSamples,
+	type FrameHeader,
+	parseFrameHeader,
+} from "./frame-header";
 
 const BLOCK_BYTES = 1024 * 1024;
 /** Holds the frames that confirm a header at the end of a block. */
@@ -10,6 +14,8 @@ const LOOKAHEAD_BYTES = 32 * 1024;
 const MAX_GAP_BYTES = 16 * BLOCK_BYTES;
 /** Any data has bytes that look like one header, but only audio has this many in a row. */
 const CONFIRMING_FRAME_COUNT = 3;
+/** Browsers search this far for the first frame. */
+const MAX_PLAYABLE_LEADING_BYTES = 64 * 1024;
 
 function isSameStream(
 	frame: FrameHeader,
@@ -44,8 +50,10 @@ export async function scanFrames(
 ): Promise<AudioStream> {
 	let lastFrame: FrameHeader | null = null;
 	let durationSeconds = 0;
+	let silentSeconds = 0;
 	let audioBytes = 0;
 	let gapBytes = 0;
+	let leadingBytes = 0;
 	let position = startOffset;
 	while (position < reader.fileInfo.size && gapBytes < MAX_GAP_BYTES) {
 		const block = await readBytes(
@@ -62,6 +70,12 @@ export async function scanFrames(
 				frame &&
 				(isContinuation || startsFrameSequence(block, offset, frame))
 			) {
+				if (!lastFrame) {
+					leadingBytes = gapBytes;
+					silentSeconds =
+						countSilentSamples(frame, block.subarray(offset)) /
+						frame.sampleRate;
+				}
 				lastFrame = frame;
 				durationSeconds += frame.sampleCount / frame.sampleRate;
 				audioBytes += frame.byteLength;
@@ -81,9 +95,10 @@ export async function scanFrames(
 	const { format, sampleRate, channelCount } = lastFrame;
 	return {
 		format,
-		playableFormat: format,
+		playableFormat:
+			leadingBytes < MAX_PLAYABLE_LEADING_BYTES ? format : "flac",
 		codec: format.toUpperCase(),
-		durationMs: durationSeconds * 1000,
+		durationMs: (durationSeconds - silentSeconds) * 1000,
 		sampleRate,
 		bitDepth: null,
 		channelCount,

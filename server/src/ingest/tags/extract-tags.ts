@@ -106,10 +106,12 @@ export async function extractTags(
 		container,
 	);
 	const { vorbis, iTunes, APEv2, exif: riffInfo, ID3v1 } = native;
+	// The `date` box of a voice memo is the file's creation time, not a tag.
+	const mp4Tags = iTunes?.filter(({ id }) => id !== "date");
 	return {
 		tagBlocks: [
 			vorbis,
-			iTunes,
+			mp4Tags,
 			...id3Blocks,
 			APEv2,
 			riffInfo,
