@@ -1,6 +1,12 @@
 import which from "which";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell opens pages in about half the time.
+const EXECUTABLE_NAMES = [
+	"chromium-headless-shell",
+	"chromium",
+	"chromium-browser",
+	"google-chrome",
+];
 
 function findChromium(): string {
 	const path =
