@@ -7,6 +7,7 @@ import { getDefaultStore } from "jotai";
 import { use } from "react";
 import { reportError } from "./diagnostics/report-error";
 import { ClientContext } from "./hooks/use-client";
+import { createAudioOutput } from "./platform/audio/audio-output";
 import { createPlatform } from "./platform/create-platform";
 import { configureTranslations } from "./translations/configure-translations";
 
@@ -29,6 +30,7 @@ export function startApp({ serverUrl }: AppServices): void {
 	const clientPromise = startClient({
 		store: getDefaultStore(),
 		platform: createPlatform(serverUrl),
+		audioOutput: createAudioOutput(),
 		signal: new AbortController().signal,
 		reportError,
 	});

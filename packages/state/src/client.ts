@@ -5,6 +5,8 @@ import {
 	loadDeviceContext,
 } from "./device/device-context";
 import { LibraryEngine } from "./library/library-engine";
+import type { AudioOutput } from "./player/audio-output";
+import { PlayerEngine } from "./player/player-engine";
 import type { AccountContext } from "./session/account-context";
 import { SessionEngine } from "./session/session-engine";
 
@@ -12,6 +14,7 @@ import { SessionEngine } from "./session/session-engine";
 export interface Account extends AccountContext {
 	library: LibraryEngine;
 	artwork: ArtworkEngine;
+	player: PlayerEngine;
 }
 
 export interface Client {
@@ -19,17 +22,30 @@ export interface Client {
 	session: SessionEngine<Account>;
 }
 
-function startAccount(context: AccountContext): Account {
+interface ClientOptions extends DeviceOptions {
+	/** Outlives accounts: each account's player takes it over. */
+	audioOutput: AudioOutput;
+}
+
+function startAccount(
+	context: AccountContext,
+	options: ClientOptions,
+): Account {
 	const library = new LibraryEngine(context);
 	const artwork = new ArtworkEngine(context, library);
-	return { ...context, library, artwork };
+	const player = new PlayerEngine(context, {
+		library,
+		artwork,
+		output: options.audioOutput,
+	});
+	return { ...context, library, artwork, player };
 }
 
 /** Resolves once the stored session has been read. It waits for no request. */
-export async function startClient(options: DeviceOptions): Promise<Client> {
+export async function startClient(options: ClientOptions): Promise<Client> {
 	const device = await loadDeviceContext(options);
 	const session = new SessionEngine(device, {
-		startAccount,
+		startAccount: (context) => startAccount(context, options),
 		eraseAccountFiles: async () => {},
 	});
 	await session.restoreSession();
