@@ -67,6 +67,8 @@ CREATE TABLE "playback_states" (
 	"queue_index" integer NOT NULL,
 	"shuffle" boolean NOT NULL,
 	"repeat" text NOT NULL,
+	"play_id" uuid,
+	"heard_ms" integer,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "playback_states_user_id_device_id_pk" PRIMARY KEY("user_id","device_id")
 );

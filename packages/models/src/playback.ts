@@ -18,6 +18,9 @@ export const playbackReportSchema = z.object({
 	queueIndex: countSchema,
 	shuffle: z.boolean(),
 	repeat: repeatModeSchema,
+	/** The play in progress and how much of it was heard, so that a hand-off counts it once. */
+	playId: idSchema.nullish(),
+	heardMs: countSchema.nullish(),
 	updatedAt: timestampSchema,
 });
 export type PlaybackReport = z.infer<typeof playbackReportSchema>;

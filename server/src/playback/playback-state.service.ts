@@ -34,7 +34,8 @@ export class PlaybackStateService {
 		const { orm } = this.database;
 		await assertLiveTrack(orm, userId, report.trackId);
 		const updatedAt = new Date(clampStamp(report.updatedAt));
-		const values = { ...report, deviceName, updatedAt };
+		const { playId = null, heardMs = null } = report;
+		const values = { ...report, playId, heardMs, deviceName, updatedAt };
 		const isReportCurrent = lte(playbackStates.updatedAt, updatedAt);
 		const { queueTrackIds, originalOrder = null } = report;
 

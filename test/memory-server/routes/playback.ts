@@ -41,6 +41,8 @@ export function registerPlaybackRoutes(
 				...queue,
 				...report,
 				...device,
+				playId: report.playId ?? null,
+				heardMs: report.heardMs ?? null,
 				userId: account.id,
 				updatedAt,
 			});

@@ -31,6 +31,8 @@ export const playbackStates = pgTable(
 		queueIndex: integer().notNull(),
 		shuffle: boolean().notNull(),
 		repeat: text().$type<RepeatMode>().notNull(),
+		playId: uuid(),
+		heardMs: integer(),
 		updatedAt: createTimestampColumn().notNull(),
 	},
 	(table) => [primaryKey({ columns: [table.userId, table.deviceId] })],
