@@ -10,6 +10,8 @@ export interface Action {
 	icon: IconName;
 	isIconFilled?: boolean;
 	isDestructive?: boolean;
+	/** Makes a menu item a choice that screen readers announce as checked or not. */
+	isChecked?: boolean;
 	run(): unknown;
 }
 

@@ -10,13 +10,15 @@ import { Text } from "~/primitives/text";
 import { generateArtworkColors } from "~/theme/artwork-colors";
 import { RADII, SIZES } from "~/theme/tokens";
 
+const SHAPE_RADII = { rounded: RADII.base, circle: RADII.pill, square: 0 };
+
 interface CoverProps {
 	artworkKey: string | null;
 	/** Gives the colours and initials when there is no artwork. */
 	name: string;
 	/** Defaults to the parent's width. */
 	size?: number;
-	isRound?: boolean;
+	shape?: keyof typeof SHAPE_RADII;
 }
 
 const FILL_STYLE = {
@@ -44,7 +46,7 @@ export const Cover = memo(function Cover({
 	artworkKey,
 	name,
 	size,
-	isRound = false,
+	shape = "rounded",
 }: CoverProps) {
 	const { artwork, library } = useAccount();
 	const resolveUri = useAtomValue(artwork.uriResolverAtom);
@@ -53,7 +55,7 @@ export const Cover = memo(function Cover({
 	const details = artworkKey ? library.getArtwork(artworkKey) : undefined;
 	const uri = artworkKey && resolveUri(artworkKey, artworkSize);
 	return (
-		<View aria-hidden style={styles.frame(size, isRound)}>
+		<View aria-hidden style={styles.frame(size, SHAPE_RADII[shape])}>
 			{uri && uri !== failedUri ? (
 				<Image
 					alt=""
@@ -92,11 +94,11 @@ export const Cover = memo(function Cover({
 });
 
 const styles = StyleSheet.create((theme) => ({
-	frame: (size: number | undefined, isRound: boolean) => ({
+	frame: (size: number | undefined, borderRadius: number) => ({
 		width: size ?? "100%",
 		aspectRatio: 1,
 		overflow: "hidden",
-		borderRadius: isRound ? RADII.pill : RADII.base,
+		borderRadius,
 		backgroundColor: theme.colors.divider,
 	}),
 	initials: { color: "#ffffff" },

@@ -1,23 +1,31 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { type Action, runCommand } from "~/actions/action";
 import { Icon } from "~/primitives/icon";
+import { createKeyProps } from "~/primitives/key-handlers";
 import { closeSheet, openSheet } from "~/primitives/overlay/sheet-store";
 import { Text } from "~/primitives/text";
-import { Touchable } from "~/primitives/touchable";
-import { SIZES } from "~/theme/tokens";
+import { Touchable, type TouchableProps } from "~/primitives/touchable";
+import { RADII, SIZES } from "~/theme/tokens";
 import { RowContent } from "./row";
 
 interface Menu {
 	title: string;
 	subtitle?: string;
 	cover?: ReactNode;
-	/** Separated by dividers. Queue actions go first and Delete last. False entries are left out. */
+	/** Up to three actions with short labels, side by side above the groups. */
+	shortcuts?: Action[];
+	/** Separated by dividers. Delete goes last. False entries are left out. */
 	groups: (Action | false)[][];
 }
 
-function MenuItem({ action }: { action: Action }) {
+interface MenuItemProps extends Pick<TouchableProps, "ref" | "onFocus"> {
+	action: Action;
+	isShortcut: boolean;
+}
+
+function MenuItem({ action, isShortcut, ...props }: MenuItemProps) {
 	const color = action.isDestructive ? "error" : "text";
 	function runAction() {
 		closeSheet();
@@ -25,10 +33,14 @@ function MenuItem({ action }: { action: Action }) {
 	}
 	return (
 		<Touchable
+			{...props}
 			role="menuitem"
+			aria-current={action.isChecked}
+			accessibilityState={{ checked: action.isChecked }}
 			label={action.label}
 			onPress={runAction}
-			style={styles.item}
+			feedback={isShortcut ? "dim" : "highlight"}
+			style={isShortcut ? styles.shortcut : styles.item}
 		>
 			<Icon
 				name={action.icon}
@@ -36,21 +48,82 @@ function MenuItem({ action }: { action: Action }) {
 				color={color}
 				isFilled={action.isIconFilled}
 			/>
-			<Text variant="label" color={color} style={styles.label}>
+			<Text
+				variant={isShortcut ? "caption" : "label"}
+				align={isShortcut ? "center" : "left"}
+				color={color}
+				numberOfLines={2}
+				style={styles.label}
+			>
 				{action.label}
 			</Text>
 		</Touchable>
 	);
 }
 
-/** Opens the context menu: a sheet on phones, and a popover at the pointer on wide screens. */
-export function openMenu(
-	{ title, subtitle, cover, groups }: Menu,
-	event?: GestureResponderEvent,
-): void {
+function MenuContent({ title, shortcuts = [], groups }: Menu) {
+	const itemRefs = useRef<(View | null)[]>([]);
+	const focusedIndexRef = useRef(0);
 	const actionGroups = groups
 		.map((group) => group.filter((action) => action !== false))
 		.filter((group) => group.length > 0);
+	const actions = shortcuts.concat(...actionGroups);
+
+	function focusItem(index: number) {
+		itemRefs.current.at(index % actions.length)?.focus();
+	}
+
+	function renderItem(action: Action) {
+		const index = actions.indexOf(action);
+		return (
+			<MenuItem
+				key={index}
+				ref={(item) => {
+					itemRefs.current[index] = item;
+				}}
+				onFocus={() => {
+					focusedIndexRef.current = index;
+				}}
+				action={action}
+				isShortcut={index < shortcuts.length}
+			/>
+		);
+	}
+
+	return (
+		<View
+			role="menu"
+			aria-label={title}
+			{...createKeyProps({
+				ArrowDown: () => focusItem(focusedIndexRef.current + 1),
+				ArrowUp: () => focusItem(focusedIndexRef.current - 1),
+				Home: () => focusItem(0),
+				End: () => focusItem(-1),
+			})}
+		>
+			{shortcuts.length > 0 && (
+				<View style={styles.shortcuts}>
+					{shortcuts.map(renderItem)}
+				</View>
+			)}
+			{actionGroups.map((group, index) => (
+				<View
+					key={group[0]?.label}
+					style={
+						(index > 0 || shortcuts.length === 0) &&
+						styles.dividedGroup
+					}
+				>
+					{group.map(renderItem)}
+				</View>
+			))}
+		</View>
+	);
+}
+
+/** Opens the context menu: a sheet on phones, and a popover at the pointer on wide screens. */
+export function openMenu(menu: Menu, event?: GestureResponderEvent): void {
+	const { title, subtitle, cover } = menu;
 	const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
 	openSheet({
 		title,
@@ -61,17 +134,7 @@ export function openMenu(
 				<RowContent leading={cover} title={title} subtitle={subtitle} />
 			</View>
 		),
-		content: (
-			<View role="menu" aria-label={title}>
-				{actionGroups.map((actions) => (
-					<View key={actions[0]?.label} style={styles.group}>
-						{actions.map((action) => (
-							<MenuItem key={action.label} action={action} />
-						))}
-					</View>
-				))}
-			</View>
-		),
+		content: <MenuContent {...menu} />,
 	});
 }
 
@@ -83,7 +146,22 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: 16,
 		paddingVertical: 8,
 	},
-	group: {
+	shortcuts: {
+		flexDirection: "row",
+		gap: 8,
+		paddingHorizontal: 16,
+		paddingVertical: 8,
+	},
+	shortcut: {
+		flex: 1,
+		alignItems: "center",
+		gap: 6,
+		paddingHorizontal: 2,
+		paddingVertical: 12,
+		borderRadius: RADII.card,
+		backgroundColor: theme.colors.fill,
+	},
+	dividedGroup: {
 		marginTop: 4,
 		paddingTop: 4,
 		borderTopWidth: 1,

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "~/primitives/icon-button";
@@ -39,25 +39,47 @@ export function RowContent({
 	);
 }
 
-type RowProps = RowContentProps &
-	Omit<TouchableProps, "label" | "children" | "style">;
+interface MenuButtonProps extends Pick<TouchableProps, "style" | "onPress"> {
+	/** What the menu is about. */
+	name: string;
+}
 
-/** The list row of every resource. `onContextMenu` also adds the dots button. */
+export function MenuButton({ name, ...props }: MenuButtonProps) {
+	return (
+		<IconButton
+			{...props}
+			icon="more"
+			iconSize={20}
+			color="secondary"
+			label={t("common.moreOptions", { name })}
+		/>
+	);
+}
+
+type RowProps = RowContentProps &
+	Partial<Omit<TouchableProps, "style">> & {
+		minHeight?: number;
+		isHighlighted?: boolean;
+	};
+
+/** The list row of every resource. `onContextMenu` also adds the dots button, and `children` are buttons before it. */
 export function Row({
 	leading,
 	title,
 	subtitle,
 	trailing,
+	minHeight = SIZES.row,
+	isHighlighted = false,
+	children,
 	...props
 }: RowProps) {
-	const { t } = useTranslation();
 	return (
-		<View style={styles.row}>
+		<View style={styles.row(isHighlighted)}>
 			<Touchable
+				label={subtitle ? `${title}, ${subtitle}` : title}
 				{...props}
 				feedback="dim"
-				label={subtitle ? `${title}, ${subtitle}` : title}
-				style={styles.main}
+				style={styles.main(minHeight)}
 			>
 				<RowContent
 					leading={leading}
@@ -66,14 +88,9 @@ export function Row({
 					trailing={trailing}
 				/>
 			</Touchable>
+			{children}
 			{props.onContextMenu && (
-				<IconButton
-					icon="more"
-					iconSize={20}
-					color="secondary"
-					label={t("common.moreOptions", { name: title })}
-					onPress={props.onContextMenu}
-				/>
+				<MenuButton name={title} onPress={props.onContextMenu} />
 			)}
 		</View>
 	);
@@ -83,21 +100,22 @@ export function Row({
 export const ROW_PADDING = 8;
 
 const styles = StyleSheet.create((theme) => ({
-	row: {
+	row: (isHighlighted: boolean) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		borderRadius: RADII.card,
+		backgroundColor: isHighlighted ? theme.colors.fill : "transparent",
 		_web: { _hover: { backgroundColor: theme.colors.fill } },
-	},
-	main: {
+	}),
+	main: (minHeight: number) => ({
 		flex: 1,
-		minHeight: SIZES.row,
+		minHeight,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 16,
 		padding: ROW_PADDING,
 		borderRadius: RADII.card,
 		_web: { outlineOffset: -2 },
-	},
+	}),
 	text: { flex: 1 },
 }));

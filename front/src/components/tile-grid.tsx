@@ -1,6 +1,6 @@
 import {
 	type ReactElement,
-	type ReactNode,
+	useCallback,
 	useImperativeHandle,
 	useMemo,
 	useRef,
@@ -8,107 +8,94 @@ import {
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
-import { Text } from "~/primitives/text";
-import { Touchable, type TouchableProps } from "~/primitives/touchable";
 import { VirtualList } from "~/primitives/virtual-list";
 import type {
+	ListFrameProps,
 	VirtualListHandle,
-	VirtualListProps,
 } from "~/primitives/virtual-list-props";
-import { RADII, TYPE_SCALE } from "~/theme/tokens";
+import { LIST_HEADING_HEIGHT, ListHeading } from "./list-heading";
+import { TILE_CAPTION_HEIGHT, TILE_PADDING } from "./tile";
 
-const TILE_PADDING = 8;
 const PREFERRED_TILE_WIDTH = 170 + 2 * TILE_PADDING;
-const CAPTION_HEIGHT =
-	8 + TYPE_SCALE.item.lineHeight + TYPE_SCALE.body.lineHeight;
 
-interface TileProps
-	extends Omit<TouchableProps, "label" | "children" | "style"> {
-	cover: ReactNode;
-	title: string;
-	subtitle: string;
-	isCentered?: boolean;
+interface GridRow<Item> {
+	heading?: string;
+	items: Item[];
 }
 
-export function Tile({
-	cover,
-	title,
-	subtitle,
-	isCentered,
-	...props
-}: TileProps) {
-	const align = isCentered ? "center" : "left";
-	return (
-		<Touchable
-			{...props}
-			label={`${title}, ${subtitle}`}
-			style={styles.tile}
-		>
-			{cover}
-			<Text
-				variant="item"
-				align={align}
-				numberOfLines={1}
-				style={styles.title}
-			>
-				{title}
-			</Text>
-			<Text color="secondary" align={align} numberOfLines={1}>
-				{subtitle}
-			</Text>
-		</Touchable>
-	);
-}
-
-interface TileGridProps<Item>
-	extends Pick<
-		VirtualListProps<Item>,
-		"items" | "header" | "footer" | "empty" | "onScroll" | "ref"
-	> {
+interface TileGridProps<Item> extends ListFrameProps {
+	items: readonly Item[];
 	getKey(item: Item): string;
 	renderTile(item: Item): ReactElement;
+	/** The heading above each item that starts a group. */
+	headings?: ReadonlyMap<Item | undefined, string>;
+	maxColumnCount?: number;
+}
+
+function splitIntoRows<Item>(
+	items: readonly Item[],
+	columnCount: number,
+	headings: TileGridProps<Item>["headings"],
+): GridRow<Item>[] {
+	const rows: GridRow<Item>[] = [];
+	for (const item of items) {
+		const heading = headings?.get(item);
+		const row = rows.at(-1);
+		if (row && !heading && row.items.length < columnCount)
+			row.items.push(item);
+		else rows.push({ heading, items: [item] });
+	}
+	return rows;
 }
 
 export function TileGrid<Item>({
 	items,
 	getKey,
 	renderTile,
+	headings,
+	maxColumnCount = Number.POSITIVE_INFINITY,
 	ref,
 	...props
 }: TileGridProps<Item>) {
 	const { contentWidth, gutter } = useLayout();
 	const listRef = useRef<VirtualListHandle>(null);
 	const padding = gutter - TILE_PADDING;
-	const gridWidth = contentWidth - 2 * padding;
-	const columnCount = Math.max(
-		2,
-		Math.round(gridWidth / PREFERRED_TILE_WIDTH),
+	const gridWidth = contentWidth - 2 * padding - (props.trailingInset ?? 0);
+	const columnCount = Math.min(
+		maxColumnCount,
+		Math.max(2, Math.round(gridWidth / PREFERRED_TILE_WIDTH)),
 	);
-	const rowStartIndexes = useMemo(
-		() =>
-			Array.from(
-				{ length: Math.ceil(items.length / columnCount) },
-				(_, rowIndex) => rowIndex * columnCount,
-			),
-		[items, columnCount],
+	const tileHeight = Math.ceil(gridWidth / columnCount) + TILE_CAPTION_HEIGHT;
+	const rows = useMemo(
+		() => splitIntoRows(items, columnCount, headings),
+		[items, columnCount, headings],
+	);
+	const getRowHeight = useCallback(
+		(row: GridRow<Item>) =>
+			tileHeight + (row.heading ? LIST_HEADING_HEIGHT : 0),
+		[tileHeight],
 	);
 	useImperativeHandle(ref, () => ({
 		scrollToIndex: (index) =>
-			listRef.current?.scrollToIndex(Math.floor(index / columnCount)),
+			listRef.current?.scrollToIndex(
+				rows.findIndex((row) =>
+					row.items.includes(items[index] as Item),
+				),
+			),
 	}));
 	return (
 		<VirtualList
 			{...props}
 			ref={listRef}
-			items={rowStartIndexes}
-			getKey={String}
-			itemHeight={Math.ceil(gridWidth / columnCount) + CAPTION_HEIGHT}
+			items={rows}
+			getKey={(_row, index) => String(index)}
+			itemHeight={getRowHeight}
 			paddingHorizontal={padding}
-			renderItem={(startIndex) => (
-				<View style={styles.row}>
-					{items
-						.slice(startIndex, startIndex + columnCount)
-						.map((item) => (
+			renderItem={(row) => (
+				<>
+					{row.heading ? <ListHeading title={row.heading} /> : null}
+					<View style={styles.row}>
+						{row.items.map((item) => (
 							<View
 								key={getKey(item)}
 								style={styles.cell(columnCount)}
@@ -116,15 +103,14 @@ export function TileGrid<Item>({
 								{renderTile(item)}
 							</View>
 						))}
-				</View>
+					</View>
+				</>
 			)}
 		/>
 	);
 }
 
 const styles = StyleSheet.create({
-	tile: { padding: TILE_PADDING, borderRadius: RADII.sheet },
-	title: { marginTop: 8 },
 	row: { flexDirection: "row" },
 	cell: (columnCount: number) => ({ width: `${100 / columnCount}%` }),
 });

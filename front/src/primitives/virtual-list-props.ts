@@ -17,6 +17,14 @@ export interface VirtualListProps<Item> {
 	/** Shown when `items` is empty. */
 	empty?: ReactElement | null;
 	paddingHorizontal?: number;
+	/** Extra space to the right of the rows, for a control that floats over the list. */
+	trailingInset?: number;
 	onScroll?(offset: number): void;
 	ref?: Ref<VirtualListHandle>;
 }
+
+/** The props that a component built on VirtualList passes through. */
+export type ListFrameProps = Pick<
+	VirtualListProps<unknown>,
+	"header" | "footer" | "empty" | "trailingInset" | "onScroll" | "ref"
+>;

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useImperativeHandle, useRef } from "react";
+import { View } from "react-native";
 import { useBottomInset } from "~/hooks/use-layout";
 import type { VirtualListProps } from "./virtual-list-props";
 
@@ -12,6 +13,7 @@ export function VirtualList<Item>({
 	footer,
 	empty,
 	paddingHorizontal,
+	trailingInset,
 	onScroll,
 	ref,
 }: VirtualListProps<Item>) {
@@ -27,7 +29,11 @@ export function VirtualList<Item>({
 			data={items}
 			keyExtractor={getKey}
 			getItemType={getItemType}
-			renderItem={({ item, index }) => renderItem(item, index)}
+			renderItem={({ item, index }) => (
+				<View style={{ paddingRight: trailingInset }}>
+					{renderItem(item, index)}
+				</View>
+			)}
 			ListHeaderComponent={header}
 			ListFooterComponent={footer}
 			ListEmptyComponent={empty}

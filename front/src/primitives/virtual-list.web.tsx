@@ -39,6 +39,7 @@ export function VirtualList<Item>({
 	footer,
 	empty,
 	paddingHorizontal,
+	trailingInset,
 	onScroll,
 	ref,
 }: VirtualListProps<Item>) {
@@ -92,6 +93,7 @@ export function VirtualList<Item>({
 				style={{
 					position: "relative",
 					flexShrink: 0,
+					marginRight: trailingInset,
 					height: virtualizer.getTotalSize(),
 				}}
 			>

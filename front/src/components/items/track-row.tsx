@@ -1,45 +1,131 @@
+import type { Track } from "@cratewell/models/track";
 import { useAtomValue } from "jotai";
 import { memo } from "react";
-import { createFavoriteAction } from "~/actions/favorite";
+import { type GestureResponderEvent, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
-import { SIZES } from "~/theme/tokens";
-import { Cover } from "../cover";
-import { openMenu } from "../menu";
-import { Row } from "../row";
+import { Icon } from "~/primitives/icon";
+import { Text } from "~/primitives/text";
+import { RADII } from "~/theme/tokens";
+import { ROW_PADDING, Row } from "../row";
+import { TrackCell } from "./track-columns";
+import { TrackCover } from "./track-cover";
+import { type TrackRowLayout, TWO_LINE_ROW_LAYOUT } from "./track-row-layout";
+
+const NUMBER_WIDTH = 24;
+
+interface TrackRowProps {
+	trackId: string;
+	/** Passed to the handlers, so that a list gives all its rows the same two. */
+	index: number;
+	layout?: TrackRowLayout;
+	/** True for the track in the player. */
+	isCurrent?: boolean;
+	/** Undefined unless the list is selecting. */
+	isSelected?: boolean;
+	onPress(index: number, event: GestureResponderEvent): void;
+	onOpenMenu(index: number, event: GestureResponderEvent): void;
+}
+
+interface LeadingProps extends Pick<TrackRowProps, "isCurrent" | "isSelected"> {
+	track: Track;
+	coverSize: number | null;
+}
+
+/** The cover or track number, with the check box or the playing mark over it. */
+function Leading({ track, coverSize, isCurrent, isSelected }: LeadingProps) {
+	const mark =
+		isSelected === undefined ? (
+			isCurrent && <Icon name="sound" size={20} isFilled />
+		) : (
+			<Icon
+				name={isSelected ? "checked" : "unchecked"}
+				isFilled={isSelected}
+			/>
+		);
+	if (coverSize === null)
+		return (
+			<View style={styles.number}>
+				{mark || (
+					<Text color="secondary" isTabular>
+						{track.trackNo ?? "–"}
+					</Text>
+				)}
+			</View>
+		);
+	return (
+		<>
+			<TrackCover trackId={track.id} size={coverSize} />
+			{mark && <View style={styles.coverOverlay(coverSize)}>{mark}</View>}
+		</>
+	);
+}
 
 export const TrackRow = memo(function TrackRow({
 	trackId,
-}: {
-	trackId: string;
-}) {
-	const account = useAccount();
-	const track = useAtomValue(account.library.getTrackAtom(trackId));
-	const artworkKey = useAtomValue(
-		account.library.covers.getCoverKeyAtom(trackId),
-	);
+	index,
+	layout = TWO_LINE_ROW_LAYOUT,
+	isCurrent,
+	isSelected,
+	onPress,
+	onOpenMenu,
+}: TrackRowProps) {
+	const track = useAtomValue(useAccount().library.getTrackAtom(trackId));
 	if (!track) return null;
-	const cover = (
-		<Cover
-			artworkKey={artworkKey}
-			name={track.album}
-			size={SIZES.rowArtwork}
-		/>
-	);
-	const text = { title: track.title, subtitle: track.artist };
 	return (
 		<Row
-			{...text}
-			leading={cover}
-			onContextMenu={(event) =>
-				openMenu(
-					{
-						...text,
-						cover,
-						groups: [[createFavoriteAction(account, [trackId])]],
-					},
-					event,
-				)
+			role={isSelected === undefined ? "button" : "checkbox"}
+			aria-checked={isSelected}
+			aria-current={isCurrent}
+			accessibilityState={{ selected: isCurrent }}
+			label={`${track.title}, ${track.artist}`}
+			title={track.title}
+			subtitle={layout.hasArtistSubtitle ? track.artist : undefined}
+			minHeight={layout.height}
+			isHighlighted={isSelected === undefined && isCurrent}
+			leading={
+				<Leading
+					track={track}
+					coverSize={layout.coverSize}
+					isCurrent={isCurrent}
+					isSelected={isSelected}
+				/>
 			}
+			trailing={
+				<>
+					{track.isFavorite && (
+						<Icon
+							name="favorite"
+							size={14}
+							color="secondary"
+							isFilled
+						/>
+					)}
+					{layout.columns.map((column) => (
+						<TrackCell
+							key={column.sort}
+							track={track}
+							column={column}
+						/>
+					))}
+				</>
+			}
+			onPress={(event) => onPress(index, event)}
+			onContextMenu={(event) => onOpenMenu(index, event)}
 		/>
 	);
 });
+
+const styles = StyleSheet.create((theme) => ({
+	number: { minWidth: NUMBER_WIDTH, alignItems: "center" },
+	coverOverlay: (size: number) => ({
+		position: "absolute",
+		left: ROW_PADDING,
+		width: size,
+		height: size,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADII.base,
+		backgroundColor: theme.colors.glass,
+	}),
+}));

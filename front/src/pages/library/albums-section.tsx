@@ -1,19 +1,50 @@
+import type { Preference } from "@cratewell/state/device/preferences";
+import type { AlbumSort } from "@cratewell/state/library/albums";
 import { useAtomValue } from "jotai";
-import { AlbumTile } from "~/components/items/album-tile";
+import { useTranslation } from "react-i18next";
+import { AlbumItem } from "~/components/items/album-item";
 import { TileGrid } from "~/components/tile-grid";
-import { useAccount } from "~/hooks/use-client";
+import { useAccount, usePreference } from "~/hooks/use-client";
 import { EmptyLibrary } from "./empty-library";
+import { useSectionBackdrop } from "./section-backdrop";
+import { SectionHeader } from "./section-header";
+import { SortButton, type SortOrder } from "./sort-button";
+import { useLetterRail } from "./use-letter-rail";
+
+const SORTS: AlbumSort[] = ["title", "artist", "recentlyAdded", "year"];
+const ALBUM_ORDER: Preference<SortOrder<AlbumSort>> = {
+	key: "albumOrder",
+	defaultValue: { sort: "title", isReversed: false },
+};
 
 export function AlbumsSection() {
-	const { ids } = useAtomValue(
-		useAccount().library.albums.getListAtom("title"),
+	const { t } = useTranslation();
+	const { albums } = useAccount().library;
+	const [order, setOrder] = usePreference(ALBUM_ORDER);
+	const list = useAtomValue(albums.getListAtom(order.sort, order.isReversed));
+	const { ids } = list;
+	const { rail, listProps } = useLetterRail(list);
+	useSectionBackdrop(albums.getAlbum(ids[0] ?? "")?.trackIds[0]);
+
+	const header = (
+		<SectionHeader
+			summary={t("common.albumCount", { count: ids.length })}
+			sortButton={
+				<SortButton sorts={SORTS} order={order} onChange={setOrder} />
+			}
+		/>
 	);
 	return (
-		<TileGrid
-			items={ids}
-			getKey={String}
-			renderTile={(albumId) => <AlbumTile albumId={albumId} />}
-			empty={<EmptyLibrary />}
-		/>
+		<>
+			{rail}
+			<TileGrid
+				{...listProps}
+				items={ids}
+				getKey={String}
+				renderTile={(id) => <AlbumItem id={id} layout="tile" />}
+				header={ids.length > 0 ? header : null}
+				empty={<EmptyLibrary />}
+			/>
+		</>
 	);
 }

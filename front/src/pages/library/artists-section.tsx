@@ -1,19 +1,69 @@
+import type { Preference } from "@cratewell/state/device/preferences";
+import type { ArtistSort } from "@cratewell/state/library/artists";
 import { useAtomValue } from "jotai";
-import { ArtistTile } from "~/components/items/artist-tile";
+import { useTranslation } from "react-i18next";
+import { ArtistItem } from "~/components/items/artist-item";
+import { ROW_PADDING } from "~/components/row";
 import { TileGrid } from "~/components/tile-grid";
-import { useAccount } from "~/hooks/use-client";
+import { useAccount, usePreference } from "~/hooks/use-client";
+import { useLayout } from "~/hooks/use-layout";
+import { VirtualList } from "~/primitives/virtual-list";
+import { BREAKPOINTS, SIZES } from "~/theme/tokens";
 import { EmptyLibrary } from "./empty-library";
+import { useSectionBackdrop } from "./section-backdrop";
+import { SectionHeader } from "./section-header";
+import { SortButton, type SortOrder } from "./sort-button";
+import { useLetterRail } from "./use-letter-rail";
+
+const SORTS: ArtistSort[] = ["name"];
+const ARTIST_ORDER: Preference<SortOrder<ArtistSort>> = {
+	key: "artistOrder",
+	defaultValue: { sort: "name", isReversed: false },
+};
 
 export function ArtistsSection() {
-	const { ids } = useAtomValue(
-		useAccount().library.artists.getListAtom("name"),
+	const { t } = useTranslation();
+	const { contentWidth, gutter } = useLayout();
+	const { artists } = useAccount().library;
+	const [order, setOrder] = usePreference(ARTIST_ORDER);
+	const list = useAtomValue(
+		artists.getListAtom(order.sort, order.isReversed),
 	);
-	return (
-		<TileGrid
-			items={ids}
-			getKey={String}
-			renderTile={(artistId) => <ArtistTile artistId={artistId} />}
-			empty={<EmptyLibrary />}
+	const { ids } = list;
+	const { rail, listProps } = useLetterRail(list);
+	useSectionBackdrop(artists.getArtist(ids[0] ?? "")?.trackIds[0]);
+
+	const header = (
+		<SectionHeader
+			summary={t("library.artistCount", { count: ids.length })}
+			sortButton={
+				<SortButton sorts={SORTS} order={order} onChange={setOrder} />
+			}
 		/>
+	);
+	const props = {
+		...listProps,
+		items: ids,
+		getKey: String,
+		header: ids.length > 0 ? header : null,
+		empty: <EmptyLibrary />,
+	};
+	return (
+		<>
+			{rail}
+			{contentWidth >= BREAKPOINTS.sm ? (
+				<TileGrid
+					{...props}
+					renderTile={(id) => <ArtistItem id={id} layout="tile" />}
+				/>
+			) : (
+				<VirtualList
+					{...props}
+					itemHeight={SIZES.row}
+					paddingHorizontal={gutter - ROW_PADDING}
+					renderItem={(id) => <ArtistItem id={id} layout="row" />}
+				/>
+			)}
+		</>
 	);
 }

@@ -1,19 +1,49 @@
 import { Tabs } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen, ScreenHeader } from "~/components/screen";
+import { Screen } from "~/components/screen";
+import { LIBRARY_SECTIONS } from "~/components/shell/destinations";
 import { TAB_NAVIGATOR_PROPS } from "~/components/shell/tab-options";
 import { useLayout } from "~/hooks/use-layout";
+import { LibraryHeader } from "./library-header";
+import { sectionColorsAtom } from "./section-backdrop";
 import { SectionTabs } from "./section-tabs";
 
-export function LibraryPage() {
+/** What stays in place around the five sections and Search. */
+function LibraryFrame({
+	routeName,
+	children,
+}: PropsWithChildren<{ routeName?: string }>) {
 	const { t } = useTranslation();
 	const { isWide } = useLayout();
-	const title = t("common.navigation.library");
+	const href = routeName === "index" ? "/" : `/${routeName}`;
+	const section = LIBRARY_SECTIONS.find(
+		(candidate) => candidate.href === href,
+	);
+	const title = t(section?.labelKey ?? "library.search.title");
 	return (
-		<Screen title={title}>
-			<ScreenHeader title={title} />
-			{!isWide && <SectionTabs />}
-			<Tabs {...TAB_NAVIGATOR_PROPS} tabBar={() => null} />
+		<Screen title={title} backdropColors={useAtomValue(sectionColorsAtom)}>
+			<LibraryHeader
+				title={isWide ? title : t("common.navigation.library")}
+				isSearching={!section}
+			/>
+			{section && !isWide && <SectionTabs activeHref={href} />}
+			{children}
 		</Screen>
+	);
+}
+
+export function LibraryPage() {
+	return (
+		<Tabs
+			{...TAB_NAVIGATOR_PROPS}
+			tabBar={() => null}
+			layout={({ state, children }) => (
+				<LibraryFrame routeName={state.routes[state.index]?.name}>
+					{children}
+				</LibraryFrame>
+			)}
+		/>
 	);
 }

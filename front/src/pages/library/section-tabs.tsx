@@ -1,4 +1,3 @@
-import { usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,9 +6,8 @@ import { Text } from "~/primitives/text";
 import { Touchable } from "~/primitives/touchable";
 import { SIZES } from "~/theme/tokens";
 
-export function SectionTabs() {
+export function SectionTabs({ activeHref }: { activeHref: string }) {
 	const { t } = useTranslation();
-	const pathname = usePathname();
 	return (
 		<View
 			role="navigation"
@@ -22,7 +20,7 @@ export function SectionTabs() {
 				contentContainerStyle={styles.tabs}
 			>
 				{LIBRARY_SECTIONS.map(({ href, labelKey }) => {
-					const isActive = pathname === href;
+					const isActive = href === activeHref;
 					return (
 						<Touchable
 							key={href}

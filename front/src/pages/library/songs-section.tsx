@@ -1,25 +1,97 @@
+import type { Preference } from "@cratewell/state/device/preferences";
+import type { SongSort } from "@cratewell/state/library/songs";
 import { useAtomValue } from "jotai";
-import { TrackRow } from "~/components/items/track-row";
-import { ROW_PADDING } from "~/components/row";
-import { useAccount } from "~/hooks/use-client";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { createPlayActions } from "~/actions/menu-shortcuts";
+import { ActionButton } from "~/components/action-button";
+import { PlayButtons } from "~/components/collection/play-buttons";
+import { selectRowLayout } from "~/components/items/track-row-layout";
+import { TrackList } from "~/components/track-list/track-list";
+import { useAccount, usePreference } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
-import { VirtualList } from "~/primitives/virtual-list";
-import { SIZES } from "~/theme/tokens";
 import { EmptyLibrary } from "./empty-library";
+import { useSectionBackdrop } from "./section-backdrop";
+import { SectionHeader } from "./section-header";
+import { SongTableHeader } from "./song-table-header";
+import { SortButton, type SortOrder } from "./sort-button";
+import { useLetterRail } from "./use-letter-rail";
+
+const SORTS: SongSort[] = [
+	"title",
+	"artist",
+	"album",
+	"recentlyAdded",
+	"year",
+	"playCount",
+	"duration",
+];
+const SONG_ORDER: Preference<SortOrder<SongSort>> = {
+	key: "songOrder",
+	defaultValue: { sort: "title", isReversed: false },
+};
 
 export function SongsSection() {
-	const { ids } = useAtomValue(
-		useAccount().library.songs.getListAtom("title"),
+	const { t } = useTranslation();
+	const account = useAccount();
+	const [order, setOrder] = usePreference(SONG_ORDER);
+	const list = useAtomValue(
+		account.library.songs.getListAtom(order.sort, order.isReversed),
 	);
-	const { gutter } = useLayout();
+	const { ids } = list;
+	const { rail, listProps } = useLetterRail(list);
+	const { columns } = selectRowLayout(useLayout().contentWidth);
+	const isTable = columns.length > 0;
+	useSectionBackdrop(ids[0]);
+
+	const header = (
+		<>
+			<SectionHeader
+				summary={t("common.songCount", { count: ids.length })}
+				sortButton={
+					<SortButton
+						sorts={SORTS}
+						order={order}
+						onChange={setOrder}
+					/>
+				}
+			>
+				{isTable ? (
+					<PlayButtons trackIds={ids} />
+				) : (
+					<View style={styles.iconButtons}>
+						{createPlayActions(account, ids).map((action) => (
+							<ActionButton key={action.label} action={action} />
+						))}
+					</View>
+				)}
+			</SectionHeader>
+			{isTable && (
+				<View style={styles.tableHeader(listProps.trailingInset)}>
+					<SongTableHeader
+						columns={columns}
+						order={order}
+						onChange={setOrder}
+					/>
+				</View>
+			)}
+		</>
+	);
 	return (
-		<VirtualList
-			items={ids}
-			getKey={String}
-			itemHeight={SIZES.row}
-			paddingHorizontal={gutter - ROW_PADDING}
-			renderItem={(trackId) => <TrackRow trackId={trackId} />}
-			empty={<EmptyLibrary />}
-		/>
+		<>
+			{rail}
+			<TrackList
+				{...listProps}
+				trackIds={ids}
+				header={ids.length > 0 ? header : null}
+				empty={<EmptyLibrary />}
+			/>
+		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	iconButtons: { flexDirection: "row", marginRight: -8 },
+	tableHeader: (marginRight: number) => ({ marginRight }),
+});

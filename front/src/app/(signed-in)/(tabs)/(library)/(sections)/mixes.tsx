@@ -1,0 +1,1 @@
+export { MixesSection as default } from "~/pages/library/mixes-section";

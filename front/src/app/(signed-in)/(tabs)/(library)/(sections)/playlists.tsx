@@ -1,0 +1,1 @@
+export { PlaylistsSection as default } from "~/pages/library/playlists-section";

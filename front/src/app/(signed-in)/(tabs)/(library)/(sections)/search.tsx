@@ -1,0 +1,1 @@
+export { SearchSection as default } from "~/pages/search/search-section";

@@ -1,0 +1,1 @@
+export { AlbumPage as default } from "~/pages/album/album-page";

@@ -1,0 +1,1 @@
+export { ArtistPage as default } from "~/pages/artist/artist-page";

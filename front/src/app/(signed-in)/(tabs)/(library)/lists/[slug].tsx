@@ -1,0 +1,1 @@
+export { SmartListPage as default } from "~/pages/smart-list/smart-list-page";

@@ -1,0 +1,1 @@
+export { MixPage as default } from "~/pages/mix/mix-page";

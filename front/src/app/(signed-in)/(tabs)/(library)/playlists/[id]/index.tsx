@@ -1,0 +1,1 @@
+export { PlaylistPage as default } from "~/pages/playlist/playlist-page";

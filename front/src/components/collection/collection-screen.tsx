@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type GestureResponderEvent, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useCoverColors } from "~/hooks/use-cover-colors";
+import { useLayout } from "~/hooks/use-layout";
+import { IconButton } from "~/primitives/icon-button";
+import type { ListFrameProps } from "~/primitives/virtual-list-props";
+import { Screen, ScreenHeader } from "../screen";
+import {
+	CollectionHeader,
+	type CollectionHeaderProps,
+	MIN_SIDE_BY_SIDE_WIDTH,
+} from "./collection-header";
+
+/** The scroll offsets at which the large title has left the screen. */
+const TITLE_OFFSETS = { sideBySide: 140, stacked: 280 };
+
+interface CollectionScreenProps extends CollectionHeaderProps {
+	onOpenMenu(event: GestureResponderEvent): void;
+	/** Renders the screen's list, which must take `listProps`. */
+	renderList(listProps: ListFrameProps): ReactElement;
+}
+
+/** The page of an album, artist, playlist, mix or smart list. On phones, `buttons` move to the top bar. */
+export function CollectionScreen({
+	onOpenMenu,
+	renderList,
+	buttons,
+	...headerProps
+}: CollectionScreenProps) {
+	const { t } = useTranslation();
+	const { title, trackIds } = headerProps;
+	const isSideBySide = useLayout().contentWidth >= MIN_SIDE_BY_SIDE_WIDTH;
+	const titleOffset = TITLE_OFFSETS[isSideBySide ? "sideBySide" : "stacked"];
+	const [isScrolledPastTitle, setIsScrolledPastTitle] = useState(false);
+	const allButtons = (
+		<>
+			{buttons}
+			<IconButton
+				icon="more"
+				label={t("common.moreOptions", { name: title })}
+				onPress={onOpenMenu}
+			/>
+		</>
+	);
+	const hasInlineButtons = isSideBySide && trackIds.length > 0;
+	return (
+		<Screen title={title} backdropColors={useCoverColors(trackIds[0])}>
+			<ScreenHeader
+				hasBackButton
+				title={isScrolledPastTitle ? title : undefined}
+			>
+				{!hasInlineButtons && (
+					<View style={styles.topButtons}>{allButtons}</View>
+				)}
+			</ScreenHeader>
+			{renderList({
+				header: (
+					<CollectionHeader
+						{...headerProps}
+						buttons={hasInlineButtons && allButtons}
+					/>
+				),
+				onScroll: (offset) =>
+					setIsScrolledPastTitle(offset > titleOffset),
+			})}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	// Lines the dots up with those of the rows.
+	topButtons: { flexDirection: "row", marginRight: -8 },
+});

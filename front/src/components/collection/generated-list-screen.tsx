@@ -1,0 +1,77 @@
+import type { MixKind } from "@cratewell/models/mix";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { createAddToPlaylistAction } from "~/actions/playlist";
+import { openListMenu } from "~/actions/playlist-menu";
+import { useAccount } from "~/hooks/use-client";
+import type { IconName } from "~/primitives/icons";
+import { formatDuration, formatFacts } from "~/translations/format";
+import { ActionButton } from "../action-button";
+import { Mosaic } from "../mosaic";
+import { TrackList } from "../track-list/track-list";
+import { CollectionScreen } from "./collection-screen";
+
+export const GENERATED_LIST_ICONS: Record<MixKind, IconName> = {
+	favorites: "favorite",
+	mostPlayed: "mostPlayed",
+	recentlyAdded: "recent",
+	artistShuffle: "artist",
+};
+
+interface GeneratedListScreenProps {
+	kind: MixKind;
+	name: string;
+	description?: string;
+	trackIds: readonly string[];
+	/** Icon buttons before Add to playlist. */
+	buttons?: ReactNode;
+}
+
+/** The page of a mix or smart list. */
+export function GeneratedListScreen({
+	kind,
+	name,
+	description,
+	trackIds,
+	buttons,
+}: GeneratedListScreenProps) {
+	const { t } = useTranslation();
+	const account = useAccount();
+	const durationMs = trackIds.reduce(
+		(sum, id) => sum + (account.library.getTrack(id)?.durationMs ?? 0),
+		0,
+	);
+	return (
+		<CollectionScreen
+			title={name}
+			facts={formatFacts(
+				description,
+				t("common.songCount", { count: trackIds.length }),
+				formatDuration(durationMs),
+			)}
+			trackIds={trackIds}
+			renderCover={(size) => (
+				<Mosaic
+					trackIds={trackIds}
+					name={name}
+					size={size}
+					icon={GENERATED_LIST_ICONS[kind]}
+				/>
+			)}
+			buttons={
+				<>
+					{buttons}
+					<ActionButton
+						action={createAddToPlaylistAction(trackIds)}
+					/>
+				</>
+			}
+			onOpenMenu={(event) =>
+				openListMenu(account, { name, trackIds }, event)
+			}
+			renderList={(listProps) => (
+				<TrackList {...listProps} trackIds={trackIds} />
+			)}
+		/>
+	);
+}

@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useAccount } from "~/hooks/use-client";
+import { useLayout } from "~/hooks/use-layout";
+import { EmptyState } from "~/primitives/empty-state";
+import { ROW_PADDING } from "../row";
+import { Screen, ScreenHeader } from "../screen";
+import { ListSkeleton } from "../skeleton";
+
+/** Stands in for a page whose record is not in the library, or has not loaded yet. */
+export function MissingScreen({ isLoading = false }: { isLoading?: boolean }) {
+	const { t } = useTranslation();
+	const { gutter } = useLayout();
+	const isMissing =
+		useAtomValue(useAccount().library.hasSyncedAtom) && !isLoading;
+	return (
+		<Screen
+			title={t(isMissing ? "common.notFound.title" : "common.loading")}
+		>
+			<ScreenHeader hasBackButton />
+			{isMissing ? (
+				<EmptyState
+					icon="disc"
+					title={t("common.notFound.title")}
+					message={t("common.notFound.message")}
+					action={{
+						label: t("common.notFound.action"),
+						onPress: () => router.dismissTo("/"),
+					}}
+				/>
+			) : (
+				<View style={styles.skeleton(gutter - ROW_PADDING)}>
+					<ListSkeleton />
+				</View>
+			)}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	skeleton: (paddingHorizontal: number) => ({
+		flex: 1,
+		overflow: "hidden",
+		paddingHorizontal,
+	}),
+});

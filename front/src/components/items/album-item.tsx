@@ -1,0 +1,49 @@
+import { t } from "i18next";
+import { useAtomValue } from "jotai";
+import { memo } from "react";
+import { openAlbumMenu } from "~/actions/album-menu";
+import { useAccount } from "~/hooks/use-client";
+import { formatFacts } from "~/translations/format";
+import { Cover } from "../cover";
+import { Item, type ItemOptions } from "./item";
+
+interface AlbumItemProps extends ItemOptions {
+	id: string;
+	/** Shows the year and song count instead, for the artist's own page. */
+	hidesArtist?: boolean;
+}
+
+export const AlbumItem = memo(function AlbumItem({
+	id,
+	hidesArtist,
+	...props
+}: AlbumItemProps) {
+	const account = useAccount();
+	const album = useAtomValue(account.library.albums.getAlbumAtom(id));
+	if (!album) return null;
+	return (
+		<Item
+			{...props}
+			href={`/albums/${id}`}
+			title={album.title}
+			subtitle={
+				hidesArtist
+					? formatFacts(
+							album.year,
+							t("common.songCount", {
+								count: album.trackIds.length,
+							}),
+						)
+					: album.artist
+			}
+			renderCover={(size) => (
+				<Cover
+					artworkKey={album.artworkKey}
+					name={album.title}
+					size={size}
+				/>
+			)}
+			onContextMenu={(event) => openAlbumMenu(account, album, event)}
+		/>
+	);
+});

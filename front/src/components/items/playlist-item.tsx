@@ -1,0 +1,33 @@
+import { t } from "i18next";
+import { useAtomValue } from "jotai";
+import { memo } from "react";
+import { openPlaylistMenu } from "~/actions/playlist-menu";
+import { useAccount } from "~/hooks/use-client";
+import { Mosaic } from "../mosaic";
+import { Item, type ItemOptions } from "./item";
+
+export const PlaylistItem = memo(function PlaylistItem({
+	id,
+	...props
+}: ItemOptions & { id: string }) {
+	const account = useAccount();
+	const playlist = useAtomValue(
+		account.library.playlists.getPlaylistAtom(id),
+	);
+	if (!playlist) return null;
+	const { name, trackIds } = playlist;
+	return (
+		<Item
+			{...props}
+			href={`/playlists/${id}`}
+			title={name}
+			subtitle={t("common.songCount", { count: trackIds.length })}
+			renderCover={(size) => (
+				<Mosaic trackIds={trackIds} name={name} size={size} />
+			)}
+			onContextMenu={(event) =>
+				openPlaylistMenu(account, playlist, event)
+			}
+		/>
+	);
+});

@@ -1,0 +1,155 @@
+import type { Section } from "@cratewell/state/library/views/sorted-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type GestureResponderEvent, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useBottomInset, useLayout } from "~/hooks/use-layout";
+import { playHapticTick } from "~/platform/haptics";
+import { createKeyProps } from "~/primitives/key-handlers";
+import { Text } from "~/primitives/text";
+import { RADII } from "~/theme/tokens";
+
+const RAIL_WIDTH = 24;
+const MIN_LETTER_HEIGHT = 14;
+const MAX_LETTER_HEIGHT = 22;
+/** Clears the section's chips and tools. */
+const TOP_OFFSET = 108;
+
+interface LetterRailProps {
+	sections: readonly Section[];
+	onJump(itemIndex: number): void;
+}
+
+/** The A-Z index at a list's edge. It is one slider: press or drag it, or use the arrow keys. */
+export function LetterRail({ sections, onJump }: LetterRailProps) {
+	const { t } = useTranslation();
+	const { isWide } = useLayout();
+	const [height, setHeight] = useState(sections.length * MAX_LETTER_HEIGHT);
+	const [lastIndex, setLastIndex] = useState(0);
+	const [isDragging, setIsDragging] = useState(false);
+	const clampIndex = (index: number) =>
+		Math.max(0, Math.min(index, sections.length - 1));
+	const activeIndex = clampIndex(lastIndex);
+	const activeLetter = sections[activeIndex]?.letter;
+	// A short rail labels every second or third section, and still reaches them all.
+	const labelInterval = Math.ceil(
+		(sections.length * MIN_LETTER_HEIGHT) / height,
+	);
+
+	function jumpToSection(index: number) {
+		setLastIndex(clampIndex(index));
+		onJump(sections[clampIndex(index)]?.index ?? 0);
+	}
+
+	function followPointer({ nativeEvent }: GestureResponderEvent) {
+		const index = clampIndex(
+			Math.floor((nativeEvent.locationY / height) * sections.length),
+		);
+		if (isDragging && index === activeIndex) return;
+		if (isDragging) playHapticTick();
+		setIsDragging(true);
+		jumpToSection(index);
+	}
+
+	return (
+		<View style={styles.position(useBottomInset(), isWide)}>
+			<View
+				accessible
+				tabIndex={0}
+				role="slider"
+				aria-label={t("library.jumpToLetter")}
+				aria-orientation="vertical"
+				aria-valuemin={0}
+				aria-valuemax={sections.length - 1}
+				aria-valuenow={activeIndex}
+				aria-valuetext={activeLetter}
+				accessibilityActions={[
+					{ name: "increment" },
+					{ name: "decrement" },
+				]}
+				onAccessibilityAction={({ nativeEvent }) =>
+					jumpToSection(
+						activeIndex +
+							(nativeEvent.actionName === "increment" ? 1 : -1),
+					)
+				}
+				{...createKeyProps({
+					ArrowDown: () => jumpToSection(activeIndex + 1),
+					ArrowUp: () => jumpToSection(activeIndex - 1),
+					Home: () => jumpToSection(0),
+					End: () => jumpToSection(sections.length - 1),
+				})}
+				onLayout={({ nativeEvent: { layout } }) =>
+					layout.height > 0 && setHeight(layout.height)
+				}
+				onStartShouldSetResponder={() => true}
+				onResponderTerminationRequest={() => false}
+				onResponderGrant={followPointer}
+				onResponderMove={followPointer}
+				onResponderRelease={() => setIsDragging(false)}
+				onResponderTerminate={() => setIsDragging(false)}
+				style={styles.rail(sections.length * MAX_LETTER_HEIGHT)}
+			>
+				<View style={styles.letters}>
+					{sections
+						.filter((_, index) => index % labelInterval === 0)
+						.map(({ letter }) => (
+							<Text
+								key={letter}
+								variant="caption"
+								color="secondary"
+								maxFontSizeMultiplier={1}
+								style={styles.letter}
+							>
+								{letter}
+							</Text>
+						))}
+				</View>
+			</View>
+			{isDragging && (
+				<View aria-hidden style={styles.bubble}>
+					<Text variant="title" color="onButton">
+						{activeLetter}
+					</Text>
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	position: (bottom: number, isWide: boolean) => ({
+		position: "absolute",
+		zIndex: 1,
+		top: TOP_OFFSET,
+		bottom,
+		// Clears the scroll bar.
+		right: isWide ? 10 : 0,
+		justifyContent: "center",
+	}),
+	rail: (maxHeight: number) => ({
+		flex: 1,
+		width: RAIL_WIDTH,
+		maxHeight,
+		borderRadius: RADII.pill,
+		_web: { cursor: "pointer", touchAction: "none", userSelect: "none" },
+	}),
+	// Touches must land on the rail itself, since `locationY` is relative to their target.
+	letters: {
+		flex: 1,
+		alignItems: "center",
+		justifyContent: "space-around",
+		pointerEvents: "none",
+	},
+	letter: { fontSize: 11, lineHeight: MIN_LETTER_HEIGHT, fontWeight: "500" },
+	bubble: {
+		position: "absolute",
+		right: 48,
+		width: 64,
+		height: 64,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADII.sheet,
+		backgroundColor: theme.colors.button,
+	},
+}));

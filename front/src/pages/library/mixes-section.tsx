@@ -1,0 +1,74 @@
+import type { Mix } from "@cratewell/models/mix";
+import { useTranslation } from "react-i18next";
+import { openListMenu } from "~/actions/playlist-menu";
+import { GENERATED_LIST_ICONS } from "~/components/collection/generated-list-screen";
+import { Mosaic } from "~/components/mosaic";
+import { ListSkeleton } from "~/components/skeleton";
+import { Tile } from "~/components/tile";
+import { TileGrid } from "~/components/tile-grid";
+import { useAccount } from "~/hooks/use-client";
+import { EmptyState } from "~/primitives/empty-state";
+import { useMixes } from "../mix/use-mixes";
+import { EmptyLibrary } from "./empty-library";
+import { useSectionBackdrop } from "./section-backdrop";
+import { SectionHeader } from "./section-header";
+
+function MixTile({ mix: { kind, trackIds } }: { mix: Mix }) {
+	const { t } = useTranslation();
+	const account = useAccount();
+	const name = t(`library.mixes.${kind}.title`);
+	return (
+		<Tile
+			href={`/mixes/${kind}`}
+			title={name}
+			subtitle={t(`library.mixes.${kind}.description`)}
+			cover={
+				<Mosaic
+					trackIds={trackIds}
+					name={name}
+					icon={GENERATED_LIST_ICONS[kind]}
+				/>
+			}
+			onContextMenu={(event) =>
+				openListMenu(account, { name, trackIds }, event)
+			}
+		/>
+	);
+}
+
+export function MixesSection() {
+	const { t } = useTranslation();
+	const { mixes, hasTracks, isRefreshing, refreshMixes } = useMixes();
+	useSectionBackdrop(mixes[0]?.trackIds[0]);
+
+	function renderEmptyState() {
+		if (!hasTracks) return <EmptyLibrary />;
+		if (isRefreshing) return <ListSkeleton />;
+		return (
+			<EmptyState
+				icon="mix"
+				title={t("library.mixes.unavailable.title")}
+				message={t("library.mixes.unavailable.message")}
+				action={{
+					label: t("library.mixes.unavailable.action"),
+					onPress: refreshMixes,
+				}}
+			/>
+		);
+	}
+
+	return (
+		<TileGrid
+			items={mixes}
+			getKey={({ kind }) => kind}
+			renderTile={(mix) => <MixTile mix={mix} />}
+			maxColumnCount={4}
+			header={
+				mixes.length > 0 ? (
+					<SectionHeader summary={t("library.mixes.summary")} />
+				) : null
+			}
+			empty={renderEmptyState()}
+		/>
+	);
+}

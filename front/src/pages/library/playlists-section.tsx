@@ -1,0 +1,49 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { openNewPlaylistSheet } from "~/actions/playlist";
+import { PlaylistItem } from "~/components/items/playlist-item";
+import { TileGrid } from "~/components/tile-grid";
+import { useAccount } from "~/hooks/use-client";
+import { Chip } from "~/primitives/chip";
+import { EmptyState } from "~/primitives/empty-state";
+import { EmptyLibrary } from "./empty-library";
+import { useSectionBackdrop } from "./section-backdrop";
+import { SectionHeader } from "./section-header";
+
+export function PlaylistsSection() {
+	const { t } = useTranslation();
+	const account = useAccount();
+	const playlists = useAtomValue(account.library.playlists.listAtom);
+	const hasSynced = useAtomValue(account.library.hasSyncedAtom);
+	useSectionBackdrop(playlists[0]?.trackIds[0]);
+
+	const createButton = {
+		label: t("library.playlists.create"),
+		icon: "add",
+		onPress: () => openNewPlaylistSheet(account),
+	} as const;
+	const header = (
+		<SectionHeader
+			summary={t("library.playlistCount", { count: playlists.length })}
+		>
+			<Chip isSelected {...createButton} />
+		</SectionHeader>
+	);
+	const emptyState = (
+		<EmptyState
+			icon="playlist"
+			title={t("library.playlists.noneTitle")}
+			message={t("library.playlists.noneMessage")}
+			action={createButton}
+		/>
+	);
+	return (
+		<TileGrid
+			items={playlists}
+			getKey={({ id }) => id}
+			renderTile={({ id }) => <PlaylistItem id={id} layout="tile" />}
+			header={playlists.length > 0 ? header : null}
+			empty={hasSynced ? emptyState : <EmptyLibrary />}
+		/>
+	);
+}

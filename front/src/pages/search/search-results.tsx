@@ -1,0 +1,112 @@
+import { useAtomValue, useStore } from "jotai";
+import { Fragment, useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { runCommand } from "~/actions/action";
+import { TWO_LINE_ROW_LAYOUT } from "~/components/items/track-row-layout";
+import { ListHeading } from "~/components/list-heading";
+import { ROW_PADDING } from "~/components/row";
+import { TrackList } from "~/components/track-list/track-list";
+import { useAccount } from "~/hooks/use-client";
+import { useLayout } from "~/hooks/use-layout";
+import { Button } from "~/primitives/button";
+import { VirtualList } from "~/primitives/virtual-list";
+import { SIZES } from "~/theme/tokens";
+import { NoResults } from "./no-results";
+import { RESULT_GROUPS, type ResultGroup } from "./result-groups";
+import { searchQueryAtom } from "./search-query";
+
+/** Few enough that the first songs still show on a phone. */
+const PREVIEW_COUNT = 2;
+
+/** The best artists, albums and playlists, above every matching song. Show all lists one of those groups alone. */
+export function SearchResults({ query }: { query: string }) {
+	const { t } = useTranslation();
+	const { gutter } = useLayout();
+	const store = useStore();
+	const { search, searchHistory } = useAccount().library;
+	const results = useAtomValue(
+		useMemo(() => search.createResultsAtom(query), [search, query]),
+	);
+	const [expansion, setExpansion] = useState<{
+		query: string;
+		group: ResultGroup;
+	}>();
+	const groups = RESULT_GROUPS.filter(
+		({ field }) => results[field].length > 0,
+	);
+
+	const recordSearch = useCallback(() => {
+		Keyboard.dismiss();
+		runCommand(() =>
+			searchHistory.recordSearch(store.get(searchQueryAtom)),
+		);
+	}, [searchHistory, store]);
+
+	function renderPreview(group: ResultGroup) {
+		const ids = results[group.field];
+		return (
+			<Fragment key={group.field}>
+				<ListHeading title={t(group.labelKey)}>
+					{ids.length > PREVIEW_COUNT && (
+						<Button
+							variant="text"
+							label={t("library.search.showAll", {
+								count: ids.length,
+							})}
+							onPress={() => setExpansion({ query, group })}
+						/>
+					)}
+				</ListHeading>
+				{ids.slice(0, PREVIEW_COUNT).map((id) => (
+					<group.Item
+						key={id}
+						id={id}
+						layout="row"
+						onOpen={recordSearch}
+					/>
+				))}
+			</Fragment>
+		);
+	}
+
+	if (expansion?.query === query) {
+		const { group } = expansion;
+		return (
+			<VirtualList
+				items={results[group.field]}
+				getKey={String}
+				itemHeight={SIZES.row}
+				paddingHorizontal={gutter - ROW_PADDING}
+				renderItem={(id) => (
+					<group.Item id={id} layout="row" onOpen={recordSearch} />
+				)}
+				header={
+					<ListHeading title={t(group.labelKey)}>
+						<Button
+							variant="text"
+							label={t("library.search.all")}
+							onPress={() => setExpansion(undefined)}
+						/>
+					</ListHeading>
+				}
+			/>
+		);
+	}
+	return (
+		<TrackList
+			trackIds={results.trackIds}
+			rowLayout={TWO_LINE_ROW_LAYOUT}
+			onPlay={recordSearch}
+			header={
+				<>
+					{groups.map(renderPreview)}
+					{results.trackIds.length > 0 && (
+						<ListHeading title={t("library.sections.songs")} />
+					)}
+				</>
+			}
+			empty={groups.length === 0 ? <NoResults /> : null}
+		/>
+	);
+}
