@@ -1,7 +1,11 @@
 import type { Account } from "@cratewell/state/client";
-import { t } from "i18next";
 import type { Action } from "./action";
-import { createQueueActions, playTracks, shuffleTracks } from "./playback";
+import {
+	createAddToQueueAction,
+	createPlayAction,
+	createPlayNextAction,
+	createShuffleAction,
+} from "./playback";
 import { createAddToPlaylistAction } from "./playlist";
 
 /** The actions that lead the menu of any tracks. */
@@ -11,7 +15,8 @@ export function createShortcuts(
 ): Action[] {
 	if (trackIds.length === 0) return [];
 	return [
-		...createQueueActions(account, trackIds),
+		createPlayNextAction(account, trackIds),
+		createAddToQueueAction(account, trackIds),
 		createAddToPlaylistAction(trackIds),
 	];
 }
@@ -22,15 +27,7 @@ export function createPlayActions(
 ): Action[] {
 	if (trackIds.length === 0) return [];
 	return [
-		{
-			label: t("library.play"),
-			icon: "play",
-			run: () => playTracks(account, trackIds),
-		},
-		{
-			label: t("library.shuffle"),
-			icon: "shuffle",
-			run: () => shuffleTracks(account, trackIds),
-		},
+		createPlayAction(account, trackIds),
+		createShuffleAction(account, trackIds),
 	];
 }

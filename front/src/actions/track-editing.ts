@@ -37,7 +37,7 @@ export function createDeleteAction(
 		async run() {
 			const values = {
 				count: trackIds.length,
-				title: library.getTrack(trackIds[0] ?? "")?.title,
+				title: library.getTrack(trackIds[0] ?? "")?.title ?? "",
 			};
 			const isConfirmed = await requestConfirmation({
 				title: t("editing.deletion.title", values),

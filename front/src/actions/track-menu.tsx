@@ -10,7 +10,7 @@ import { SIZES } from "~/theme/tokens";
 import type { Action } from "./action";
 import { createFavoriteAction } from "./favorite";
 import { createGoToArtistAction } from "./go-to-artist";
-import { createQueueActions } from "./playback";
+import { createAddToQueueAction, createPlayNextAction } from "./playback";
 import { createAddToPlaylistAction } from "./playlist";
 import { createDeleteAction, createEditAction } from "./track-editing";
 
@@ -37,7 +37,10 @@ export function openTrackMenu(
 	if (!track) return;
 	const trackIds = [trackId];
 	const {
-		queueActions = createQueueActions(account, trackIds),
+		queueActions = [
+			createPlayNextAction(account, trackIds),
+			createAddToQueueAction(account, trackIds),
+		],
 		listActions = [createDeleteAction(account, trackIds)],
 		onSelect,
 	} = options;

@@ -1,3 +1,4 @@
+import { useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -22,9 +23,8 @@ interface MosaicProps {
 /** The cover of a list of tracks: its first four distinct covers. */
 export function Mosaic({ trackIds, name, size, icon }: MosaicProps) {
 	const { covers } = useAccount().library;
-	const keys = useMemo(
-		() => covers.listMosaicKeys(trackIds),
-		[covers, trackIds],
+	const keys = useAtomValue(
+		useMemo(() => covers.createMosaicAtom(trackIds), [covers, trackIds]),
 	);
 	// Two or three covers repeat along the diagonals.
 	const [

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { playTracks, shuffleTracks } from "~/actions/playback";
 import { useAccount } from "~/hooks/use-client";
 import { Button } from "~/primitives/button";
 
@@ -13,20 +12,20 @@ export function PlayButtons({
 	isStretched?: boolean;
 }) {
 	const { t } = useTranslation();
-	const account = useAccount();
+	const { player } = useAccount();
 	return (
 		<>
 			<Button
 				icon="play"
-				label={t("library.play")}
-				onPress={() => playTracks(account, trackIds)}
+				label={t("player.play")}
+				onPress={() => player.playTracks(trackIds)}
 				style={styles.button(isStretched)}
 			/>
 			<Button
 				icon="shuffle"
 				variant="outlined"
-				label={t("library.shuffle")}
-				onPress={() => shuffleTracks(account, trackIds)}
+				label={t("player.shuffle")}
+				onPress={() => player.shuffleTracks(trackIds)}
 				style={styles.button(isStretched)}
 			/>
 		</>

@@ -19,15 +19,15 @@ interface TrackRowProps {
 	/** Passed to the handlers, so that a list gives all its rows the same two. */
 	index: number;
 	layout?: TrackRowLayout;
-	/** True for the track in the player. */
-	isCurrent?: boolean;
 	/** Undefined unless the list is selecting. */
 	isSelected?: boolean;
 	onPress(index: number, event: GestureResponderEvent): void;
 	onOpenMenu(index: number, event: GestureResponderEvent): void;
 }
 
-interface LeadingProps extends Pick<TrackRowProps, "isCurrent" | "isSelected"> {
+interface LeadingProps extends Pick<TrackRowProps, "isSelected"> {
+	/** True for the track in the player. */
+	isCurrent: boolean;
 	track: Track;
 	coverSize: number | null;
 }
@@ -65,12 +65,13 @@ export const TrackRow = memo(function TrackRow({
 	trackId,
 	index,
 	layout = TWO_LINE_ROW_LAYOUT,
-	isCurrent,
 	isSelected,
 	onPress,
 	onOpenMenu,
 }: TrackRowProps) {
-	const track = useAtomValue(useAccount().library.getTrackAtom(trackId));
+	const { library, player } = useAccount();
+	const track = useAtomValue(library.getTrackAtom(trackId));
+	const isCurrent = useAtomValue(player.getIsCurrentAtom(trackId));
 	if (!track) return null;
 	return (
 		<Row

@@ -16,6 +16,7 @@ import { Text } from "~/primitives/text";
 import { RADII, SIZES } from "~/theme/tokens";
 import { ActionButton } from "../action-button";
 import { openMenu } from "../menu";
+import type { SelectionCommands } from "./use-selection";
 
 export const SELECTION_BAR_HEIGHT = 56;
 

@@ -1,9 +1,7 @@
-import { useAtomValue } from "jotai";
 import { useCallback } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Action } from "~/actions/action";
-import { playTracks } from "~/actions/playback";
 import { openTrackMenu } from "~/actions/track-menu";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
@@ -48,7 +46,6 @@ export function TrackList({
 }: TrackListProps) {
 	const account = useAccount();
 	const { contentWidth, gutter } = useLayout();
-	const currentTrackId = useAtomValue(account.player.currentTrackIdAtom);
 	const { selectedKeys, commands } = useSelection(rowKeys);
 	const isSelecting = selectedKeys !== null;
 	const layout = rowLayout ?? selectRowLayout(contentWidth);
@@ -61,7 +58,7 @@ export function TrackList({
 			else if (isSelecting || isHeld("ctrlKey") || isHeld("metaKey"))
 				commands.toggleRow(index);
 			else {
-				playTracks(account, trackIds, index);
+				account.player.playTracks(trackIds, index);
 				onPlay?.();
 			}
 		},
@@ -104,7 +101,6 @@ export function TrackList({
 					trackId={trackId}
 					index={index}
 					layout={layout}
-					isCurrent={trackId === currentTrackId}
 					isSelected={selectedKeys?.has(key)}
 					onPress={pressRow}
 					onOpenMenu={openRowMenu}

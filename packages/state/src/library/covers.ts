@@ -42,6 +42,13 @@ export class Covers {
 		return [...keys];
 	}
 
+	/** Returns `listMosaicKeys` as an atom. Each call creates one, so memoize it by `trackIds`. */
+	createMosaicAtom(trackIds: readonly string[]): Atom<string[]> {
+		return this.state.createDeepEqualAtom(() =>
+			this.listMosaicKeys(trackIds),
+		);
+	}
+
 	/** Returns a `data:` URI if `artworkKey` names an image in the outbox, which the server has no URL for. */
 	getPendingImageUri(artworkKey: string): string | undefined {
 		const image = this.state.localCopy.outbox.images.get(artworkKey);
