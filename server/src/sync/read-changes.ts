@@ -47,6 +47,7 @@ function takePage<Row extends Position>(
 	const lastRow = rows.length > rowCount ? rows[rowCount - 1] : undefined;
 	return {
 		rows: rows.slice(0, rowCount),
+		hasMore: lastRow !== undefined,
 		position: lastRow
 			? { revision: lastRow.revision, id: lastRow.id }
 			: getEndPosition(snapshot.revision),

@@ -44,6 +44,13 @@ describe("paging", () => {
 		expect(listTrackIds(pages)).toEqual(account.trackIds);
 	});
 
+	it("sends playlists with the last page of tracks", async () => {
+		const account = await signUpWithTwoPages();
+		await createPlaylist(account);
+		const pages = await fetchSyncPages(account);
+		expect(pages.map((page) => page.playlists.length)).toEqual([0, 1]);
+	});
+
 	it("reports rows that change between pages", async () => {
 		const account = await signUpWithTwoPages();
 		const { library } = account.api;
