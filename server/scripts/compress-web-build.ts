@@ -7,9 +7,19 @@ import { brotliCompress, constants, gzip } from "node:zlib";
 const WEB_DIRECTORY = join(import.meta.dirname, "../../front/dist");
 const COMPRESSIBLE_FILE = /\.(css|html|ico|js|json|svg|ttf|wasm|webmanifest)$/;
 
+/** The highest takes seconds. BROTLI_QUALITY=4 suits builds that only tests will load. */
+const BROTLI_QUALITY = Number(
+	process.env.BROTLI_QUALITY || constants.BROTLI_MAX_QUALITY,
+);
+
 async function compressFile(path: string): Promise<void> {
 	const content = await readFile(path);
-	await writeFile(`${path}.br`, await promisify(brotliCompress)(content));
+	await writeFile(
+		`${path}.br`,
+		await promisify(brotliCompress)(content, {
+			params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
+		}),
+	);
 	await writeFile(
 		`${path}.gz`,
 		await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }),

@@ -20,6 +20,12 @@ const NODE_ARGUMENTS = {
 
 export type ServerEntry = keyof typeof NODE_ARGUMENTS;
 
+/** Leaves out the developer's own settings, which could point a test at real data. */
+export function buildProcessEnvironment(variables: Record<string, string>) {
+	const { PATH, PGPASSWORD, PGUSER } = process.env;
+	return { PATH, PGPASSWORD, PGUSER, ...variables };
+}
+
 /** Starts the server as a child process, and waits until it is healthy. */
 export async function startServerProcess(
 	variables: Record<string, string>,
@@ -27,12 +33,7 @@ export async function startServerProcess(
 ) {
 	const child = spawn(process.execPath, NODE_ARGUMENTS[entry], {
 		cwd: REPOSITORY_DIRECTORY,
-		env: {
-			PATH: process.env.PATH,
-			PGPASSWORD: process.env.PGPASSWORD,
-			PGUSER: process.env.PGUSER,
-			...variables,
-		},
+		env: buildProcessEnvironment(variables),
 		stdio: ["ignore", "inherit", "inherit"],
 	});
 	const exitEvent = once(child, "exit");

@@ -52,8 +52,11 @@ export class ApiExceptionFilter implements ExceptionFilter {
 				`Request failed with ${exception.code}`,
 				exception.cause,
 			);
-		host.switchToHttp()
-			.getResponse<FastifyReply>()
+		const reply = host.switchToHttp().getResponse<FastifyReply>();
+		// Fastify would close the connection, and a client that is still sending would never read the answer.
+		if (exception.code === "body_too_large")
+			reply.removeHeader("connection");
+		reply
 			.status(exception.status)
 			.type("application/json")
 			.send(exception.body);

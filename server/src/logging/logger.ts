@@ -3,7 +3,7 @@ import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import { type Logger, pino } from "pino";
 import { getErrorCode } from "../exceptions/error-code";
-import type { Settings } from "../settings/settings";
+import { type Settings, SettingsError } from "../settings/settings";
 
 /** Drizzle's wrapper lists the query's parameters, which hold user data and token hashes. */
 export function unwrapQueryError(error: unknown): unknown {
@@ -48,6 +48,8 @@ export function createNestLogger(logger: Logger): LoggerService {
 			const err = [message, ...details].find(
 				(detail) => detail instanceof Error,
 			);
+			// The entry point prints these as plain text.
+			if (err instanceof SettingsError) return;
 			logger[level](
 				{
 					err,

@@ -52,6 +52,9 @@ export async function runCluster(settings: Settings): Promise<void> {
 		exitIfStopped();
 	}
 
+	process.on("exit", () => {
+		for (const worker of workers) worker.process.kill("SIGKILL");
+	});
 	process.on("SIGINT", stopWorkers).on("SIGTERM", stopWorkers);
 	for (let index = 0; index < settings.PROCESS_COUNT; index++) startWorker();
 }

@@ -159,6 +159,7 @@ export class UploadContentService implements OnApplicationShutdown {
 		let offset = 0;
 		try {
 			for (const part of parts) {
+				if (part.startOffset > offset) return;
 				yield* await this.storage.readObject(
 					part.key,
 					offset - part.startOffset,

@@ -1,0 +1,3 @@
+import { describeRandomKills } from "./kill-suite";
+
+describeRandomKills({ name: "disk", killCount: 3 });
