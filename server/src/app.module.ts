@@ -11,6 +11,7 @@ import { HealthModule } from "./health/health.module";
 import { IngestModule } from "./ingest/ingest.module";
 import { JobModule } from "./jobs/job.module";
 import { MixModule } from "./mix/mix.module";
+import { OperatorModule } from "./operator/operator.module";
 import { PlaybackModule } from "./playback/playback.module";
 import { PlaylistModule } from "./playlist/playlist.module";
 import { QuotaModule } from "./quota/quota.module";
@@ -49,6 +50,7 @@ export interface ServerServices {
 		HealthModule,
 		IngestModule,
 		MixModule,
+		OperatorModule,
 		PlaybackModule,
 		PlaylistModule,
 		SearchModule,

@@ -1,14 +1,16 @@
 import { type User, userSchema } from "@cratewell/models/user";
-import { Controller, Get, Post } from "@nestjs/common";
+import { Controller, Delete, Get, Post } from "@nestjs/common";
 import { CurrentSession } from "../auth/authentication";
 import type { Session } from "../auth/session.service";
 import { Endpoint } from "../http/route.decorators";
 import { UserService } from "../user/user.service";
 import { AccountService } from "./account.service";
+import { AccountDeletionService } from "./account-deletion.service";
 
 @Controller()
 export class AccountController {
 	constructor(
+		private readonly accountDeletionService: AccountDeletionService,
 		private readonly accountService: AccountService,
 		private readonly userService: UserService,
 	) {}
@@ -31,5 +33,11 @@ export class AccountController {
 	})
 	acceptOwnership(@CurrentSession() { userId }: Session): Promise<User> {
 		return this.accountService.acceptOwnership(userId);
+	}
+
+	@Delete("account")
+	@Endpoint({ summary: "Delete the account and all its files", status: 204 })
+	deleteAccount(@CurrentSession() { userId }: Session): Promise<void> {
+		return this.accountDeletionService.deleteAccount(userId);
 	}
 }

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import { Injectable } from "@nestjs/common";
-import { eq, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import { Database } from "../database/database";
 import { buildAccountNotification } from "../database/notification.service";
 import { sessions } from "../database/schema/auth";
@@ -27,6 +27,8 @@ export class SessionService {
 				userId: sessions.userId,
 				deviceId: sessions.deviceId,
 				deviceName: sessions.deviceName,
+				// Limits the writes of `lastActiveAt` to one per session in this interval.
+				isActivityStale: sql<boolean>`${sessions.lastActiveAt} < now() - interval '10 minutes'`,
 			})
 			.from(sessions)
 			.where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
@@ -46,19 +48,29 @@ export class SessionService {
 		const [session] = await this.findQuery.execute({
 			tokenHash: hashToken(token),
 		});
+		if (session?.isActivityStale)
+			await this.database.orm
+				.update(sessions)
+				.set({ lastActiveAt: sql`now()` })
+				.where(eq(sessions.id, session.id));
 		return session;
 	}
 
-	/** The notification ends the session's long poll with a 401. */
-	async deleteSession(sessionId: string): Promise<void> {
-		const { orm } = this.database;
-		const [session] = await orm
-			.delete(sessions)
-			.where(eq(sessions.id, sessionId))
-			.returning({ userId: sessions.userId });
-		if (session)
-			await orm.execute(
-				sql`SELECT ${buildAccountNotification(session.userId)}`,
-			);
+	deleteSession(sessionId: string): Promise<void> {
+		return this.deleteSessions(eq(sessions.id, sessionId));
+	}
+
+	/** `condition` must match one account only. The notification ends the sessions' long polls with a 401. */
+	async deleteSessions(condition: SQL): Promise<void> {
+		await this.database.orm.transaction(async (transaction) => {
+			const [session] = await transaction
+				.delete(sessions)
+				.where(condition)
+				.returning({ userId: sessions.userId });
+			if (session)
+				await transaction.execute(
+					sql`SELECT ${buildAccountNotification(session.userId)}`,
+				);
+		});
 	}
 }

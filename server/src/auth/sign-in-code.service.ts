@@ -1,11 +1,12 @@
 import { randomInt } from "node:crypto";
 import { SIGN_IN_CODE } from "@cratewell/models/auth";
 import { LIMITS } from "@cratewell/models/limits";
-import { Injectable } from "@nestjs/common";
+import { Injectable, type OnModuleInit } from "@nestjs/common";
 import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import { Database } from "../database/database";
 import { signInCodes } from "../database/schema/auth";
+import { JobService } from "../jobs/job.service";
 import { MailService } from "../mail/mail.service";
 import { RateLimitService } from "../rate-limit/rate-limit.service";
 import { SigningService } from "../signing/signing.service";
@@ -15,13 +16,28 @@ import { buildSignInMail } from "./sign-in-mail";
 const HASH_PURPOSE = "sign-in-code";
 
 @Injectable()
-export class SignInCodeService {
+export class SignInCodeService implements OnModuleInit {
 	constructor(
 		private readonly database: Database,
+		private readonly jobService: JobService,
 		private readonly mailService: MailService,
 		private readonly rateLimitService: RateLimitService,
 		private readonly signingService: SigningService,
 	) {}
+
+	onModuleInit(): void {
+		this.jobService.registerRecurringJob(
+			"delete_expired_codes",
+			"7 * * * *",
+			() => this.deleteExpiredCodes(),
+		);
+	}
+
+	async deleteExpiredCodes(): Promise<void> {
+		await this.database.orm
+			.delete(signInCodes)
+			.where(lt(signInCodes.expiresAt, new Date()));
+	}
 
 	/** Never reads `users`, so neither the response nor its timing reveals an account. */
 	async sendCode(email: string, clientAddress: string): Promise<void> {
@@ -39,6 +55,13 @@ export class SignInCodeService {
 			SIGN_IN_CODE.length,
 			"0",
 		);
+		// Sent first, so that an SMTP outage neither replaces a delivered code nor uses up the address's limit.
+		try {
+			await this.mailService.sendMail(email, buildSignInMail(code));
+		} catch (error) {
+			await this.rateLimitService.refundAction("code-by-email", email);
+			throw error;
+		}
 		const row = {
 			email,
 			codeHash: this.signingService.createSignature(HASH_PURPOSE, [
@@ -52,7 +75,6 @@ export class SignInCodeService {
 			.insert(signInCodes)
 			.values(row)
 			.onConflictDoUpdate({ target: signInCodes.email, set: row });
-		await this.mailService.sendMail(email, buildSignInMail(code));
 	}
 
 	async consumeCode(email: string, code: string): Promise<void> {

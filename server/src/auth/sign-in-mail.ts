@@ -1,11 +1,14 @@
 import { SIGN_IN_CODE } from "@cratewell/models/auth";
 import type { MailContent } from "../mail/mail.service";
+import { renderMail } from "../mail/mail-template";
 
 export function buildSignInMail(code: string): MailContent {
-	const advice = `It works once, for ${SIGN_IN_CODE.lifetimeMinutes} minutes. If you didn't ask for it, ignore this email.`;
-	return {
+	return renderMail({
 		subject: "Your Cratewell sign-in code",
-		text: `Your Cratewell code is ${code}\n\n${advice}\n`,
-		html: `<p>Your Cratewell code is</p><h1>${code}</h1><p>${advice}</p>`,
-	};
+		heading: "Your sign-in code",
+		introduction: "Enter this code in Cratewell to sign in:",
+		highlight: code,
+		highlightStyle: "code",
+		closing: `It works once, for ${SIGN_IN_CODE.lifetimeMinutes} minutes. Don't share it with anyone. If you didn't ask for it, you can ignore this email.`,
+	});
 }

@@ -1,9 +1,9 @@
 import { type DynamicModule, Module } from "@nestjs/common";
-import type { ReceiptVerifier } from "./receipt-verifier";
+import { BillingController } from "./billing.controller";
+import { RECEIPT_VERIFIERS, type ReceiptVerifier } from "./receipt-verifier";
+import { SubscriptionService } from "./subscription.service";
 
-const RECEIPT_VERIFIERS = Symbol("receiptVerifiers");
-
-@Module({})
+@Module({ controllers: [BillingController], providers: [SubscriptionService] })
 class BillingModule {}
 
 export function createBillingModule(

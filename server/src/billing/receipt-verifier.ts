@@ -1,3 +1,5 @@
+export const RECEIPT_VERIFIERS = Symbol("receiptVerifiers");
+
 export interface VerifiedPurchase {
 	/** The store's id for the subscription, the same across its renewals. */
 	purchaseId: string;
@@ -8,6 +10,6 @@ export interface VerifiedPurchase {
 /** Checks receipts with one store. */
 export interface ReceiptVerifier {
 	readonly store: string;
-	/** Resolves to null if the store does not confirm the receipt. */
+	/** Resolves to the purchase's current state, or to null if the store does not confirm the receipt. */
 	verifyReceipt(receipt: string): Promise<VerifiedPurchase | null>;
 }

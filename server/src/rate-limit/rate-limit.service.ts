@@ -31,16 +31,26 @@ export class RateLimitService {
 		subject: string,
 		maxPerHour: number,
 	): Promise<void> {
-		// Hashed, so that the table holds no email or IP address.
-		const key = this.signingService.createSignature("rate-limit", [
-			action,
-			subject,
-		]);
-		const { consumedPoints } = await this.counter.penalty(key);
+		const { consumedPoints } = await this.counter.penalty(
+			this.buildKey(action, subject),
+		);
 		if (consumedPoints > maxPerHour)
 			throw new ApiException(
 				"rate_limited",
 				"Too many tries. Wait an hour, then try again.",
 			);
+	}
+
+	/** Uncounts one `action` that had no effect. */
+	async refundAction(action: string, subject: string): Promise<void> {
+		await this.counter.reward(this.buildKey(action, subject));
+	}
+
+	/** Hashed, so that the table holds no email or IP address. */
+	private buildKey(action: string, subject: string): string {
+		return this.signingService.createSignature("rate-limit", [
+			action,
+			subject,
+		]);
 	}
 }

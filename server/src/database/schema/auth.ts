@@ -18,6 +18,7 @@ export const sessions = pgTable(
 		deviceId: text().notNull(),
 		deviceName: text().notNull(),
 		createdAt: createTimestampColumn().notNull().defaultNow(),
+		lastActiveAt: createTimestampColumn().notNull().defaultNow(),
 	},
 	(table) => [index("sessions_user_index").on(table.userId)],
 );

@@ -1,0 +1,204 @@
+import { randomUUID } from "node:crypto";
+import { waitUntil } from "@cratewell/dev-server/wait-until";
+import type { Track } from "@cratewell/models/track";
+import { signUp, type TestAccount } from "@cratewell/test/support/accounts";
+import { getFixturePath, uploadTrack } from "@cratewell/test/support/fixtures";
+import { createStamp } from "@cratewell/test/support/library";
+import { listKeys } from "@cratewell/test/support/storage";
+import { useTestServer } from "@cratewell/test/support/test-server";
+import {
+	createNoiseFile,
+	createUpload,
+	uploadContent,
+} from "@cratewell/test/support/uploads";
+import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import { Storage } from "../storage/storage";
+import { createProgram } from "./program";
+
+const server = useTestServer();
+let account: TestAccount;
+let track: Track;
+
+beforeEach(async () => {
+	account = await signUp(server);
+	const { id } = await uploadContent(account, createNoiseFile());
+	track = await account.api.library.getTrack(id);
+});
+afterEach(() => account.api.account.deleteAccount());
+
+async function runOperator(...commandArguments) {
+	const lines = [];
+	const errorMessage = await createProgram((command) =>
+		command(server.app, (line) => lines.push(line)),
+	)
+		.parseAsync(commandArguments, { from: "user" })
+		.then(
+			() => null,
+			(error) => error.message,
+		);
+	return { output: lines.join("\n"), errorMessage };
+}
+
+describe("grant", () => {
+	it("sets the plan of an address typed in any case", async () => {
+		await runOperator(
+			"grant",
+			account.user.email.toUpperCase(),
+			"pro",
+			"--until",
+			"2999-01-01",
+		);
+		expect((await account.api.account.getUser()).plan).toBe("pro");
+	});
+
+	it("replaces the previous grant", async () => {
+		await runOperator(
+			"grant",
+			account.user.email,
+			"pro",
+			"--until",
+			"2999-01-01T00:00:00Z",
+		);
+		await runOperator(
+			"grant",
+			account.user.email,
+			"plus",
+			"--until",
+			"2001-01-01T00:00:00+02:00",
+		);
+		expect((await account.api.account.getUser()).plan).toBe("free");
+	});
+
+	it("names an unknown address", async () => {
+		const { errorMessage } = await runOperator(
+			"grant",
+			"nobody@example.com",
+			"pro",
+			"--until",
+			"2999-01-01",
+		);
+		expect(errorMessage).toBe(
+			"No account has the address nobody@example.com.",
+		);
+	});
+});
+
+describe("takedown", () => {
+	it("deletes the track, its usage and its file for good", async () => {
+		const { cursor } = await account.api.library.getChanges({});
+		await runOperator("takedown", track.id);
+		expect(
+			await account.api.library.getChanges({ since: cursor }),
+		).toMatchObject({
+			deletedTrackIds: [track.id],
+			user: { usedBytes: 0 },
+		});
+		expect(await account.api.library.getDeletedTracks()).toEqual([]);
+		expect(
+			await listKeys(server.app.get(Storage), `${account.user.id}/`),
+		).toEqual([]);
+	});
+
+	it("reaches a track in Recently deleted", async () => {
+		await account.api.library.deleteTracks({ trackIds: [track.id] });
+		await runOperator("takedown", track.id);
+		expect(await account.api.library.getDeletedTracks()).toEqual([]);
+	});
+
+	it("mails the owner, with the title as text", async () => {
+		await account.api.library.editTrack(track.id, {
+			title: "<b>Loud</b>",
+			editedAt: createStamp(1),
+		});
+		await runOperator("takedown", track.id);
+		const getMail = () => server.inbox.getLastMessage(account.user.email);
+		await waitUntil("the mail arrives", async () =>
+			getMail().subject.includes("removed"),
+		);
+		expect(getMail().text).toContain("<b>Loud</b>");
+		expect(getMail().html).toContain("&lt;b&gt;Loud&lt;/b&gt;");
+	});
+
+	it("names an unknown track", async () => {
+		const { errorMessage } = await runOperator("takedown", randomUUID());
+		expect(errorMessage).toMatch(/^No track has the id/);
+	});
+});
+
+describe("suspend", () => {
+	it("stops streaming and uploading", async () => {
+		const { url } = await account.api.playback.getStreamLink(
+			track.id,
+			"original",
+		);
+		await runOperator("suspend", account.user.email);
+		expect((await fetch(url)).status).toBe(403);
+		await expect(
+			createUpload(account, createNoiseFile()),
+		).rejects.toMatchObject({ code: "account_suspended" });
+	});
+
+	it("is undone by reinstate", async () => {
+		await runOperator("suspend", account.user.email);
+		await runOperator("reinstate", account.user.email);
+		await account.http.get(`/api/tracks/${track.id}/stream`).expect(200);
+	});
+});
+
+describe("verify", () => {
+	it("passes with covers, converted copies, deleted tracks and unfinished uploads", async () => {
+		await uploadTrack(account, getFixturePath("alac-16.m4a"));
+		await uploadTrack(account, getFixturePath("png-cover.m4a"));
+		await account.api.library.deleteTracks({ trackIds: [track.id] });
+		await createUpload(account, createNoiseFile());
+		expect(await runOperator("verify")).toEqual({
+			output: expect.stringContaining("Faults: 0"),
+			errorMessage: null,
+		});
+	});
+
+	it.each([
+		[
+			"is missing",
+			() => server.app.get(Storage).deleteObjects([track.fileKey]),
+		],
+		[
+			"does not match its hash",
+			() =>
+				server.app
+					.get(Storage)
+					.writeObject(track.fileKey, createNoiseFile()),
+		],
+		[
+			"usage is 7 bytes",
+			() => server.runQuery("UPDATE users SET used_bytes = 7"),
+		],
+		[
+			"the track count is 7",
+			() => server.runQuery("UPDATE users SET track_count = 7"),
+		],
+	])('fails with "%s"', async (expectedFault, injectFault) => {
+		await injectFault();
+		expect(await runOperator("verify")).toEqual({
+			output: expect.stringContaining(expectedFault),
+			errorMessage: "Verification found faults.",
+		});
+	});
+});
+
+describe("crashes", () => {
+	it("groups identical reports", async () => {
+		const report = {
+			platform: "ios",
+			appVersion: "1.0.0",
+			origin: "uncaught",
+			errorName: "RangeError",
+			frames: [],
+		};
+		await account.api.account.sendCrashReport(report);
+		await account.api.account.sendCrashReport(report);
+		expect((await runOperator("crashes")).output).toMatch(
+			/^2 x RangeError \(uncaught\) on ios 1\.0\.0/,
+		);
+	});
+});
