@@ -1,4 +1,4 @@
-import { assertFfmpegInstalled } from "@cratewell/server/process/assert-ffmpeg";
+import { isFfmpegInstalled } from "@cratewell/server/transcode/ffmpeg";
 import getPort from "get-port";
 import { DatabaseError } from "pg";
 import {
@@ -50,9 +50,8 @@ export async function prepareDatabase(): Promise<void> {
 }
 
 export async function warnIfFfmpegMissing(): Promise<void> {
-	await assertFfmpegInstalled().catch((error: Error) =>
-		console.warn(
-			`Warning: ${error.message} The demo library plays without it, but ALAC and AIFF uploads will fail.`,
-		),
+	if (await isFfmpegInstalled()) return;
+	console.warn(
+		"Warning: Can't run ffmpeg and ffprobe. Install ffmpeg. The demo library plays without it, but ALAC and AIFF uploads will fail.",
 	);
 }
