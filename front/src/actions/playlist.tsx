@@ -7,7 +7,7 @@ import { PlaylistPicker } from "~/components/playlist/playlist-picker";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 import { openSheet } from "~/primitives/overlay/sheet-store";
 import { showToast } from "~/primitives/overlay/toast";
-import type { Action } from "./action";
+import { type Action, runCommand } from "./action";
 
 export function openNewPlaylistSheet({ library }: Account): void {
 	async function createPlaylist(name: string) {
@@ -120,12 +120,23 @@ export function createRemoveEntriesAction(
 		async run() {
 			const playlist = playlists.getPlaylist(playlistId);
 			if (!playlist) return;
+			const removedIds = new Set(entryIds);
+			const entries = playlist.entries.filter(({ id }) =>
+				removedIds.has(id),
+			);
 			await playlists.removeEntries(playlistId, entryIds);
 			showToast(
 				t("library.playlists.removed", {
-					count: entryIds.length,
+					count: entries.length,
 					name: playlist.name,
 				}),
+				{
+					label: t("editing.undo"),
+					onPress: () =>
+						runCommand(() =>
+							playlists.restoreEntries(playlistId, entries),
+						),
+				},
 			);
 		},
 	};

@@ -19,6 +19,8 @@ export interface VirtualListProps<Item> {
 	paddingHorizontal?: number;
 	/** Extra space to the right of the rows, for a control that floats over the list. */
 	trailingInset?: number;
+	/** The list returns to its start whenever this changes. */
+	scrollResetKey?: string;
 	onScroll?(offset: number): void;
 	ref?: Ref<VirtualListHandle>;
 }
@@ -26,5 +28,11 @@ export interface VirtualListProps<Item> {
 /** The props that a component built on VirtualList passes through. */
 export type ListFrameProps = Pick<
 	VirtualListProps<unknown>,
-	"header" | "footer" | "empty" | "trailingInset" | "onScroll" | "ref"
+	| "header"
+	| "footer"
+	| "empty"
+	| "trailingInset"
+	| "scrollResetKey"
+	| "onScroll"
+	| "ref"
 >;

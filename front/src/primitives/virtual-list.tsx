@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import { useBottomInset } from "~/hooks/use-layout";
 import type { VirtualListProps } from "./virtual-list-props";
@@ -14,11 +14,16 @@ export function VirtualList<Item>({
 	empty,
 	paddingHorizontal,
 	trailingInset,
+	scrollResetKey,
 	onScroll,
 	ref,
 }: VirtualListProps<Item>) {
 	const listRef = useRef<FlashListRef<Item>>(null);
 	const paddingBottom = useBottomInset();
+	useEffect(() => {
+		if (scrollResetKey !== undefined)
+			listRef.current?.scrollToTop({ animated: false });
+	}, [scrollResetKey]);
 	useImperativeHandle(ref, () => ({
 		scrollToIndex: (index) =>
 			listRef.current?.scrollToIndex({ index, animated: false }),

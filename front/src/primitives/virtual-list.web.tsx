@@ -2,6 +2,7 @@ import { useVirtualizer } from "@tanstack/react-virtual";
 import {
 	type CSSProperties,
 	useCallback,
+	useEffect,
 	useImperativeHandle,
 	useLayoutEffect,
 	useRef,
@@ -40,6 +41,7 @@ export function VirtualList<Item>({
 	empty,
 	paddingHorizontal,
 	trailingInset,
+	scrollResetKey,
 	onScroll,
 	ref,
 }: VirtualListProps<Item>) {
@@ -65,6 +67,10 @@ export function VirtualList<Item>({
 	});
 	// biome-ignore lint/correctness/useExhaustiveDependencies: the virtualizer caches what getHeight returned.
 	useLayoutEffect(() => virtualizer.measure(), [virtualizer, getHeight]);
+	useEffect(() => {
+		if (scrollResetKey !== undefined && virtualizer.scrollOffset)
+			scrollerRef.current?.scrollTo(0, 0);
+	}, [scrollResetKey, virtualizer]);
 	useImperativeHandle(ref, () => ({
 		scrollToIndex: (index) =>
 			virtualizer.scrollToIndex(index, { align: "start" }),

@@ -22,7 +22,7 @@ interface TrackRowProps {
 	/** Undefined unless the list is selecting. */
 	isSelected?: boolean;
 	onPress(index: number, event: GestureResponderEvent): void;
-	onOpenMenu(index: number, event: GestureResponderEvent): void;
+	onOpenMenu?(index: number, event: GestureResponderEvent): void;
 }
 
 interface LeadingProps extends Pick<TrackRowProps, "isSelected"> {
@@ -112,7 +112,7 @@ export const TrackRow = memo(function TrackRow({
 				</>
 			}
 			onPress={(event) => onPress(index, event)}
-			onContextMenu={(event) => onOpenMenu(index, event)}
+			onContextMenu={onOpenMenu && ((event) => onOpenMenu(index, event))}
 		/>
 	);
 });

@@ -1,5 +1,6 @@
 import { playlistEditSchema } from "@cratewell/models/playlist";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SheetBody } from "~/primitives/overlay/sheet-body";
@@ -23,10 +24,15 @@ export function PlaylistNameForm({
 	onSubmit,
 }: PlaylistNameFormProps) {
 	const { t } = useTranslation();
-	const { control, handleSubmit, setError, formState } = useForm({
+	const { control, handleSubmit, setError, setFocus, formState } = useForm({
 		resolver: zodResolver(nameFormSchema),
 		defaultValues: { name: initialName },
 	});
+	// `autoFocus` would run before the sheet notes where to return the focus to.
+	useEffect(() => {
+		const frameId = requestAnimationFrame(() => setFocus("name"));
+		return () => cancelAnimationFrame(frameId);
+	}, [setFocus]);
 	const submitName = handleSubmit(({ name }) =>
 		onSubmit(name).then(closeSheet, (error: unknown) =>
 			setError("name", { message: formatError(error) }),
@@ -44,7 +50,6 @@ export function PlaylistNameForm({
 				control={control}
 				name="name"
 				label={t("library.playlists.name")}
-				autoFocus
 				selectTextOnFocus
 				autoComplete="off"
 				enterKeyHint="done"

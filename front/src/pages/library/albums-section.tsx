@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AlbumItem } from "~/components/items/album-item";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount, usePreference } from "~/hooks/use-client";
+import { RepairLink } from "../repair/repair-link";
 import { EmptyLibrary } from "./empty-library";
 import { useSectionBackdrop } from "./section-backdrop";
 import { SectionHeader } from "./section-header";
@@ -27,12 +28,19 @@ export function AlbumsSection() {
 	useSectionBackdrop(albums.getAlbum(ids[0] ?? "")?.trackIds[0]);
 
 	const header = (
-		<SectionHeader
-			summary={t("common.albumCount", { count: ids.length })}
-			sortButton={
-				<SortButton sorts={SORTS} order={order} onChange={setOrder} />
-			}
-		/>
+		<>
+			<SectionHeader
+				summary={t("common.albumCount", { count: ids.length })}
+				sortButton={
+					<SortButton
+						sorts={SORTS}
+						order={order}
+						onChange={setOrder}
+					/>
+				}
+			/>
+			<RepairLink />
+		</>
 	);
 	return (
 		<>

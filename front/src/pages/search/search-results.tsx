@@ -1,5 +1,5 @@
-import { useAtomValue, useStore } from "jotai";
-import { Fragment, useCallback, useMemo, useState } from "react";
+import { useStore } from "jotai";
+import { Fragment, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { runCommand } from "~/actions/action";
@@ -15,6 +15,7 @@ import { SIZES } from "~/theme/tokens";
 import { NoResults } from "./no-results";
 import { RESULT_GROUPS, type ResultGroup } from "./result-groups";
 import { searchQueryAtom } from "./search-query";
+import { useSearchResults } from "./use-search-results";
 
 /** Few enough that the first songs still show on a phone. */
 const PREVIEW_COUNT = 2;
@@ -24,10 +25,8 @@ export function SearchResults({ query }: { query: string }) {
 	const { t } = useTranslation();
 	const { gutter } = useLayout();
 	const store = useStore();
-	const { search, searchHistory } = useAccount().library;
-	const results = useAtomValue(
-		useMemo(() => search.createResultsAtom(query), [search, query]),
-	);
+	const { searchHistory } = useAccount().library;
+	const results = useSearchResults(query);
 	const [expansion, setExpansion] = useState<{
 		query: string;
 		group: ResultGroup;
@@ -98,6 +97,7 @@ export function SearchResults({ query }: { query: string }) {
 			trackIds={results.trackIds}
 			rowLayout={TWO_LINE_ROW_LAYOUT}
 			onPlay={recordSearch}
+			scrollResetKey={query}
 			header={
 				<>
 					{groups.map(renderPreview)}

@@ -1,7 +1,7 @@
-import { useIsFocused } from "expo-router";
+import { useIsFocused, usePathname } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { Modal, View } from "react-native";
+import { Modal, Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
@@ -17,8 +17,9 @@ const FLEX_STYLE = { flex: 1 };
 function SheetHost() {
 	const sheet = useAtomValue(sheetAtom);
 	const { isWide } = useLayout();
-	// A sheet must not outlive its screen, or its account.
-	useEffect(() => closeSheet, []);
+	const pathname = usePathname();
+	// biome-ignore lint/correctness/useExhaustiveDependencies: a sheet must not outlive its screen, as after the browser's Back.
+	useEffect(() => closeSheet, [pathname]);
 	if (!sheet) return null;
 
 	const Frame = isWide ? DialogFrame : BottomSheetFrame;
@@ -34,6 +35,8 @@ function SheetHost() {
 	);
 	return (
 		<Modal
+			// Browsers move the focus into a modal only when it mounts. iOS cannot swap two modals at once.
+			key={Platform.OS === "web" ? sheet.id : undefined}
 			transparent
 			statusBarTranslucent
 			navigationBarTranslucent

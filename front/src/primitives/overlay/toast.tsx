@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import Toast, {
 	type ToastConfig,
 	type ToastConfigParams,
+	type ToastShowParams,
 } from "react-native-toast-message";
 import { StyleSheet } from "react-native-unistyles";
 import { useBottomInset } from "~/hooks/use-layout";
@@ -14,13 +16,23 @@ interface ToastAction {
 	onPress(): void;
 }
 
+/** The toast on screen. Hosts come and go with the screens above the tabs, and the next one shows it again. */
+let currentToast: ToastShowParams | undefined;
+
 export function showToast(message: string, action?: ToastAction): void {
 	AccessibilityInfo.announceForAccessibility(message);
-	Toast.show({
+	currentToast = {
 		text1: message,
 		props: { action },
 		visibilityTime: action ? 8_000 : 4_000,
-	});
+		onHide: forgetToast,
+	};
+	Toast.show(currentToast);
+}
+
+/** Keeps the next host from showing the current toast, as when the account changes. */
+export function forgetToast(): void {
+	currentToast = undefined;
 }
 
 function ToastCard({
@@ -48,6 +60,9 @@ function ToastCard({
 const CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
 
 export function ToastHost() {
+	useEffect(() => {
+		if (currentToast) Toast.show(currentToast);
+	}, []);
 	return (
 		<Toast
 			type="message"

@@ -7,8 +7,7 @@ export const editing = {
 	saved: "Changes saved",
 	undo: "Undo",
 	mixedValues: "Mixed",
-	appliesToAll_one: "Changes apply to {{count, number}} song.",
-	appliesToAll_other:
+	appliesToAll:
 		"Changes apply to all {{count, number}} songs. Fields you leave alone stay as they are.",
 	fields: {
 		title: "Title",
@@ -46,6 +45,7 @@ export const editing = {
 		size: "Size",
 		duration: "Length",
 		added: "Added",
+		date: "{{date, datetime(dateStyle: long)}}",
 		plays: "Plays",
 		bitDepth: "{{value}}-bit",
 		sampleRate: "{{value}} kHz",
@@ -84,8 +84,8 @@ export const editing = {
 			discTitles: "Each disc is its own album",
 			untaggedFolder: "Untagged files from one folder",
 		},
-		before: "Now",
-		after: "After the fix",
+		before: "Before",
+		after: "After",
 		more: "and {{count, number}} more",
 		changedFields_one: "Changes {{fields}} on {{count, number}} song.",
 		changedFields_other: "Changes {{fields}} on {{count, number}} songs.",

@@ -133,6 +133,16 @@ export class Playlists {
 		);
 	}
 
+	/** Undoes `removeEntries`: each entry returns to its position. */
+	restoreEntries(
+		playlistId: string,
+		entries: PlaylistEntry[],
+	): Promise<void> {
+		return this.queue.submitOperations(() =>
+			createPutOperations(playlistId, entries),
+		);
+	}
+
 	private createAppendOperations(
 		playlistId: string,
 		trackIds: readonly string[],

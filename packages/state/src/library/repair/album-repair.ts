@@ -1,4 +1,3 @@
-import { compareText } from "@cratewell/models/compare";
 import type { Track } from "@cratewell/models/track";
 import { type Atom, atom } from "jotai/vanilla";
 import { StoredValue } from "../../sync/stored-value";
@@ -12,6 +11,7 @@ import {
 	findSplitAlbums,
 } from "./split-albums";
 import {
+	compareSuggestions,
 	groupItems,
 	type RepairFields,
 	type RepairSuggestion,
@@ -102,13 +102,7 @@ export class AlbumRepair {
 			.flatMap((album) => this.listTracks(album));
 		return findSplitAlbums(parts)
 			.concat(findUntaggedFolders(untaggedTracks))
-			.sort(
-				(left, right) =>
-					compareText(
-						left.after.title.toLowerCase(),
-						right.after.title.toLowerCase(),
-					) || compareText(left.id, right.id),
-			);
+			.sort(compareSuggestions);
 	}
 
 	private getPart(album: Album): AlbumPart {

@@ -1,4 +1,5 @@
 import { normalizeName } from "@cratewell/models/album-key";
+import { compareText } from "@cratewell/models/compare";
 import { type Track, VARIOUS_ARTISTS } from "@cratewell/models/track";
 
 export type RepairFields = Partial<
@@ -27,6 +28,18 @@ export interface RepairSuggestion {
 	/** The one album that they would form. */
 	after: AlbumPreview;
 	repairs: readonly TrackRepair[];
+}
+
+export function compareSuggestions(
+	left: RepairSuggestion,
+	right: RepairSuggestion,
+): number {
+	return (
+		compareText(
+			left.after.title.toLowerCase(),
+			right.after.title.toLowerCase(),
+		) || compareText(left.id, right.id)
+	);
 }
 
 export type Group<Item> = [Item, ...Item[]];

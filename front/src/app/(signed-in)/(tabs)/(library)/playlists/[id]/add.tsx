@@ -1,0 +1,1 @@
+export { AddSongsPage as default } from "~/pages/playlist/add-songs-page";

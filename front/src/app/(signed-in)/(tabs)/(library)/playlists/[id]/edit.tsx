@@ -1,0 +1,1 @@
+export { PlaylistEditorPage as default } from "~/pages/playlist/playlist-editor-page";

@@ -1,0 +1,1 @@
+export { RepairPage as default } from "~/pages/repair/repair-page";

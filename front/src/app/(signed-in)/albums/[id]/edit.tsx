@@ -1,0 +1,1 @@
+export { AlbumEditPage as default } from "~/pages/edit/bulk-edit-pages";

@@ -1,0 +1,1 @@
+export { TrackEditPage as default } from "~/pages/edit/track-edit-page";

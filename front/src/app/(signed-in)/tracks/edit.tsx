@@ -1,0 +1,1 @@
+export { SelectionEditPage as default } from "~/pages/edit/bulk-edit-pages";

@@ -1,0 +1,28 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { confirmPageUnload, undoBrowserBack } from "~/platform/page-exit";
+import { requestConfirmation } from "~/primitives/overlay/confirm";
+
+/** Asks before the screen closes in any way while it `hasChanges`. */
+export function useDiscardGuard(hasChanges: boolean): void {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	useEffect(
+		() => (hasChanges ? confirmPageUnload() : undefined),
+		[hasChanges],
+	);
+	usePreventRemove(hasChanges, async ({ data: { action } }) => {
+		const isConfirmed = await requestConfirmation({
+			title: t("editing.discard.title"),
+			message: t("editing.discard.message"),
+			confirmLabel: t("editing.discard.confirm"),
+			cancelLabel: t("editing.discard.cancel"),
+			isDestructive: true,
+		});
+		if (isConfirmed) navigation.dispatch(action);
+		// The router turns the browser's Back into a reset.
+		else if (action.type === "RESET") undoBrowserBack();
+	});
+}
