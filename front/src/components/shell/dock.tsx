@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
+import { RefusedEditBanner } from "../refused-edit-banner";
 import { TabBar } from "./tab-bar";
 
 interface DockProps extends BottomTabBarProps {
@@ -27,7 +28,9 @@ export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 						? styles.cards(8, 0, right, bottom)
 						: styles.cards(6, left, right, 0)
 				}
-			></View>
+			>
+				<RefusedEditBanner />
+			</View>
 			{!isWide && <TabBar {...tabBarProps} />}
 		</View>
 	);

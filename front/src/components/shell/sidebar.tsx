@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,8 +22,6 @@ function SidebarLink({ destination }: { destination: SidebarDestination }) {
 		<Touchable
 			label={t(labelKey)}
 			href={href}
-			// Singular, so that the stack never holds the library's lists twice.
-			onPress={() => router.navigate(href, { dangerouslySingular: true })}
 			aria-current={isActive && "page"}
 			accessibilityState={{ selected: isActive }}
 			style={[styles.link, isActive && styles.activeLink]}

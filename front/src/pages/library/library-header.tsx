@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useAtom } from "jotai";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -9,12 +10,12 @@ import { useLayout } from "~/hooks/use-layout";
 import { Button } from "~/primitives/button";
 import { SearchField } from "~/primitives/search-field";
 import { Text } from "~/primitives/text";
-import { searchQueryAtom } from "../search/search-query";
+import { SearchQueryContext } from "../search/search-query";
 
 function LibrarySearchField({ isSearching }: { isSearching: boolean }) {
 	const { t } = useTranslation();
 	const { search } = useAccount().library;
-	const [query, setQuery] = useAtom(searchQueryAtom);
+	const [query, setQuery] = useAtom(use(SearchQueryContext));
 	const text = isSearching ? query : "";
 
 	function changeQuery(nextQuery: string) {

@@ -1,11 +1,12 @@
 import { Tabs } from "expo-router";
-import { useAtomValue } from "jotai";
-import type { PropsWithChildren } from "react";
+import { atom, useAtomValue } from "jotai";
+import { type PropsWithChildren, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen";
 import { LIBRARY_SECTIONS } from "~/components/shell/destinations";
 import { TAB_NAVIGATOR_PROPS } from "~/components/shell/tab-options";
 import { useLayout } from "~/hooks/use-layout";
+import { SearchQueryContext } from "../search/search-query";
 import { LibraryHeader } from "./library-header";
 import { sectionColorsAtom } from "./section-backdrop";
 import { SectionTabs } from "./section-tabs";
@@ -35,15 +36,18 @@ function LibraryFrame({
 }
 
 export function LibraryPage() {
+	const [queryAtom] = useState(() => atom(""));
 	return (
-		<Tabs
-			{...TAB_NAVIGATOR_PROPS}
-			tabBar={() => null}
-			layout={({ state, children }) => (
-				<LibraryFrame routeName={state.routes[state.index]?.name}>
-					{children}
-				</LibraryFrame>
-			)}
-		/>
+		<SearchQueryContext value={queryAtom}>
+			<Tabs
+				{...TAB_NAVIGATOR_PROPS}
+				tabBar={() => null}
+				layout={({ state, children }) => (
+					<LibraryFrame routeName={state.routes[state.index]?.name}>
+						{children}
+					</LibraryFrame>
+				)}
+			/>
+		</SearchQueryContext>
 	);
 }

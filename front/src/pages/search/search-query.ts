@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import { createContext } from "react";
 
-/** Shared by the Library's search field and the results, so that a keystroke renders only those two. */
-export const searchQueryAtom = atom("");
+/** The query of a Library page's search field and results. As an atom, a keystroke renders only those two. */
+export const SearchQueryContext = createContext(atom(""));

@@ -1,5 +1,5 @@
 import { useStore } from "jotai";
-import { Fragment, useCallback, useState } from "react";
+import { Fragment, use, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { runCommand } from "~/actions/action";
@@ -14,7 +14,7 @@ import { VirtualList } from "~/primitives/virtual-list";
 import { SIZES } from "~/theme/tokens";
 import { NoResults } from "./no-results";
 import { RESULT_GROUPS, type ResultGroup } from "./result-groups";
-import { searchQueryAtom } from "./search-query";
+import { SearchQueryContext } from "./search-query";
 import { useSearchResults } from "./use-search-results";
 
 /** Few enough that the first songs still show on a phone. */
@@ -25,6 +25,7 @@ export function SearchResults({ query }: { query: string }) {
 	const { t } = useTranslation();
 	const { gutter } = useLayout();
 	const store = useStore();
+	const queryAtom = use(SearchQueryContext);
 	const { searchHistory } = useAccount().library;
 	const results = useSearchResults(query);
 	const [expansion, setExpansion] = useState<{
@@ -37,10 +38,8 @@ export function SearchResults({ query }: { query: string }) {
 
 	const recordSearch = useCallback(() => {
 		Keyboard.dismiss();
-		runCommand(() =>
-			searchHistory.recordSearch(store.get(searchQueryAtom)),
-		);
-	}, [searchHistory, store]);
+		runCommand(() => searchHistory.recordSearch(store.get(queryAtom)));
+	}, [searchHistory, store, queryAtom]);
 
 	function renderPreview(group: ResultGroup) {
 		const ids = results[group.field];
