@@ -1,5 +1,6 @@
 import { Storage } from "@cratewell/server/storage/storage";
 import { getAccountPrefix } from "@cratewell/server/storage/storage-keys";
+import { listKeys } from "./storage";
 import type { TestServer } from "./test-server";
 
 /** Lists the keys of an account's stored objects that contain `part`. */
@@ -8,8 +9,6 @@ export async function listStoredKeys(
 	userId: string,
 	part = "",
 ): Promise<string[]> {
-	const objects = app.get(Storage).listObjects(getAccountPrefix(userId));
-	const keys: string[] = [];
-	for await (const { key } of objects) if (key.includes(part)) keys.push(key);
-	return keys;
+	const keys = await listKeys(app.get(Storage), getAccountPrefix(userId));
+	return keys.filter((key) => key.includes(part));
 }

@@ -103,7 +103,7 @@ export async function renderArtwork(
 		channels: info.channels,
 	};
 	const encodeSize = (size: ArtworkSize) =>
-		resizeImage(sharp(data, { raw }), size).webp({ effort: 2 }).toBuffer();
+		resizeImage(sharp(data, { raw }), size).webp({ effort: 0 }).toBuffer();
 	const sample = sharp(data, { raw }).resize(SAMPLE_PIXELS, SAMPLE_PIXELS, {
 		fit: "fill",
 	});

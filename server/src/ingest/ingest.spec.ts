@@ -108,6 +108,26 @@ describe("the fixtures", () => {
 describe("the ingest job", () => {
 	const path = getFixturePath("live-1.mp3");
 
+	it("stores chapters and lyric timings", async () => {
+		const account = await signUp(server);
+		const concert = await uploadTrack(
+			account,
+			getFixturePath("chapters.mp3"),
+		);
+		const song = await uploadTrack(
+			account,
+			getFixturePath("sylt-syllables.mp3"),
+		);
+		expect(concert.chapters[1]).toEqual({
+			title: "The Hit",
+			startMs: 1000,
+		});
+		expect(song).toMatchObject({
+			hasChapters: false,
+			lyricTimings: [100, 1000],
+		});
+	});
+
 	it("keeps no file and no usage for a failed upload", async () => {
 		const { api, http, user } = await signUp(server);
 		await uploadFile(api, getFixturePath("text.mp3"));

@@ -1,17 +1,20 @@
 import { getAlbumKey } from "@cratewell/models/album-key";
 import { REFUSAL_MESSAGES } from "@cratewell/models/upload-refusal";
 import { Injectable } from "@nestjs/common";
-import { and, eq, sql } from "drizzle-orm";
 import { updateArtworkUsage } from "../artwork/artwork-usage";
+import { Database } from "../database/database";
 import { audioCopies } from "../database/schema/audio-copies";
-import { tracks } from "../database/schema/tracks";
-import { type UploadRow, uploads } from "../database/schema/uploads";
+import type { UploadRow } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
 import { QuotaService } from "../quota/quota.service";
 import { getAudioKey } from "../storage/storage-keys";
 import type { ConvertedAudio } from "../transcode/transcode.service";
 import { AccountLockService } from "../user/account-lock.service";
-import { adjustUsage, QuotaExceededException } from "../user/usage";
+import { QuotaExceededException } from "../user/usage";
+import {
+	buildInsertTrackQuery,
+	executeInsertTrackQuery,
+} from "./insert-track-query";
 import type { AudioFile } from "./read-audio-file";
 
 export interface ProcessedUpload {
@@ -22,10 +25,16 @@ export interface ProcessedUpload {
 
 @Injectable()
 export class TrackCreationService {
+	/** Built once, because an account's uploads wait for each other on its lock. */
+	private readonly insertQuery;
+
 	constructor(
+		database: Database,
 		private readonly accountLockService: AccountLockService,
 		private readonly quotaService: QuotaService,
-	) {}
+	) {
+		this.insertQuery = buildInsertTrackQuery(database.orm);
+	}
 
 	/** The upload reserved room for its audio only, so a cover that does not fit the quota is left out. */
 	async createTrack(
@@ -40,23 +49,17 @@ export class TrackCreationService {
 		}
 	}
 
-	/** Does nothing if another run of the job has already ended the upload. */
+	/** Throws `already_in_library` if another run of the job, or a restore, added the file first. */
 	private commitTrack(
 		{ id, userId, fileName, folder, sizeBytes, contentHash }: UploadRow,
 		{ fields, artworkKey, playableCopy }: ProcessedUpload,
 	): Promise<void> {
 		return this.accountLockService.writeRevision(userId, async (locked) => {
 			const { transaction, account } = locked;
-			const update = await transaction
-				.update(uploads)
-				.set({ status: "ready", lastActiveAt: sql`now()` })
-				.where(
-					and(eq(uploads.id, id), eq(uploads.status, "processing")),
-				);
-			if (!update.rowCount) return;
-			const insertion = await transaction
-				.insert(tracks)
-				.values({
+			const result = await executeInsertTrackQuery(
+				transaction,
+				this.insertQuery,
+				{
 					...fields,
 					id,
 					userId,
@@ -68,10 +71,9 @@ export class TrackCreationService {
 					albumKey: getAlbumKey(fields),
 					fileKey: getAudioKey(userId, id, "original"),
 					revision: account.revision,
-				})
-				.onConflictDoNothing();
-			// The same file was restored from Recently deleted in the meantime.
-			if (!insertion.rowCount)
+				},
+			);
+			if (!result?.isInserted)
 				throw new ApiException(
 					"already_in_library",
 					REFUSAL_MESSAGES.already_in_library,
@@ -80,7 +82,7 @@ export class TrackCreationService {
 				await transaction
 					.insert(audioCopies)
 					.values({ ...playableCopy, trackId: id });
-			await adjustUsage(locked, sizeBytes, 1);
+			if (result.isCoverCounted) return;
 			const coverBytes = await updateArtworkUsage(locked, [artworkKey]);
 			if (coverBytes > 0)
 				await this.quotaService.assertQuotaAvailable(locked, 0);

@@ -3,9 +3,11 @@ import { createReadStream } from "node:fs";
 import { mkdtemp, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { LIMITS } from "@cratewell/models/limits";
 import type { Track } from "@cratewell/models/track";
 import { Injectable } from "@nestjs/common";
 import type { AudioCopyRow } from "../database/schema/audio-copies";
+import { ApiException } from "../exceptions/api.exception";
 import { Storage } from "../storage/storage";
 import {
 	type FfmpegInput,
@@ -15,6 +17,9 @@ import {
 
 export const SMALL_COPY_BITRATE = 96_000;
 const BASE_TIMEOUT_MS = 120_000;
+const MAX_TIMEOUT_MS = 3_600_000;
+/** Stops a damaged header from making a copy that fills the disk. */
+const MAX_COPY_BYTES = 2 * LIMITS.audioFileBytes;
 /** The slowest conversion that is waited for, as a multiple of real time. */
 const MIN_SPEED = 4;
 
@@ -61,14 +66,23 @@ export class TranscodeService {
 			["-map_chapters", "-1"],
 			...ENCODER_ARGUMENTS[copy],
 			needsResampling ? ["-ar", String(MIN_PLAYABLE_SAMPLE_RATE)] : [],
+			["-fs", String(MAX_COPY_BYTES)],
 			["-nostdin", `file:${outputPath}`],
 		].flat();
 		try {
 			await runFfmpeg("ffmpeg", input, outputArguments, {
-				timeout:
+				timeout: Math.min(
 					BASE_TIMEOUT_MS + Math.round(input.durationMs / MIN_SPEED),
+					MAX_TIMEOUT_MS,
+				),
 				signal,
 			});
+			const { size } = await stat(outputPath);
+			if (size >= MAX_COPY_BYTES)
+				throw new ApiException(
+					"file_too_large",
+					"This file would be over 4 GB once converted for playback.",
+				);
 			const hash = createHash("sha256");
 			for await (const chunk of createReadStream(outputPath))
 				hash.update(chunk);
@@ -76,7 +90,6 @@ export class TranscodeService {
 				fileKey,
 				createReadStream(outputPath),
 			);
-			const { size } = await stat(outputPath);
 			return {
 				copy,
 				fileKey,

@@ -1,0 +1,116 @@
+import { and, eq, type Query, type SQL, sql } from "drizzle-orm";
+import type { QueryResult } from "pg";
+import type { QueryExecutor, Transaction } from "../database/database";
+import { artworks } from "../database/schema/artworks";
+import { type TrackRow, tracks } from "../database/schema/tracks";
+import { uploads } from "../database/schema/uploads";
+import { users } from "../database/schema/users";
+
+const INSERTED_COLUMNS = [
+	"id",
+	"userId",
+	"revision",
+	"title",
+	"artist",
+	"albumArtist",
+	"album",
+	"albumKey",
+	"trackNo",
+	"discNo",
+	"year",
+	"genre",
+	"composer",
+	"durationMs",
+	"format",
+	"playableFormat",
+	"codec",
+	"sampleRate",
+	"bitDepth",
+	"channelCount",
+	"bitrate",
+	"replayGain",
+	"sizeBytes",
+	"fileKey",
+	"fileName",
+	"folder",
+	"contentHash",
+	"artworkKey",
+	"lyrics",
+	"lyricTimings",
+	"chapters",
+] as const;
+type InsertedColumn = (typeof INSERTED_COLUMNS)[number];
+
+interface InsertResult {
+	/** False if the upload has ended or the file is a duplicate. The caller must then roll back. */
+	isInserted: boolean;
+	isCoverCounted: boolean | null;
+}
+
+/** One statement that ends the upload, inserts its track and adds the audio to the account's usage. */
+export function buildInsertTrackQuery(orm: QueryExecutor): Query {
+	const values = Object.fromEntries(
+		INSERTED_COLUMNS.map((name) => [name, sql`${sql.placeholder(name)}`]),
+	) as Record<InsertedColumn, SQL>;
+	const endedUpload = orm.$with("ended_upload").as(
+		orm
+			.update(uploads)
+			.set({ status: "ready", lastActiveAt: sql`now()` })
+			.where(
+				and(
+					eq(uploads.id, values.id),
+					eq(uploads.status, "processing"),
+				),
+			)
+			.returning({ id: uploads.id }),
+	);
+	const insertedTrack = orm
+		.$with("inserted_track")
+		.as(
+			orm
+				.insert(tracks)
+				.values(values)
+				.onConflictDoNothing()
+				.returning({ id: tracks.id }),
+		);
+	const cover = orm
+		.select({ isCounted: artworks.isCounted })
+		.from(artworks)
+		.where(eq(artworks.key, values.artworkKey));
+	return orm
+		.with(endedUpload, insertedTrack)
+		.update(users)
+		.set({
+			usedBytes: sql`${users.usedBytes} + ${values.sizeBytes}`,
+			trackCount: sql`${users.trackCount} + 1`,
+		})
+		.where(eq(users.id, values.userId))
+		.returning({
+			isInserted:
+				sql`EXISTS (SELECT FROM ${endedUpload}, ${insertedTrack})`.as(
+					"isInserted",
+				),
+			isCoverCounted: sql`${cover}`.as("isCoverCounted"),
+		})
+		.toSQL();
+}
+
+/** Runs `query` as a prepared statement. Drizzle's `prepare` would bind it to one connection. */
+export async function executeInsertTrackQuery(
+	transaction: Transaction,
+	query: Query,
+	track: Pick<TrackRow, InsertedColumn>,
+): Promise<InsertResult | undefined> {
+	const { rows } = await transaction._.session
+		.prepareQuery<{
+			execute: QueryResult<InsertResult>;
+			all: unknown;
+			values: unknown;
+		}>(query, undefined, "insert_track", false)
+		// pg would send an array as a PostgreSQL array, not as JSON.
+		.execute({
+			...track,
+			chapters: track.chapters && JSON.stringify(track.chapters),
+		});
+	return rows[0];
+}
