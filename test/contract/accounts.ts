@@ -8,7 +8,8 @@ import {
 	signIn,
 	signUp,
 } from "../support/accounts";
-import { expectError } from "./helpers";
+import { createPlaylist } from "../support/library";
+import { expectError, signUpWithTrack } from "./helpers";
 
 export function describeAccounts(server: ServerHandle): void {
 	describe("accounts", () => {
@@ -52,6 +53,31 @@ export function describeAccounts(server: ServerHandle): void {
 			await request(server.url)
 				.get("/api/tracks")
 				.expect(401, /unauthorized/);
+		});
+
+		it("signs out another device", async () => {
+			const { api, user } = await signUp(server);
+			const tablet = await signIn(server, user.email, "Tablet");
+			const devices = await api.account.getDevices();
+			expect(devices).toMatchObject([
+				{ isCurrent: true },
+				{ isCurrent: false, name: "Tablet" },
+			]);
+			await api.account.signOutDevice(String(devices[1]?.id));
+			await expectError(tablet.api.account.getUser(), "unauthorized");
+		});
+
+		it("ends the tokens and links of a deleted account", async () => {
+			const account = await signUpWithTrack(server);
+			const { api, trackId } = account;
+			await createPlaylist(account, [trackId]);
+			const { url } = await api.playback.getStreamLink(
+				trackId,
+				"playable",
+			);
+			await api.account.deleteAccount();
+			await expectError(api.account.getUser(), "unauthorized");
+			expect((await fetch(url)).status).toBe(403);
 		});
 
 		it("ends only the session that signs out", async () => {

@@ -1,8 +1,10 @@
+import { SandboxStore } from "@cratewell/dev-server/sandbox-store";
 import { beforeEach, describe } from "vitest";
 import { useMemoryServer } from "../memory-server/use-memory-server";
 import { useTestServer } from "../support/test-server";
 import { describeAccounts } from "./accounts";
 import { describeArtwork } from "./artwork";
+import { describeBilling } from "./billing";
 import { describeDeletion } from "./deletion";
 import { describeIsolation } from "./isolation";
 import { describeMixes } from "./mixes";
@@ -27,8 +29,10 @@ describe.each([
 	["the in-memory server", useMemoryServer],
 	["the real server", useRealServer],
 ])("%s", (_name, useServer) => {
-	const server = useServer();
+	const store = new SandboxStore();
+	const server = useServer({ receiptVerifiers: [store] });
 	describeAccounts(server);
+	describeBilling(server, store);
 	describeUploads(server);
 	describeSync(server);
 	describeTrackEdits(server);

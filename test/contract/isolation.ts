@@ -95,6 +95,10 @@ export function describeIsolation(server: ServerHandle): void {
 				}),
 			"delete a playlist": () =>
 				other.library.deletePlaylist(owner.playlistId),
+			"sign out a device": async () => {
+				const [device] = await owner.api.account.getDevices();
+				return other.api.account.signOutDevice(String(device?.id));
+			},
 			"read an upload": () => other.api.uploads.getUpload(owner.uploadId),
 			"cancel an upload": () =>
 				other.api.uploads.deleteUpload(owner.uploadId),

@@ -42,7 +42,9 @@ export function createControls(state: MemoryState) {
 			if (plan !== "free")
 				account.subscriptions.set(TEST_PURCHASE_KEY, {
 					tier: plan,
-					expiresAt: new Date("9999-01-01"),
+					productId: `${plan}_year`,
+					period: "year",
+					expiresAt: "9999-01-01T00:00:00.000Z",
 				});
 			account.incrementRevision();
 		},

@@ -1,11 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Artwork } from "@cratewell/models/artwork";
+import type { Subscription } from "@cratewell/models/billing";
 import type { Mix, MixKind } from "@cratewell/models/mix";
-import {
-	type PaidPlan,
-	PLAN_QUOTA_BYTES,
-	planSchema,
-} from "@cratewell/models/plan";
+import { PLAN_QUOTA_BYTES, planSchema } from "@cratewell/models/plan";
 import type { PlaybackState } from "@cratewell/models/playback";
 import type { Playlist } from "@cratewell/models/playlist";
 import type { EntryWrite } from "@cratewell/models/playlist-edit";
@@ -60,7 +57,7 @@ export class MemoryAccount {
 	readonly playbackStatesByDevice = new Map<string, PlaybackState>();
 	readonly subscriptions = new Map<
 		string,
-		{ tier: PaidPlan; expiresAt: Date }
+		Omit<Subscription, "userId" | "active">
 	>();
 	readonly playIds = new Set<string>();
 	/** The last change to each record that ever existed, oldest first. */
@@ -107,7 +104,7 @@ export class MemoryAccount {
 
 	getUser(): User {
 		const activeTiers: string[] = [...this.subscriptions.values()]
-			.filter(({ expiresAt }) => expiresAt > new Date())
+			.filter(({ expiresAt }) => Date.parse(expiresAt) > Date.now())
 			.map(({ tier }) => tier);
 		const plan =
 			planSchema.options.findLast((tier) => activeTiers.includes(tier)) ??

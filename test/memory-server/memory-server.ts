@@ -6,6 +6,7 @@ import { MemoryState } from "./memory-state";
 import { registerAccountRoutes } from "./routes/account";
 import { registerBillingRoutes } from "./routes/billing";
 import { registerDeletionRoutes } from "./routes/deletion";
+import { registerDeviceRoutes } from "./routes/devices";
 import { registerArtworkRoutes, registerStreamRoutes } from "./routes/media";
 import { registerMixRoutes } from "./routes/mixes";
 import { registerPlaybackRoutes } from "./routes/playback";
@@ -43,6 +44,7 @@ export async function startMemoryServer({
 			registerArtworkRoutes(api, state);
 			registerBillingRoutes(api, state, receiptVerifiers);
 			registerDeletionRoutes(api, state);
+			registerDeviceRoutes(api, state);
 			registerMixRoutes(api, state);
 			registerPlaybackRoutes(api, state);
 			registerPlaylistRoutes(api, state);

@@ -7,6 +7,8 @@ import { MemoryAccount, type StoredTrack } from "./memory-account";
 import { DEFAULT_SWITCHES, type FaultSelector } from "./switches";
 
 interface MemorySession {
+	id: string;
+	signedInAt: string;
 	account: MemoryAccount;
 	deviceId: string;
 	deviceName: string;

@@ -49,7 +49,12 @@ export function registerAccountRoutes(
 		codesByEmail.delete(email);
 		const account = state.findOrCreateAccount(email);
 		const token = randomUUID();
-		state.sessionsByToken.set(token, { account, ...device });
+		state.sessionsByToken.set(token, {
+			id: randomUUID(),
+			signedInAt: new Date().toISOString(),
+			account,
+			...device,
+		});
 		return { token, user: account.getUser() };
 	});
 

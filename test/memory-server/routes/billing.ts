@@ -1,10 +1,12 @@
+import {
+	findProduct,
+	receiptSchema,
+	type Subscription,
+} from "@cratewell/models/billing";
 import type { ReceiptVerifier } from "@cratewell/server/billing/receipt-verifier";
 import type { FastifyInstance } from "fastify";
-import { z } from "zod";
 import { parseInput, throwError } from "../http";
 import type { MemoryState } from "../memory-state";
-
-const receiptSchema = z.object({ store: z.string(), receipt: z.string() });
 
 export function registerBillingRoutes(
 	api: FastifyInstance,
@@ -20,18 +22,31 @@ export function registerBillingRoutes(
 		const purchase =
 			(await verifier?.verifyReceipt(receipt)) ??
 			throwError("invalid_receipt");
+		const {
+			id: productId,
+			tier,
+			period,
+		} = findProduct(purchase.productId) ?? throwError("invalid_receipt");
 		const purchaseKey = `${store}/${purchase.purchaseId}`;
-		if (
-			state
-				.listOtherAccounts(account)
-				.some((other) => other.subscriptions.has(purchaseKey))
-		)
+		const otherAccounts = state.listOtherAccounts(account);
+		if (otherAccounts.some((other) => other.subscriptions.has(purchaseKey)))
 			throwError("invalid_receipt");
 		account.subscriptions.set(purchaseKey, {
-			tier: purchase.productId.includes("plus") ? "plus" : "pro",
-			expiresAt: purchase.expiresAt,
+			productId,
+			tier,
+			period,
+			expiresAt: purchase.expiresAt.toISOString(),
 		});
 		account.incrementRevision();
 		return account.getUser();
+	});
+
+	api.get("/billing/subscriptions", (request): Subscription[] => {
+		const { account } = state.getSession(request);
+		return [...account.subscriptions.values()].map((subscription) => ({
+			...subscription,
+			userId: account.id,
+			active: Date.parse(subscription.expiresAt) > Date.now(),
+		}));
 	});
 }

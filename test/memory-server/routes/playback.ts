@@ -28,19 +28,20 @@ export function registerPlaybackRoutes(
 	});
 
 	api.post("/playback-state", (request, reply) => {
-		const { account, ...device } = state.getSession(request);
+		const { account, deviceId, deviceName } = state.getSession(request);
 		const report = parseInput(playbackReportSchema, request.body);
 		if (!account.tracks.has(report.trackId)) throwError("not_found");
-		const stored = account.playbackStatesByDevice.get(device.deviceId);
+		const stored = account.playbackStatesByDevice.get(deviceId);
 		const queue = report.queueTrackIds
 			? { queueTrackIds: report.queueTrackIds, originalOrder: null }
 			: (stored ?? throwError("queue_required"));
 		const updatedAt = clampTimestamp(report.updatedAt);
 		if (!stored || stored.updatedAt <= updatedAt)
-			account.playbackStatesByDevice.set(device.deviceId, {
+			account.playbackStatesByDevice.set(deviceId, {
 				...queue,
 				...report,
-				...device,
+				deviceId,
+				deviceName,
 				playId: report.playId ?? null,
 				heardMs: report.heardMs ?? null,
 				userId: account.id,
