@@ -7,7 +7,7 @@ import request from "supertest";
 import type { Controls } from "./controls";
 
 const NODE_ARGUMENTS = [
-	"--import=@swc-node/register/esm-register",
+	"--import=tsx",
 	"--input-type=module",
 	'--eval=import "@cratewell/test/memory-server/main"',
 ];

@@ -34,7 +34,7 @@ export const TRACK_FIELDS = {
 } satisfies Record<keyof Track, SQLWrapper>;
 
 /** The SQL expression for each field of TrackDetail. */
-export const TRACK_DETAIL_FIELDS = {
+const TRACK_DETAIL_FIELDS = {
 	...TRACK_FIELDS,
 	lyrics,
 	lyricTimings,
