@@ -1,0 +1,28 @@
+import { once } from "node:events";
+import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import { expect, it } from "vitest";
+import { createZipStream } from "./zip-stream";
+
+function createArchiveOf(content) {
+	return createZipStream(Readable.from([{ path: "song.mp3", content }]));
+}
+
+it("fails if a file fails midway", async () => {
+	async function* readBrokenFile() {
+		yield Buffer.alloc(1_000);
+		throw new Error("Read failed");
+	}
+	await expect(
+		buffer(createArchiveOf(Readable.from(readBrokenFile()))),
+	).rejects.toThrow("Read failed");
+});
+
+it("closes the open file when the consumer stops", async () => {
+	const content = new Readable({ read: () => undefined });
+	content.push(Buffer.alloc(1_000));
+	const archive = createArchiveOf(content);
+	await once(archive, "data");
+	archive.destroy();
+	await expect.poll(() => content.destroyed).toBe(true);
+});
