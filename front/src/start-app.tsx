@@ -9,6 +9,7 @@ import { reportError } from "./diagnostics/report-error";
 import { ClientContext } from "./hooks/use-client";
 import { createAudioOutput } from "./platform/audio/audio-output";
 import { createPlatform } from "./platform/create-platform";
+import { uploadPlatform } from "./platform/uploads/upload-platform";
 import { configureTranslations } from "./translations/configure-translations";
 
 /** What an entry point hands to the app. */
@@ -31,6 +32,7 @@ export function startApp({ serverUrl }: AppServices): void {
 		store: getDefaultStore(),
 		platform: createPlatform(serverUrl),
 		audioOutput: createAudioOutput(),
+		uploadPlatform,
 		signal: new AbortController().signal,
 		reportError,
 	});

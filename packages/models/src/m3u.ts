@@ -1,5 +1,8 @@
 import type { Track } from "./track";
 
+const NAME_DIRECTIVE = /^#PLAYLIST:\s*(.+)/i;
+const LABEL_DIRECTIVE = /^#EXTINF:[^,]*,\s*(.+)/i;
+
 export interface M3uEntry
 	extends Pick<Track, "artist" | "title" | "durationMs"> {
 	/** Relative to the playlist file, with forward slashes. */
@@ -25,4 +28,30 @@ export function formatM3u8(name: string, entries: readonly M3uEntry[]): string {
 		entries.flatMap(formatEntry),
 	);
 	return `${lines.map(removeLineBreaks).join("\n")}\n`;
+}
+
+export interface M3uLine {
+	lineNumber: number;
+	/** A path or a URL, as the file spells it. */
+	text: string;
+	/** The text of the entry's #EXTINF, usually "Artist - Title". */
+	label: string | null;
+}
+
+/** Reads a plain or an extended M3U playlist. */
+export function parseM3u(content: string) {
+	const lines: M3uLine[] = [];
+	let name: string | null = null;
+	let label: string | null = null;
+	for (const [index, line] of content.split(/\r\n?|\n/).entries()) {
+		const text = line.trim();
+		if (text.startsWith("#")) {
+			name = NAME_DIRECTIVE.exec(text)?.[1] ?? name;
+			label = LABEL_DIRECTIVE.exec(text)?.[1] ?? label;
+		} else if (text) {
+			lines.push({ lineNumber: index + 1, text, label });
+			label = null;
+		}
+	}
+	return { name, lines };
 }

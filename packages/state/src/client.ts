@@ -9,12 +9,15 @@ import type { AudioOutput } from "./player/audio-output";
 import { PlayerEngine } from "./player/player-engine";
 import type { AccountContext } from "./session/account-context";
 import { SessionEngine } from "./session/session-engine";
+import { UploadEngine } from "./uploads/upload-engine";
+import type { UploadPlatform } from "./uploads/upload-platform";
 
 /** A signed-in account and its engines. */
 export interface Account extends AccountContext {
 	library: LibraryEngine;
 	artwork: ArtworkEngine;
 	player: PlayerEngine;
+	uploads: UploadEngine;
 }
 
 export interface Client {
@@ -25,6 +28,7 @@ export interface Client {
 interface ClientOptions extends DeviceOptions {
 	/** Outlives accounts: each account's player takes it over. */
 	audioOutput: AudioOutput;
+	uploadPlatform: UploadPlatform;
 }
 
 function startAccount(
@@ -38,7 +42,8 @@ function startAccount(
 		artwork,
 		output: options.audioOutput,
 	});
-	return { ...context, library, artwork, player };
+	const uploads = new UploadEngine(context, library, options.uploadPlatform);
+	return { ...context, library, artwork, player, uploads };
 }
 
 /** Resolves once the stored session has been read. It waits for no request. */
@@ -46,7 +51,9 @@ export async function startClient(options: ClientOptions): Promise<Client> {
 	const device = await loadDeviceContext(options);
 	const session = new SessionEngine(device, {
 		startAccount: (context) => startAccount(context, options),
-		eraseAccountFiles: async () => {},
+		eraseAccountFiles: async (userId) => {
+			await options.uploadPlatform.eraseAccountFiles(userId);
+		},
 	});
 	await session.restoreSession();
 	return { device, session };

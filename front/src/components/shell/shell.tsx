@@ -4,6 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { DockHeightContext, useLayout } from "~/hooks/use-layout";
+import { UploadHost } from "~/pages/upload/upload-host";
 import { OverlayHost } from "~/primitives/overlay/overlay-host";
 import { Backdrop } from "../backdrop";
 import { backdropColorsAtom } from "../screen";
@@ -38,6 +39,7 @@ export function Shell() {
 					</Tabs>
 					<OverlayHost />
 				</View>
+				<UploadHost />
 			</View>
 		</DockHeightContext>
 	);

@@ -33,6 +33,8 @@ export class LibraryEngine {
 	/** True once this device has received the whole library. Until then an empty list may only be incomplete. */
 	readonly hasSyncedAtom: Atom<boolean>;
 	readonly getTrackAtom: (trackId: string) => Atom<Track | undefined>;
+	/** Every track, in no particular order. It changes with the whole library, so read it without subscribing. */
+	readonly tracksAtom: Atom<readonly Track[]>;
 	readonly songs: Songs;
 	readonly albums: Albums;
 	readonly artists: Artists;
@@ -68,6 +70,7 @@ export class LibraryEngine {
 		this.getTrackAtom = memoizeByKey((trackId) =>
 			state.createAtom(() => this.getTrack(trackId)),
 		);
+		this.tracksAtom = state.createAtom(() => this.listTracks());
 		this.songs = new Songs(state);
 		this.albums = new Albums(state);
 		this.artists = new Artists(state, this.albums);

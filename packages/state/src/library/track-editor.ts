@@ -11,8 +11,13 @@ import type { LibraryState } from "./library-state";
 
 const partialFieldsSchema = trackFieldsSchema.partial();
 
+interface EditOptions {
+	/** True for values from a file beside the audio. They lose to every edit that the user made, on any device. */
+	isImport?: boolean;
+}
+
 /** The same field values for each of several tracks. */
-export interface TrackChange {
+export interface TrackChange extends EditOptions {
 	trackIds: readonly string[];
 	fields: Partial<TrackFields>;
 }
@@ -21,7 +26,12 @@ function createEditOperations(change: TrackChange): Operation[] {
 	const fields = partialFieldsSchema.parse(change.fields);
 	if (listEditedFields(fields).length === 0) return [];
 	return splitIntoBatches(change.trackIds, MAX_TRACK_BATCH_SIZE).map(
-		(trackIds) => ({ kind: "editTracks", trackIds, fields }),
+		(trackIds) => ({
+			kind: "editTracks",
+			trackIds,
+			fields,
+			isImport: change.isImport,
+		}),
 	);
 }
 
@@ -67,6 +77,7 @@ export class TrackEditor {
 		trackIds: readonly string[],
 		bytes: Uint8Array,
 		mimeType: string,
+		{ isImport }: EditOptions = {},
 	): Promise<void> {
 		if (bytes.byteLength > LIMITS.artworkBytes)
 			throw new ApiError(
@@ -76,7 +87,12 @@ export class TrackEditor {
 		const imageId = this.state.context.platform.createId();
 		await this.queue.submitOperations(
 			() => [
-				{ kind: "replaceArtwork", trackIds: [...trackIds], imageId },
+				{
+					kind: "replaceArtwork",
+					trackIds: [...trackIds],
+					imageId,
+					isImport,
+				},
 			],
 			{
 				mimeType,

@@ -8,12 +8,17 @@ import { splitIntoBatches } from "./split-into-batches";
 
 type LibraryApi = Api["library"];
 
+/** Older than every edit, so last write wins never lets an imported value replace one. */
+const IMPORT_STAMP = new Date(0).toISOString();
+
 /** Sends one outbox entry. Resolves to the edited track if the response holds it. */
 export async function sendOperation(
 	api: LibraryApi,
-	{ operation, stamp: editedAt }: OutboxEntry,
+	{ operation, stamp }: OutboxEntry,
 	images: ReadonlyMap<string, PendingImage>,
 ): Promise<TrackDetail | undefined> {
+	const editedAt =
+		"isImport" in operation && operation.isImport ? IMPORT_STAMP : stamp;
 	switch (operation.kind) {
 		case "editTracks": {
 			const { trackIds, fields } = operation;

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found/not-found-page";
+export { UploadPage as default } from "~/pages/upload/upload-page";

@@ -1,6 +1,7 @@
 import { normalizeName } from "@cratewell/models/album-key";
 import { compareText } from "@cratewell/models/compare";
 import { type Track, VARIOUS_ARTISTS } from "@cratewell/models/track";
+import { groupBy } from "../../group-by";
 
 export type RepairFields = Partial<
 	Pick<Track, "artist" | "albumArtist" | "album" | "discNo" | "trackNo">
@@ -48,14 +49,7 @@ export function groupItems<Item>(
 	items: readonly Item[],
 	getKey: (item: Item) => string,
 ): Group<Item>[] {
-	const groups = new Map<string, Group<Item>>();
-	for (const item of items) {
-		const key = getKey(item);
-		const group = groups.get(key);
-		if (group) group.push(item);
-		else groups.set(key, [item]);
-	}
-	return [...groups.values()];
+	return [...groupBy(items, getKey).values()];
 }
 
 /** Given one name for each track, returns the one that most tracks have, else Various Artists. */

@@ -1,0 +1,68 @@
+import type {
+	SendRequest,
+	SendResponse,
+	UploadPlatform,
+} from "@cratewell/state/uploads/upload-platform";
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+import BlobUtil from "react-native-blob-util";
+import { convertToBlobUtilPath, hashFile } from "../hashing/hash-file";
+import {
+	deleteIfPresent,
+	eraseAccountFiles,
+	getFile,
+	hasFile,
+	releaseFile,
+} from "./phone-files";
+
+/** In the cache, so that the system can evict what a killed process leaves behind. */
+function getRemaindersDirectory(): Directory {
+	return new Directory(Paths.cache, "upload-remainders");
+}
+
+function uploadWholeFile(
+	file: File,
+	{ url, headers, signal, onProgress }: SendRequest,
+): Promise<SendResponse> {
+	const task = file.createUploadTask(url, {
+		httpMethod: "PUT",
+		sessionType: "background",
+		headers,
+		signal,
+		onProgress: ({ bytesSent }) => onProgress(bytesSent),
+	});
+	return task.uploadAsync().finally(() => task.release());
+}
+
+async function sendFile(request: SendRequest): Promise<SendResponse> {
+	const file = getFile(request.localUri);
+	if (request.offset === 0) return uploadWholeFile(file, request);
+	// An upload task cannot start at an offset, so the remaining bytes become a file of their own.
+	const directory = getRemaindersDirectory();
+	directory.create({ idempotent: true });
+	const remainder = new File(directory, randomUUID());
+	try {
+		await BlobUtil.fs.slice(
+			convertToBlobUtilPath(file.uri),
+			convertToBlobUtilPath(remainder.uri),
+			request.offset,
+			request.sizeBytes,
+		);
+		return await uploadWholeFile(remainder, request);
+	} finally {
+		deleteIfPresent(remainder);
+	}
+}
+
+export const uploadPlatform: UploadPlatform = {
+	hasFile,
+	hashFile: async (localUri) => hashFile(getFile(localUri).uri),
+	readBytes: async (localUri) => getFile(localUri).bytes(),
+	sendFile,
+	releaseFile,
+	async eraseAccountFiles(userId) {
+		await eraseAccountFiles(userId);
+		deleteIfPresent(getRemaindersDirectory());
+	},
+	directoryRegistry: null,
+};

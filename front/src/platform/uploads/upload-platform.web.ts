@@ -1,0 +1,66 @@
+import type {
+	SendRequest,
+	SendResponse,
+	UploadPlatform,
+} from "@cratewell/state/uploads/upload-platform";
+import { hashBlob } from "../hashing/hash-blob";
+import { retainedFiles } from "./browser-files";
+import { directoryRegistry } from "./directory-registry";
+
+/** A dead connection can stay open for many minutes. */
+const STALL_TIMEOUT_MS = 60_000;
+/** After the last byte, the server may still have to join and hash 2 GB of parts. */
+const RESPONSE_TIMEOUT_MS = 600_000;
+
+function getFile(localUri: string): File {
+	const file = retainedFiles.get(localUri);
+	if (!file) throw new Error(`This tab does not hold the file ${localUri}`);
+	return file;
+}
+
+/** Uses XMLHttpRequest, because fetch reports no upload progress. The browser streams the slice from disk. */
+function sendFile(request: SendRequest): Promise<SendResponse> {
+	const { localUri, url, headers, offset, signal, onProgress } = request;
+	const xhr = new XMLHttpRequest();
+	const abortRequest = () => xhr.abort();
+	let timer: ReturnType<typeof setTimeout> | undefined;
+	function restartTimer(timeoutMs: number) {
+		clearTimeout(timer);
+		timer = setTimeout(abortRequest, timeoutMs);
+	}
+	return new Promise((resolve, reject) => {
+		signal.throwIfAborted();
+		xhr.upload.onprogress = ({ loaded, total }) => {
+			restartTimer(
+				loaded < total ? STALL_TIMEOUT_MS : RESPONSE_TIMEOUT_MS,
+			);
+			onProgress(loaded);
+		};
+		xhr.onloadend = () => {
+			clearTimeout(timer);
+			signal.removeEventListener("abort", abortRequest);
+			if (xhr.status === 0) reject(new Error("The PUT got no response"));
+			else resolve({ status: xhr.status, body: xhr.responseText });
+		};
+		xhr.open("PUT", url);
+		for (const [name, value] of Object.entries(headers))
+			xhr.setRequestHeader(name, value);
+		xhr.send(getFile(localUri).slice(offset));
+		signal.addEventListener("abort", abortRequest);
+		restartTimer(STALL_TIMEOUT_MS);
+	});
+}
+
+export const uploadPlatform: UploadPlatform = {
+	hasFile: (localUri) => retainedFiles.has(localUri),
+	hashFile: async (localUri, signal) => hashBlob(getFile(localUri), signal),
+	readBytes: async (localUri) =>
+		new Uint8Array(await getFile(localUri).arrayBuffer()),
+	sendFile,
+	releaseFile: (localUri) => retainedFiles.delete(localUri),
+	async eraseAccountFiles(userId) {
+		retainedFiles.clear();
+		await directoryRegistry?.deleteDirectory(userId);
+	},
+	directoryRegistry,
+};

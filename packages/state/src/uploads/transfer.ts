@@ -1,0 +1,190 @@
+import { ApiError, hasErrorCode } from "@cratewell/api/api-error";
+import { type ErrorCode, errorBodySchema } from "@cratewell/models/errors";
+import { fitsQuota } from "@cratewell/models/plan";
+import { uploadProgressSchema } from "@cratewell/models/upload";
+import { waitForDelay } from "../store";
+import type { UploadContext } from "./upload-context";
+import type { UploadJob } from "./upload-job";
+import type { SendResponse } from "./upload-platform";
+
+const RETRY_DELAYS_MS = [1_000, 2_000, 4_000];
+/** Answers to a PUT that a new POST resolves. */
+const STALE_TARGET_CODES: ErrorCode[] = [
+	"not_found",
+	"invalid_signature",
+	"wrong_offset",
+];
+
+type Outcome = Partial<UploadJob>;
+
+function isRefusal(error: unknown): error is ApiError {
+	return (
+		error instanceof ApiError &&
+		!error.isRetryable &&
+		!STALE_TARGET_CODES.some((code) => code === error.code)
+	);
+}
+
+/** Throws unless the server has the whole file. A proxy's or a captive portal's page fails to parse. */
+function assertComplete({ status, body }: SendResponse): void {
+	if (status !== 200) {
+		const { code, message } = errorBodySchema.parse(JSON.parse(body));
+		throw new ApiError(code, message);
+	}
+	const progress = uploadProgressSchema.parse(JSON.parse(body));
+	if (progress.status === "uploading")
+		throw new Error(`The PUT ended at offset ${progress.offset}`);
+}
+
+function describeFailure(error: unknown): Outcome {
+	if (hasErrorCode(error, "quota_exceeded")) return { state: "overQuota" };
+	return error instanceof ApiError && error.code !== "unreachable"
+		? { state: "failed", reason: "serverRefusal", error: error.message }
+		: { state: "failed", reason: "interrupted" };
+}
+
+/** One run of an audio job: hash, check, then send with retries. */
+export class Transfer {
+	/** Stays current after the job has left the store. */
+	job: UploadJob;
+	private readonly context: UploadContext;
+	private readonly localUri: string;
+	private readonly signal: AbortSignal;
+	/** The highest offset that the server has reported. */
+	private storedBytes = 0;
+
+	constructor(context: UploadContext, job: UploadJob, signal: AbortSignal) {
+		this.context = context;
+		this.job = job;
+		this.localUri = job.localUri ?? "";
+		this.signal = signal;
+	}
+
+	/** Resolves to the job's next state, which means nothing if `signal` has aborted. */
+	async runTransfer(): Promise<Outcome> {
+		const { files, knownContent, platform, userId } = this.context;
+		const { sizeBytes } = this.job;
+		// A file of a size that no track has is not a duplicate, so it needs no hash to be refused.
+		if (
+			!this.hasRoom() &&
+			knownContent.listTracksOfSize(sizeBytes).length === 0
+		)
+			return { state: "overQuota" };
+		const contentHash =
+			this.job.contentHash ??
+			(await files
+				.hashFile(this.localUri, this.signal)
+				.catch(() => null));
+		if (!contentHash) return { state: "failed", reason: "unreadableFile" };
+		this.updateJob({ contentHash });
+
+		const track = knownContent.findTrack(this.job);
+		if (track)
+			return {
+				state: track.id === this.job.uploadId ? "done" : "duplicate",
+			};
+		if (!this.hasRoom()) return { state: "overQuota" };
+		// The server gives two copies of a file the same upload, so they take turns.
+		return platform.instances.runExclusive(
+			`upload-content:${userId}:${contentHash}`,
+			() => this.sendWithRetries(),
+		);
+	}
+
+	private hasRoom(): boolean {
+		const { store, userAtom } = this.context;
+		return fitsQuota(store.get(userAtom), this.job.sizeBytes);
+	}
+
+	private updateJob(change: Partial<UploadJob>): void {
+		this.job = { ...this.job, ...change };
+		this.context.jobs.updateJob(this.job.id, change);
+	}
+
+	private async sendWithRetries(): Promise<Outcome> {
+		const { connectivity, store } = this.context;
+		let retryCount = 0;
+		while (true) {
+			await connectivity.waitUntilOnline(this.signal);
+			if (this.signal.aborted) return {};
+			try {
+				return await this.attemptUpload();
+			} catch (error) {
+				if (this.signal.aborted) return {};
+				// The server has every byte: from this job, from a copy of its file, or from another device.
+				if (hasErrorCode(error, "already_in_library"))
+					return this.describeDuplicate();
+				if (isRefusal(error)) return describeFailure(error);
+				await connectivity.probeServer();
+				const isOffline = !store.get(connectivity.isOnlineAtom);
+				await connectivity.waitUntilOnline(this.signal);
+				if (await this.hasProgressed()) retryCount = 0;
+				if (isOffline) continue;
+				const delayMs = RETRY_DELAYS_MS[retryCount++];
+				if (delayMs === undefined) return describeFailure(error);
+				await waitForDelay(delayMs, this.signal);
+			}
+		}
+	}
+
+	private async attemptUpload(): Promise<Outcome> {
+		const { api, files, jobs, knownContent } = this.context;
+		const { id, fileName, folder, sizeBytes, contentHash = "" } = this.job;
+		if (this.job.isAutomatic && (await knownContent.wasDeleted(this.job)))
+			return { state: "skipped", reason: "deletedEarlier" };
+		const target = await api.uploads.createUpload({
+			fileName,
+			folder,
+			sizeBytes,
+			contentHash,
+		});
+		const { offset } = target;
+		this.storedBytes = Math.max(this.storedBytes, offset);
+		this.updateJob({ uploadId: target.id, sentBytes: offset });
+		const response = await files.sendFile({
+			localUri: this.localUri,
+			url: target.uploadUrl,
+			headers: {
+				"Content-Type": "application/octet-stream",
+				"Content-Range": `bytes ${offset}-${sizeBytes - 1}/${sizeBytes}`,
+			},
+			offset,
+			sizeBytes,
+			signal: this.signal,
+			onProgress: (sentBytes) =>
+				jobs.updateProgress(id, offset + sentBytes),
+		});
+		assertComplete(response);
+		return { state: "processing", sentBytes: sizeBytes };
+	}
+
+	private async describeDuplicate(): Promise<Outcome> {
+		const { contentHash, uploadId } = this.job;
+		const processingCopy = this.context.jobs.findJobIn(
+			"processing",
+			(job) => job.contentHash === contentHash,
+		);
+		// The copy may yet fail, and then this file is not in the library either.
+		if (processingCopy)
+			return {
+				state: "processing",
+				uploadId: processingCopy.uploadId,
+				isCopy: true,
+			};
+		if (uploadId) return { state: "processing" };
+		// Sidecars look for the track in the local copy.
+		await this.context.library.syncNow();
+		return { state: "duplicate" };
+	}
+
+	private async hasProgressed(): Promise<boolean> {
+		const { uploadId } = this.job;
+		if (!uploadId) return false;
+		const upload = await this.context.api.uploads
+			.getUpload(uploadId)
+			.catch(() => null);
+		if (!upload || upload.offset <= this.storedBytes) return false;
+		this.storedBytes = upload.offset;
+		return true;
+	}
+}
