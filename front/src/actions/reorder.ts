@@ -6,8 +6,8 @@ export function createMoveActions(
 	index: number,
 	itemCount: number,
 	moveTo: (toIndex: number) => unknown,
-): (Action | false)[] {
-	return [
+): Action[] {
+	const actions: (Action | false)[] = [
 		index > 0 && {
 			label: t("player.reorder.moveUp"),
 			icon: "moveUp",
@@ -19,4 +19,5 @@ export function createMoveActions(
 			run: () => moveTo(index + 1),
 		},
 	];
+	return actions.filter((action) => action !== false);
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
+import { DockedPlayer } from "../player/docked-player";
 import { RefusedEditBanner } from "../refused-edit-banner";
 import { TabBar } from "./tab-bar";
 
@@ -30,6 +31,7 @@ export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 				}
 			>
 				<RefusedEditBanner />
+				<DockedPlayer />
 			</View>
 			{!isWide && <TabBar {...tabBarProps} />}
 		</View>

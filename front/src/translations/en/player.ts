@@ -15,6 +15,8 @@ export const player = {
 	nowPlaying: "Now Playing",
 	expand: "Open Now Playing: {{title}}, {{artist}}",
 	minimize: "Minimize player",
+	moreOptions: "More options",
+	position: "{{position, number}} of {{total, number}}",
 	volume: "Volume",
 	mute: "Mute",
 	unmute: "Unmute",
@@ -22,6 +24,7 @@ export const player = {
 	empty: {
 		title: "Nothing is playing",
 		message: "Pick a song, an album or a playlist.",
+		action: "Browse your music",
 	},
 	scrubber: {
 		label: "Seek",
@@ -50,7 +53,6 @@ export const player = {
 	resume: { title: "Resume from {{position}}?", action: "Resume" },
 	queue: {
 		title: "Queue",
-		position: "{{position, number}} of {{total, number}}",
 		clearUpcoming: "Clear upcoming",
 		remove: "Remove from queue",
 	},
@@ -79,11 +81,13 @@ export const player = {
 	sleep: {
 		title: "Sleep timer",
 		active: "Sleep timer, {{status}}",
+		description: "Choose when the music stops.",
 		minutes: "{{count}} minutes",
+		minutesUnit: "minutes",
 		endOfTrack: "End of track",
-		countdown: "until the music fades out",
+		endOfTrackValue: "End",
+		endOfTrackUnit: "of track",
 		fading: "Fading out",
-		afterTrack: "Pauses when this track ends",
 		cancel: "Cancel timer",
 	},
 	settings: {

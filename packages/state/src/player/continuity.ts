@@ -48,12 +48,12 @@ export class Continuity {
 		this.refreshOffer();
 	}
 
-	/** Restores the other device's queue, shuffle and repeat, and plays from its position. */
-	acceptOffer(): void {
+	/** Restores the other device's queue, shuffle and repeat, and plays from its position. Returns false if it cannot. */
+	acceptOffer(): boolean {
 		const { store, isInLibrary } = this.state;
 		const remoteState = store.get(this.remoteStateAtom);
-		if (!remoteState) return;
-		const { trackId, positionMs } = remoteState;
+		if (!remoteState) return false;
+		const { trackId, positionMs, playId, heardMs } = remoteState;
 		const remoteQueue = removeEntries(
 			deserializeQueue(remoteState),
 			(entry) => !isInLibrary(entry),
@@ -63,12 +63,16 @@ export class Continuity {
 			getCurrentEntry(remoteQueue)?.trackId === trackId
 				? remoteQueue
 				: replaceEntries(remoteQueue, [trackId], false);
-		if (!this.transport.checkPlayable(getCurrentEntry(queue))) return;
+		if (!this.transport.checkPlayable(getCurrentEntry(queue))) return false;
 		this.transport.startEntry(queue, {
 			shouldPlay: true,
 			positionMs,
-			play: { heardMs: positionMs },
+			play: {
+				playId: playId ?? undefined,
+				heardMs: heardMs ?? positionMs,
+			},
 		});
+		return true;
 	}
 
 	dismissOffer(): void {

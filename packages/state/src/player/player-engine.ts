@@ -5,7 +5,7 @@ import { type Atom, atom } from "jotai/vanilla";
 import { memoizeByKey } from "../library/memoize-by-key";
 import * as queues from "../queue/queue";
 import type { AccountContext } from "../session/account-context";
-import { unsubscribeOnAbort } from "../store";
+import { unsubscribeOnAbort, waitForAtom } from "../store";
 import type { AudioSource } from "./audio-output";
 import { Continuity } from "./continuity";
 import { countPlays } from "./play-counter";
@@ -34,6 +34,8 @@ function assertQueueLength(entryCount: number): void {
 
 /** One account's player. Screens, the lock screen and the car all drive this object. */
 export class PlayerEngine {
+	/** True once the library and the queue of the previous launch have been read. */
+	readonly isRestoredAtom: Atom<boolean>;
 	readonly queueAtom: Atom<queues.Queue>;
 	readonly currentTrackAtom: Atom<Track | undefined>;
 	/** Notifies only the rows of the tracks that start or stop being current. */
@@ -54,7 +56,6 @@ export class PlayerEngine {
 	readonly volume: Volume;
 	private readonly state: PlayerState;
 	private readonly transport: Transport;
-	private readonly restoration: Promise<void>;
 
 	constructor(context: AccountContext, dependencies: PlayerDependencies) {
 		const state = new PlayerState(context, dependencies);
@@ -93,12 +94,16 @@ export class PlayerEngine {
 				this.removeEntries(({ trackId }) => removedIds.has(trackId));
 			}),
 		);
-		this.restoration = restoreQueue(state).catch(context.reportError);
+		const isRestoredAtom = atom(false);
+		this.isRestoredAtom = isRestoredAtom;
+		restoreQueue(state)
+			.catch(context.reportError)
+			.then(() => context.store.set(isRestoredAtom, true));
 	}
 
-	/** Resolves once the library and the queue of the previous launch have been read. */
 	waitUntilRestored(): Promise<void> {
-		return this.restoration;
+		const { store, signal } = this.state.context;
+		return waitForAtom(store, this.isRestoredAtom, signal);
 	}
 
 	/** Replaces the queue and plays from `startIndex`, or else from the first track that is available. */
@@ -146,6 +151,11 @@ export class PlayerEngine {
 
 	seekTo(positionMs: number): void {
 		this.transport.seekTo(positionMs);
+	}
+
+	playFrom(positionMs: number): void {
+		this.transport.seekTo(positionMs);
+		this.transport.play();
 	}
 
 	seekBy(offsetMs: number): void {

@@ -126,13 +126,24 @@ export class Transport {
 	}
 
 	skipToNext(): void {
-		const { queue, isPlayable, isInLibrary, isPlaying } = this.state;
+		const {
+			queue,
+			isPlayable,
+			isInLibrary,
+			isPlaying,
+			store,
+			problemAtom,
+			track,
+		} = this.state;
+		// A track that failed was not paused by the user, so skipping it plays on.
+		const shouldPlay =
+			isPlaying || store.get(problemAtom)?.trackId === track?.id;
 		const index =
 			findNextIndex(queue, isPlayable) ??
 			findNextIndex(queue, isInLibrary);
 		if (index === null) this.startEntry(queue, { shouldPlay: false });
 		else if (this.checkPlayable(queue.entries[index]))
-			this.startEntry({ ...queue, index }, { shouldPlay: isPlaying });
+			this.startEntry({ ...queue, index }, { shouldPlay });
 	}
 
 	skipToPrevious(): void {

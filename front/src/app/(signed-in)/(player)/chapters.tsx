@@ -1,0 +1,1 @@
+export { ChaptersPanel as default } from "~/pages/player/chapters-panel";

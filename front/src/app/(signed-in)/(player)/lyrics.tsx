@@ -1,0 +1,1 @@
+export { LyricsPanel as default } from "~/pages/player/lyrics-panel";

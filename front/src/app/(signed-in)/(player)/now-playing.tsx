@@ -1,0 +1,1 @@
+export { NoPanel as default } from "~/pages/player/player-layout";

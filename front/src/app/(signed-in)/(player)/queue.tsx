@@ -1,0 +1,1 @@
+export { QueuePanel as default } from "~/pages/player/queue-panel";

@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { useAccount } from "~/hooks/use-client";
+import { formatClockTime } from "~/translations/format";
+import { Banner } from "../banner";
+import { TrackCover } from "../items/track-cover";
+import { NOW_PLAYING_PATH } from "./player-routes";
+
+export function ContinueBanner() {
+	const { t } = useTranslation();
+	const { continuity } = useAccount().player;
+	const offer = useAtomValue(continuity.offerAtom);
+	if (!offer) return null;
+	const { track, positionMs, deviceName } = offer;
+	return (
+		<Banner
+			leading={<TrackCover trackId={track.id} size={40} />}
+			title={t("player.continue.title", {
+				title: track.title,
+				position: formatClockTime(positionMs),
+			})}
+			message={t("player.continue.message", { deviceName })}
+			action={{
+				label: t("player.continue.action"),
+				onPress() {
+					if (continuity.acceptOffer())
+						router.navigate(NOW_PLAYING_PATH);
+				},
+			}}
+			onDismiss={() => continuity.dismissOffer()}
+		/>
+	);
+}

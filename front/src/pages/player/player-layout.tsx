@@ -1,0 +1,156 @@
+import { Slot, usePathname } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { findPanel, isPlayerPath } from "~/components/player/player-routes";
+import { Screen } from "~/components/screen";
+import { useAccount } from "~/hooks/use-client";
+import { useCoverColors } from "~/hooks/use-cover-colors";
+import { EmptyState } from "~/primitives/empty-state";
+import { OverlayHost } from "~/primitives/overlay/overlay-host";
+import { ArtworkStage, MAX_ARTWORK_SIZE } from "./artwork-stage";
+import { StackedControls, WideControls } from "./player-controls";
+import { TopBar } from "./top-bar";
+import { useMinimize } from "./use-minimize";
+import { type Arrangement, usePlayerLayout } from "./use-player-layout";
+
+const MARGIN = 24;
+const MAX_WIDTHS = {
+	portrait: MAX_ARTWORK_SIZE + 2 * MARGIN,
+	landscape: 960,
+	wide: 1_280,
+};
+
+/** Keeps its value while another screen, such as the track editor, covers the player. */
+function useOpenPanel() {
+	const pathname = usePathname();
+	const [playerPath, setPlayerPath] = useState(pathname);
+	if (pathname !== playerPath && isPlayerPath(pathname))
+		setPlayerPath(pathname);
+	return findPanel(playerPath);
+}
+
+/** Now Playing. The child route is the panel: it takes the artwork's place, or sits beside it on wide screens. */
+export function PlayerLayout() {
+	const { t } = useTranslation();
+	const { player } = useAccount();
+	const track = useAtomValue(player.currentTrackAtom);
+	const isRestored = useAtomValue(player.isRestoredAtom);
+	const backdropColors = useCoverColors(track?.id);
+	const panel = useOpenPanel();
+	const { bottom } = useSafeAreaInsets();
+	const { arrangement, isShort } = usePlayerLayout();
+	const { minimizePlayer, createSwipe, slideStyle } = useMinimize();
+	const isPanelOpen = panel !== undefined;
+	const isWide = arrangement === "wide";
+	// A small phone has no room for the track's heading under a panel.
+	const isTitleInTopBar =
+		isPanelOpen && isShort && arrangement === "portrait";
+
+	return (
+		<Animated.View
+			role="main"
+			onAccessibilityEscape={minimizePlayer}
+			style={slideStyle}
+		>
+			<Screen
+				title={t(panel ? `player.${panel}.title` : "player.nowPlaying")}
+				backdropColors={backdropColors}
+			>
+				<GestureDetector gesture={createSwipe()}>
+					<View collapsable={false}>
+						<TopBar
+							track={track}
+							subtitle={
+								isTitleInTopBar ? track?.title : track?.album
+							}
+							onMinimize={minimizePlayer}
+						/>
+					</View>
+				</GestureDetector>
+				{!track && isRestored && (
+					<EmptyState
+						icon="song"
+						title={t("player.empty.title")}
+						message={t("player.empty.message")}
+						action={{
+							label: t("player.empty.action"),
+							onPress: minimizePlayer,
+						}}
+					/>
+				)}
+				<View
+					style={[
+						styles.body(arrangement, bottom),
+						!track && styles.hidden,
+					]}
+				>
+					<View style={styles.stage}>
+						{track && (isWide || !isPanelOpen) && (
+							<GestureDetector gesture={createSwipe()}>
+								<View
+									collapsable={false}
+									style={styles.artwork(isShort)}
+								>
+									<ArtworkStage trackId={track.id} />
+								</View>
+							</GestureDetector>
+						)}
+						<View
+							style={[
+								styles.panel(isWide),
+								!isPanelOpen && styles.hidden,
+							]}
+						>
+							<Slot />
+						</View>
+					</View>
+					{track && isWide && <WideControls track={track} />}
+					{track && !isWide && (
+						<StackedControls
+							track={track}
+							isPanelOpen={isPanelOpen}
+							hasHeading={!isTitleInTopBar}
+						/>
+					)}
+				</View>
+			</Screen>
+			<OverlayHost />
+		</Animated.View>
+	);
+}
+
+/** The /now-playing route: the layout alone, with no panel. */
+export function NoPanel() {
+	return null;
+}
+
+const styles = StyleSheet.create({
+	body: (arrangement: Arrangement, paddingBottom: number) => ({
+		flex: 1,
+		flexDirection: arrangement === "landscape" ? "row" : "column",
+		alignSelf: "center",
+		width: "100%",
+		maxWidth: MAX_WIDTHS[arrangement],
+		paddingBottom,
+	}),
+	stage: { flex: 1, flexDirection: "row", gap: MARGIN },
+	artwork: (isShort: boolean) => ({
+		flex: 1,
+		paddingHorizontal: MARGIN,
+		paddingTop: isShort ? 4 : 12,
+		paddingBottom: isShort ? 12 : 20,
+	}),
+	panel: (isWide: boolean) => ({
+		flex: 1,
+		alignSelf: "center",
+		height: "100%",
+		maxHeight: isWide ? MAX_ARTWORK_SIZE + 2 * MARGIN : undefined,
+	}),
+	hidden: { display: "none" },
+});
