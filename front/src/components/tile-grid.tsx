@@ -14,9 +14,7 @@ import type {
 	VirtualListHandle,
 } from "~/primitives/virtual-list-props";
 import { LIST_HEADING_HEIGHT, ListHeading } from "./list-heading";
-import { TILE_CAPTION_HEIGHT, TILE_PADDING } from "./tile";
-
-const PREFERRED_TILE_WIDTH = 170 + 2 * TILE_PADDING;
+import { countTileColumns, TILE_CAPTION_HEIGHT, TILE_PADDING } from "./tile";
 
 interface GridRow<Item> {
 	heading?: string;
@@ -61,10 +59,7 @@ export function TileGrid<Item>({
 	const listRef = useRef<VirtualListHandle>(null);
 	const padding = gutter - TILE_PADDING;
 	const gridWidth = contentWidth - 2 * padding - (props.trailingInset ?? 0);
-	const columnCount = Math.min(
-		maxColumnCount,
-		Math.max(2, Math.round(gridWidth / PREFERRED_TILE_WIDTH)),
-	);
+	const columnCount = Math.min(maxColumnCount, countTileColumns(gridWidth));
 	const tileHeight = Math.ceil(gridWidth / columnCount) + TILE_CAPTION_HEIGHT;
 	const rows = useMemo(
 		() => splitIntoRows(items, columnCount, headings),

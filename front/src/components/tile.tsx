@@ -11,6 +11,11 @@ export const TILE_CAPTION_HEIGHT =
 	8 + TYPE_SCALE.item.lineHeight + TYPE_SCALE.body.lineHeight;
 /** The part of the subtitle's line that the dots take. */
 const MENU_ICON_WIDTH = 28;
+const PREFERRED_TILE_WIDTH = 170 + 2 * TILE_PADDING;
+
+export function countTileColumns(gridWidth: number): number {
+	return Math.max(2, Math.round(gridWidth / PREFERRED_TILE_WIDTH));
+}
 
 export interface TileProps
 	extends Omit<TouchableProps, "label" | "children" | "style"> {

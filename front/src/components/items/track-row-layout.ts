@@ -50,8 +50,12 @@ export const COMPILATION_ROW_LAYOUT: TrackRowLayout = {
 
 /** Returns the layout for tracks of different albums: two-line rows, or a table where it fits. */
 export function selectRowLayout(contentWidth: number): TrackRowLayout {
-	if (contentWidth < MIN_TABLE_WIDTH) return TWO_LINE_ROW_LAYOUT;
+	return contentWidth < MIN_TABLE_WIDTH ? TWO_LINE_ROW_LAYOUT : TABLE_LAYOUT;
+}
+
+/** Adds the number columns that need a heading to be understood. */
+export function selectHeadedRowLayout(contentWidth: number): TrackRowLayout {
 	return contentWidth < MIN_FULL_TABLE_WIDTH
-		? TABLE_LAYOUT
+		? selectRowLayout(contentWidth)
 		: FULL_TABLE_LAYOUT;
 }

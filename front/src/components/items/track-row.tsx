@@ -19,15 +19,15 @@ interface TrackRowProps {
 	/** Passed to the handlers, so that a list gives all its rows the same two. */
 	index: number;
 	layout?: TrackRowLayout;
+	/** Marks the playing row. By default, every row of the playing track is marked. */
+	isCurrent?: boolean;
 	/** Undefined unless the list is selecting. */
 	isSelected?: boolean;
 	onPress(index: number, event: GestureResponderEvent): void;
 	onOpenMenu?(index: number, event: GestureResponderEvent): void;
 }
 
-interface LeadingProps extends Pick<TrackRowProps, "isSelected"> {
-	/** True for the track in the player. */
-	isCurrent: boolean;
+interface LeadingProps extends Pick<TrackRowProps, "isCurrent" | "isSelected"> {
 	track: Track;
 	coverSize: number | null;
 }
@@ -65,13 +65,15 @@ export const TrackRow = memo(function TrackRow({
 	trackId,
 	index,
 	layout = TWO_LINE_ROW_LAYOUT,
+	isCurrent: isCurrentRow,
 	isSelected,
 	onPress,
 	onOpenMenu,
 }: TrackRowProps) {
 	const { library, player } = useAccount();
 	const track = useAtomValue(library.getTrackAtom(trackId));
-	const isCurrent = useAtomValue(player.getIsCurrentAtom(trackId));
+	const isCurrentTrack = useAtomValue(player.getIsCurrentAtom(trackId));
+	const isCurrent = isCurrentRow ?? isCurrentTrack;
 	if (!track) return null;
 	return (
 		<Row

@@ -1,5 +1,6 @@
 import type { Track, TrackFields } from "@cratewell/models/track";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useLocalSearchParams } from "expo-router";
 import { type PropsWithChildren, useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -53,13 +54,14 @@ export function EditForm({
 	const { t } = useTranslation();
 	const { isWide, gutter } = useLayout();
 	const { editor } = useAccount().library;
+	const { focus } = useLocalSearchParams<{ focus?: string }>();
 	const trackIds = tracks.map(({ id }) => id);
 	const [firstTrackId = ""] = trackIds;
 	const [image, setImage] = useState<PickedImage | null>(null);
 	const [isForWholeAlbum, setIsForWholeAlbum] = useState(false);
 	const [isSaved, setIsSaved] = useState(false);
 	const savedValues = readTagValues(tracks, lyrics?.text);
-	const { control, handleSubmit, formState } = useForm({
+	const { control, handleSubmit, setFocus, formState } = useForm({
 		resolver: zodResolver(createChangesSchema(savedValues)),
 		// Untouched fields follow edits from other devices, so they never count as changes.
 		values: savedValues,
@@ -70,6 +72,9 @@ export function EditForm({
 
 	useDiscardGuard(hasChanges && !isSaved);
 	useEffect(() => image?.release, [image]);
+	useEffect(() => {
+		if (focus === "lyrics") setFocus("lyrics");
+	}, [focus, setFocus]);
 	// In an effect, so that the guard is off before the screen closes.
 	useEffect(() => {
 		if (isSaved) navigateBack();

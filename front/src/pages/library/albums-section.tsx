@@ -51,7 +51,7 @@ export function AlbumsSection() {
 				getKey={String}
 				renderTile={(id) => <AlbumItem id={id} layout="tile" />}
 				header={ids.length > 0 ? header : null}
-				empty={<EmptyLibrary />}
+				empty={<EmptyLibrary isGrid />}
 			/>
 		</>
 	);

@@ -24,6 +24,7 @@ const ARTIST_ORDER: Preference<SortOrder<ArtistSort>> = {
 export function ArtistsSection() {
 	const { t } = useTranslation();
 	const { contentWidth, gutter } = useLayout();
+	const isGrid = contentWidth >= BREAKPOINTS.sm;
 	const { artists } = useAccount().library;
 	const [order, setOrder] = usePreference(ARTIST_ORDER);
 	const list = useAtomValue(
@@ -46,12 +47,12 @@ export function ArtistsSection() {
 		items: ids,
 		getKey: String,
 		header: ids.length > 0 ? header : null,
-		empty: <EmptyLibrary />,
+		empty: <EmptyLibrary isGrid={isGrid} />,
 	};
 	return (
 		<>
 			{rail}
-			{contentWidth >= BREAKPOINTS.sm ? (
+			{isGrid ? (
 				<TileGrid
 					{...props}
 					renderTile={(id) => <ArtistItem id={id} layout="tile" />}

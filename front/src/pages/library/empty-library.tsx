@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { ListSkeleton } from "~/components/skeleton";
+import { GridSkeleton, ListSkeleton } from "~/components/skeleton";
 import { useAccount } from "~/hooks/use-client";
 import { EmptyState } from "~/primitives/empty-state";
 
-export function EmptyLibrary() {
+export function EmptyLibrary({ isGrid = false }: { isGrid?: boolean }) {
 	const { t } = useTranslation();
 	if (!useAtomValue(useAccount().library.hasSyncedAtom))
-		return <ListSkeleton />;
+		return isGrid ? <GridSkeleton /> : <ListSkeleton />;
 	return (
 		<EmptyState
 			icon="library"

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { openListMenu } from "~/actions/playlist-menu";
 import { GENERATED_LIST_ICONS } from "~/components/collection/generated-list-screen";
 import { Mosaic } from "~/components/mosaic";
-import { ListSkeleton } from "~/components/skeleton";
+import { GridSkeleton } from "~/components/skeleton";
 import { Tile } from "~/components/tile";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount } from "~/hooks/use-client";
@@ -42,8 +42,8 @@ export function MixesSection() {
 	useSectionBackdrop(mixes[0]?.trackIds[0]);
 
 	function renderEmptyState() {
-		if (!hasTracks) return <EmptyLibrary />;
-		if (isRefreshing) return <ListSkeleton />;
+		if (!hasTracks) return <EmptyLibrary isGrid />;
+		if (isRefreshing) return <GridSkeleton />;
 		return (
 			<EmptyState
 				icon="mix"

@@ -43,7 +43,7 @@ export function PlaylistsSection() {
 			getKey={({ id }) => id}
 			renderTile={({ id }) => <PlaylistItem id={id} layout="tile" />}
 			header={playlists.length > 0 ? header : null}
-			empty={hasSynced ? emptyState : <EmptyLibrary />}
+			empty={hasSynced ? emptyState : <EmptyLibrary isGrid />}
 		/>
 	);
 }

@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { createPlayActions } from "~/actions/menu-shortcuts";
 import { ActionButton } from "~/components/action-button";
 import { PlayButtons } from "~/components/collection/play-buttons";
-import { selectRowLayout } from "~/components/items/track-row-layout";
+import { selectHeadedRowLayout } from "~/components/items/track-row-layout";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
@@ -41,7 +41,8 @@ export function SongsSection() {
 	);
 	const { ids } = list;
 	const { rail, listProps } = useLetterRail(list);
-	const { columns } = selectRowLayout(useLayout().contentWidth);
+	const rowLayout = selectHeadedRowLayout(useLayout().contentWidth);
+	const { columns } = rowLayout;
 	const isTable = columns.length > 0;
 	useSectionBackdrop(ids[0]);
 
@@ -83,6 +84,7 @@ export function SongsSection() {
 			{rail}
 			<TrackList
 				{...listProps}
+				rowLayout={rowLayout}
 				trackIds={ids}
 				header={ids.length > 0 ? header : null}
 				empty={<EmptyLibrary />}

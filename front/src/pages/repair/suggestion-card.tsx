@@ -6,8 +6,9 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { TrackCover } from "~/components/items/track-cover";
+import { Cover } from "~/components/cover";
 import { RowContent } from "~/components/row";
+import { useAccount } from "~/hooks/use-client";
 import { Text } from "~/primitives/text";
 import { RADII } from "~/theme/tokens";
 import { formatFacts } from "~/translations/format";
@@ -21,11 +22,17 @@ function AlbumPreview({
 	album: RepairSuggestion["after"];
 }) {
 	const { t } = useTranslation();
+	const [artworkKey = null] =
+		useAccount().library.covers.listMosaicKeys(trackIds);
 	return (
 		<View style={styles.album}>
 			<RowContent
 				leading={
-					<TrackCover trackId={trackIds[0] ?? ""} size={COVER_SIZE} />
+					<Cover
+						artworkKey={artworkKey}
+						name={title}
+						size={COVER_SIZE}
+					/>
 				}
 				title={title}
 				subtitle={formatFacts(

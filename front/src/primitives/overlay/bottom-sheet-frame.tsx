@@ -22,6 +22,8 @@ export function BottomSheetFrame({ children }: PropsWithChildren) {
 	return (
 		<BottomSheet
 			enablePanDownToClose
+			// Otherwise its container hides overflow, and browsers scroll that to the focused item.
+			detached
 			enableOverDrag={false}
 			onClose={closeSheet}
 			topInset={insets.top + 24}

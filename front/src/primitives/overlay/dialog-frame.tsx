@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { RADII, SIZES } from "~/theme/tokens";
 import type { Point } from "./sheet-store";
 
-const POPOVER_WIDTH = 300;
+const POPOVER_WIDTH = 340;
 const WINDOW_MARGIN = 12;
 
 function clampOffset(offset: number, size: number, windowSize: number): number {
@@ -12,6 +12,12 @@ function clampOffset(offset: number, size: number, windowSize: number): number {
 		WINDOW_MARGIN,
 		Math.min(offset, windowSize - size - WINDOW_MARGIN),
 	);
+}
+
+/** Opens to the left near the window's edge, so that no item lands under the pointer. */
+function getPopoverLeft(anchorX: number, windowWidth: number): number {
+	const fitsOnRight = anchorX + POPOVER_WIDTH + WINDOW_MARGIN <= windowWidth;
+	return fitsOnRight ? anchorX : anchorX - POPOVER_WIDTH;
 }
 
 export function DialogFrame({
@@ -22,7 +28,7 @@ export function DialogFrame({
 	const [height, setHeight] = useState(0);
 	const placement = anchor
 		? styles.popover(
-				clampOffset(anchor.x, POPOVER_WIDTH, window.width),
+				getPopoverLeft(anchor.x, window.width),
 				clampOffset(anchor.y, height, window.height),
 				height > 0,
 			)

@@ -84,7 +84,7 @@ export function OverlayHost() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	layer: { flex: 1 },
+	layer: { flex: 1, _web: { overflow: "clip" } },
 	scrim: (isVisible: boolean) => ({
 		...StyleSheet.absoluteFillObject,
 		backgroundColor: isVisible ? theme.colors.scrim : "transparent",
