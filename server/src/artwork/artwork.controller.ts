@@ -3,7 +3,7 @@ import {
 	artworkGrantSchema,
 	artworkSizeSchema,
 } from "@cratewell/models/artwork";
-import { Controller, Get, Query, Res } from "@nestjs/common";
+import { Controller, Delete, Get, Header, Query, Res } from "@nestjs/common";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { CurrentSession } from "../auth/authentication";
@@ -81,4 +81,14 @@ export class ArtworkController {
 		);
 		reply.headers(IMAGE_HEADERS).send(image);
 	}
+
+	@Delete("browser-cache")
+	@Header("clear-site-data", '"cache"')
+	@Endpoint({
+		summary:
+			"Make the browser drop its cached covers and audio, after sign-out",
+		status: 204,
+		isPublic: true,
+	})
+	clearBrowserCache(): void {}
 }

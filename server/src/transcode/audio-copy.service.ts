@@ -1,4 +1,8 @@
 import { setTimeout } from "node:timers/promises";
+import {
+	isAlreadySmall,
+	SMALL_COPY_FORMAT,
+} from "@cratewell/models/small-copy";
 import type { AudioCopy } from "@cratewell/models/stream";
 import type { AudioFormat } from "@cratewell/models/track";
 import { Injectable } from "@nestjs/common";
@@ -11,10 +15,7 @@ import {
 import type { TrackRow } from "../database/schema/tracks";
 import { RecordNotFoundException } from "../exceptions/api.exception";
 import { SmallCopyService } from "./small-copy.service";
-import { SMALL_COPY_BITRATE } from "./transcode.service";
 
-/** Below this, a conversion would lose quality and save little. */
-const MAX_SMALL_BITRATE = 1.5 * SMALL_COPY_BITRATE;
 /** A request does not wait for the conversion of a longer track. */
 const MAX_AWAITED_DURATION_MS = 15 * 60_000;
 /** Shorter than the app's request timeout. */
@@ -26,18 +27,6 @@ interface StoredAudio {
 	format: AudioFormat;
 	sizeBytes: number;
 	contentHash: string;
-}
-
-function isAlreadySmall({
-	format,
-	playableFormat,
-	bitrate,
-}: TrackRow): boolean {
-	return (
-		format === playableFormat &&
-		bitrate !== null &&
-		bitrate <= MAX_SMALL_BITRATE
-	);
 }
 
 function matchesCopy(trackId: string, copy: AudioCopyRow["copy"]) {
@@ -94,7 +83,7 @@ export class AudioCopyService {
 			row = await this.selectCopy(track.id, "small");
 			if (!row) break;
 		}
-		return describeCopy(row, "m4a");
+		return describeCopy(row, SMALL_COPY_FORMAT);
 	}
 
 	private async selectCopy(

@@ -4,6 +4,7 @@ import { mkdtemp, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { LIMITS } from "@cratewell/models/limits";
+import { SMALL_COPY_BITRATE } from "@cratewell/models/small-copy";
 import type { Track } from "@cratewell/models/track";
 import { Injectable } from "@nestjs/common";
 import type { AudioCopyRow } from "../database/schema/audio-copies";
@@ -15,7 +16,6 @@ import {
 	runFfmpeg,
 } from "./ffmpeg";
 
-export const SMALL_COPY_BITRATE = 96_000;
 const BASE_TIMEOUT_MS = 120_000;
 const MAX_TIMEOUT_MS = 3_600_000;
 /** Stops a damaged header from making a copy that fills the disk. */

@@ -4,6 +4,7 @@ import type { HttpClient } from "../http-client";
 export function createArtworkEndpoints(http: HttpClient) {
 	return {
 		getGrant: () => http.sendRequest<ArtworkGrant>("GET", "/artwork-grant"),
+		clearBrowserCache: () => http.sendRequest("DELETE", "/browser-cache"),
 		buildSignedUrl: (
 			artworkKey: string,
 			size: ArtworkSize,
