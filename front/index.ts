@@ -1,4 +1,6 @@
+import { startInstallation } from "./src/platform/installation/start-installation";
 import { getServerUrl } from "./src/platform/server-url";
 import { startApp } from "./src/start-app";
 
-startApp({ serverUrl: getServerUrl() });
+const clientPromise = startApp({ serverUrl: getServerUrl() });
+startInstallation(clientPromise);

@@ -6,6 +6,8 @@
 		<meta name="description" content="Your own music, on every device.">
 		<meta name="theme-color" content="#efefef" media="(prefers-color-scheme: light)">
 		<meta name="theme-color" content="#242120" media="(prefers-color-scheme: dark)">
+		<link rel="manifest" href="/manifest.webmanifest">
+		<link rel="apple-touch-icon" href="/icons/maskable.png">
 		<title>Cratewell</title>
 		<style>
 			html { color-scheme: light dark; background: light-dark(#efefef, #242120); }

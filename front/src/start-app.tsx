@@ -9,6 +9,7 @@ import { reportError } from "./diagnostics/report-error";
 import { ClientContext } from "./hooks/use-client";
 import { createAudioOutput } from "./platform/audio/audio-output";
 import { createPlatform } from "./platform/create-platform";
+import { downloadStorage } from "./platform/downloads/download-storage";
 import { uploadPlatform } from "./platform/uploads/upload-platform";
 import { configureTranslations } from "./translations/configure-translations";
 
@@ -26,15 +27,17 @@ function App({ clientPromise }: { clientPromise: Promise<Client> }) {
 }
 
 /** Starts the engines at once, so that the lock screen and the car work with no screen mounted. */
-export function startApp({ serverUrl }: AppServices): void {
+export function startApp({ serverUrl }: AppServices): Promise<Client> {
 	configureTranslations();
 	const clientPromise = startClient({
 		store: getDefaultStore(),
 		platform: createPlatform(serverUrl),
 		audioOutput: createAudioOutput(),
+		downloadStorage,
 		uploadPlatform,
 		signal: new AbortController().signal,
 		reportError,
 	});
 	registerRootComponent(() => <App clientPromise={clientPromise} />);
+	return clientPromise;
 }

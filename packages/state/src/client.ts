@@ -1,9 +1,12 @@
 import { ArtworkEngine } from "./artwork/artwork-engine";
+import { createHttpCacheEraser } from "./artwork/http-cache";
 import {
 	type DeviceContext,
 	type DeviceOptions,
 	loadDeviceContext,
 } from "./device/device-context";
+import { DownloadEngine } from "./downloads/download-engine";
+import type { DownloadStorage } from "./downloads/download-storage";
 import { LibraryEngine } from "./library/library-engine";
 import type { AudioOutput } from "./player/audio-output";
 import { PlayerEngine } from "./player/player-engine";
@@ -16,6 +19,7 @@ import type { UploadPlatform } from "./uploads/upload-platform";
 export interface Account extends AccountContext {
 	library: LibraryEngine;
 	artwork: ArtworkEngine;
+	downloads: DownloadEngine;
 	player: PlayerEngine;
 	uploads: UploadEngine;
 }
@@ -28,6 +32,7 @@ export interface Client {
 interface ClientOptions extends DeviceOptions {
 	/** Outlives accounts: each account's player takes it over. */
 	audioOutput: AudioOutput;
+	downloadStorage: DownloadStorage;
 	uploadPlatform: UploadPlatform;
 }
 
@@ -36,22 +41,35 @@ function startAccount(
 	options: ClientOptions,
 ): Account {
 	const library = new LibraryEngine(context);
-	const artwork = new ArtworkEngine(context, library);
+	const downloads = new DownloadEngine(
+		context,
+		library,
+		options.downloadStorage.openDirectory(context.userId),
+	);
+	const artwork = new ArtworkEngine(
+		context,
+		library,
+		downloads.coverUriResolverAtom,
+	);
 	const player = new PlayerEngine(context, {
 		library,
 		artwork,
 		output: options.audioOutput,
+		localFiles: downloads,
 	});
 	const uploads = new UploadEngine(context, library, options.uploadPlatform);
-	return { ...context, library, artwork, player, uploads };
+	return { ...context, library, artwork, downloads, player, uploads };
 }
 
 /** Resolves once the stored session has been read. It waits for no request. */
 export async function startClient(options: ClientOptions): Promise<Client> {
 	const device = await loadDeviceContext(options);
+	const eraseHttpCache = createHttpCacheEraser(device);
 	const session = new SessionEngine(device, {
 		startAccount: (context) => startAccount(context, options),
 		eraseAccountFiles: async (userId) => {
+			eraseHttpCache();
+			await options.downloadStorage.eraseAccountFiles(userId);
 			await options.uploadPlatform.eraseAccountFiles(userId);
 		},
 	});

@@ -3,6 +3,9 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
+import { OfflineBanner } from "../downloads/offline-banner";
+import { StorageFullAlert } from "../downloads/storage-full-alert";
+import { UpdateBanner } from "../downloads/update-banner";
 import { DockedPlayer } from "../player/docked-player";
 import { RefusedEditBanner } from "../refused-edit-banner";
 import { TabBar } from "./tab-bar";
@@ -30,10 +33,13 @@ export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 						: styles.cards(6, left, right, 0)
 				}
 			>
+				<UpdateBanner />
 				<RefusedEditBanner />
+				<OfflineBanner />
 				<DockedPlayer />
 			</View>
 			{!isWide && <TabBar {...tabBarProps} />}
+			<StorageFullAlert />
 		</View>
 	);
 }

@@ -9,23 +9,29 @@ const RENEWAL_INTERVAL_MS = 6 * 60 * 60 * 1_000;
 const RETRY_DELAY_MS = 2_000;
 
 /** Returns null until the device has a way to load artwork. */
-type ArtworkUriResolver = (
+export type ArtworkUriResolver = (
 	artworkKey: string,
 	size: ArtworkSize,
 ) => string | null;
 
-/** Provides artwork URIs that load without the session token. */
+/** Provides artwork URIs that load without the session token. A downloaded cover is preferred. */
 export class ArtworkEngine {
 	readonly uriResolverAtom: Atom<ArtworkUriResolver>;
 	private readonly grantAtom = atom<string | null>(null);
 	private readonly context: AccountContext;
 
-	constructor(context: AccountContext, library: LibraryEngine) {
+	constructor(
+		context: AccountContext,
+		library: LibraryEngine,
+		localResolverAtom?: Atom<ArtworkUriResolver>,
+	) {
 		this.context = context;
 		this.uriResolverAtom = atom((get): ArtworkUriResolver => {
 			const grant = get(this.grantAtom);
+			const resolveLocalUri = localResolverAtom && get(localResolverAtom);
 			return (artworkKey, size) =>
 				library.covers.getPendingImageUri(artworkKey) ??
+				resolveLocalUri?.(artworkKey, size) ??
 				(grant &&
 					context.api.artwork.buildSignedUrl(
 						artworkKey,

@@ -11,6 +11,8 @@ const MAX_MOSAIC_TRACK_COUNT = 200;
 /** Which cover each track shows. */
 export class Covers {
 	readonly getCoverKeyAtom: (trackId: string) => Atom<string | null>;
+	/** Changes when the cover of a track may have changed. */
+	readonly versionAtom: Atom<number>;
 	private readonly state: LibraryState;
 	private readonly albums: Albums;
 
@@ -20,6 +22,18 @@ export class Covers {
 		this.getCoverKeyAtom = memoizeByKey((trackId) =>
 			state.createAtom(() => this.getCoverKey(trackId)),
 		);
+		let version = 0;
+		state.tracks.onChange((changes) => {
+			if (
+				changes.some(
+					({ previous, next }) =>
+						previous?.artworkKey !== next?.artworkKey ||
+						previous?.albumKey !== next?.albumKey,
+				)
+			)
+				version++;
+		});
+		this.versionAtom = state.createAtom(() => version);
 	}
 
 	/** Returns the track's own artwork key, else its album's, except in an Unknown Album. */

@@ -10,6 +10,7 @@ export class StoredValue<Value> {
 	/** Names both the lock and the message topic. */
 	private readonly channelName: string;
 	private readonly writableAtom: PrimitiveAtom<Value>;
+	private readonly loading: Promise<void>;
 
 	constructor(context: AccountContext, key: string, defaultValue: Value) {
 		const { platform, signal, userId, reportError } = context;
@@ -26,7 +27,11 @@ export class StoredValue<Value> {
 			signal,
 			platform.instances.onMessage(this.channelName, reloadValue),
 		);
-		reloadValue();
+		this.loading = reloadValue();
+	}
+
+	waitUntilLoaded(): Promise<void> {
+		return this.loading;
 	}
 
 	updateValue(getNextValue: (current: Value) => Value): Promise<void> {

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found/not-found-page";
+export { DownloadsPage as default } from "~/pages/downloads/downloads-page";

@@ -1,0 +1,9 @@
+export async function saveLocalFile(
+	uri: string,
+	fileName: string,
+): Promise<void> {
+	Object.assign(document.createElement("a"), {
+		href: uri,
+		download: fileName,
+	}).click();
+}

@@ -1,0 +1,88 @@
+import { dequal } from "dequal/lite";
+import { type Atom, atom } from "jotai/vanilla";
+import { selectAtom } from "jotai/vanilla/utils";
+import { memoizeByKey } from "../library/memoize-by-key";
+import type { DownloadIndex } from "./download-index";
+import type { DownloadQueue, PauseReason } from "./download-queue";
+import type { DownloadRequests, DownloadTarget } from "./download-requests";
+
+export interface Progress {
+	/** `none` also covers a target of which only some tracks were requested. */
+	status: "none" | "pending" | "failed" | "downloaded";
+	/** The finished share of the requested tracks, from 0 to 1. */
+	fraction: number;
+}
+
+/** What screens show of the queue. */
+export class DownloadProgress {
+	/** The library's requested tracks that are not downloaded yet, in download order. Failed ones are included. */
+	readonly pendingIdsAtom: Atom<ReadonlySet<string>>;
+	readonly failuresAtom: Atom<ReadonlyMap<string, unknown>>;
+	readonly pauseReasonAtom: Atom<PauseReason | null>;
+	/** The finished share of the downloads since the queue was last empty. */
+	readonly batchFractionAtom: Atom<number>;
+	readonly getTrackAtom = memoizeByKey((trackId: string) =>
+		this.createTargetAtom({ trackIds: [trackId] }),
+	);
+	private readonly index: DownloadIndex;
+	private readonly requests: DownloadRequests;
+	private readonly queue: DownloadQueue;
+
+	constructor(
+		index: DownloadIndex,
+		requests: DownloadRequests,
+		queue: DownloadQueue,
+		pendingIdsAtom: Atom<ReadonlySet<string>>,
+	) {
+		this.index = index;
+		this.requests = requests;
+		this.queue = queue;
+		this.pendingIdsAtom = pendingIdsAtom;
+		this.failuresAtom = queue.failuresAtom;
+		this.pauseReasonAtom = queue.pauseReasonAtom;
+		let batchSize = 0;
+		this.batchFractionAtom = atom((get) => {
+			const pendingCount = get(pendingIdsAtom).size;
+			batchSize =
+				pendingCount === 0 ? 0 : Math.max(batchSize, pendingCount);
+			const finishedCount = Object.values(
+				get(queue.fractionsAtom),
+			).reduce(
+				(sum, fraction) => sum + fraction,
+				batchSize - pendingCount,
+			);
+			return batchSize === 0 ? 0 : finishedCount / batchSize;
+		});
+	}
+
+	createTargetAtom({ trackIds, listId }: DownloadTarget): Atom<Progress> {
+		const progressAtom = atom((get): Progress => {
+			const downloads = get(this.index.downloads.entriesAtom);
+			const allPendingIds = get(this.pendingIdsAtom);
+			const pendingIds = trackIds.filter((id) => allPendingIds.has(id));
+			const downloadedCount = trackIds.filter((id) =>
+				downloads.has(id),
+			).length;
+			const requestedCount = downloadedCount + pendingIds.length;
+			const isRequested = listId
+				? get(this.requests.listsAtom).has(listId)
+				: requestedCount > 0 && requestedCount === trackIds.length;
+			if (!isRequested) return { status: "none", fraction: 0 };
+			if (pendingIds.length === 0)
+				return { status: "downloaded", fraction: 1 };
+			const failures = get(this.failuresAtom);
+			const fractions = get(this.queue.fractionsAtom);
+			const finishedCount = pendingIds.reduce(
+				(sum, id) => sum + (fractions[id] ?? 0),
+				downloadedCount,
+			);
+			return {
+				status: pendingIds.every((id) => failures.has(id))
+					? "failed"
+					: "pending",
+				fraction: finishedCount / requestedCount,
+			};
+		});
+		return selectAtom(progressAtom, (progress) => progress, dequal);
+	}
+}
