@@ -2,6 +2,8 @@ import type { UploadQueue } from "@cratewell/state/uploads/upload-engine";
 import { isFinished } from "@cratewell/state/uploads/upload-job";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { runCommand } from "~/actions/action";
 import { useAccount } from "~/hooks/use-client";
 import { Button } from "~/primitives/button";
@@ -73,23 +75,27 @@ function RunningBatch({ queue, hold, children }: BatchProps) {
 				fraction={sentBytes / totalBytes}
 				height={6}
 			/>
-			<Text color="secondary" isTabular>
-				{formatFacts(
-					totalCount > 1 &&
-						t("uploads.batch.files", {
-							completed: completedCount,
-							total: totalCount,
-						}),
-					formatByteProgress(sentBytes, totalBytes),
-					!hold &&
-						remainingMs !== null &&
-						t("uploads.batch.timeLeft", {
+			<View style={styles.facts}>
+				<Text color="secondary" isTabular>
+					{formatFacts(
+						totalCount > 1 &&
+							t("uploads.batch.files", {
+								completed: completedCount,
+								total: totalCount,
+							}),
+						formatByteProgress(sentBytes, totalBytes),
+					)}
+				</Text>
+				{!hold && remainingMs !== null && (
+					<Text color="secondary" isTabular>
+						{t("uploads.batch.timeLeft", {
 							duration: formatDuration(
 								Math.max(remainingMs, MIN_SHOWN_REMAINING_MS),
 							),
-						}),
+						})}
+					</Text>
 				)}
-			</Text>
+			</View>
 			{children}
 		</QueueCard>
 	);
@@ -121,3 +127,12 @@ export function BatchCard(props: BatchProps) {
 		</QueueCard>
 	);
 }
+
+const styles = StyleSheet.create({
+	facts: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: 8,
+	},
+});

@@ -49,7 +49,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderWidth: 1,
 		borderColor: theme.colors.divider,
 	},
-	heading: { flexDirection: "row", alignItems: "center", gap: 12 },
+	heading: { flexDirection: "row", alignItems: "center", gap: 16 },
 	title: { flex: 1 },
 	// The touch targets reach into the card's padding.
 	controls: { flexDirection: "row", margin: -12, marginLeft: 0 },

@@ -10,29 +10,55 @@ import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
 import { Chip } from "~/primitives/chip";
 
-const OUTCOMES = ["done", "duplicate", "skipped", "failed"] as const;
-/** The groups of the unfiltered list, from the top. Skipped files are only counted. */
-const STATE_GROUPS: UploadState[][] = [
-	["failed"],
-	["uploading"],
-	["processing"],
-	["pending"],
-	["overQuota", "needsFile"],
-	["awaitingAudio"],
-	["done", "duplicate"],
-];
+/** `extra` is a sidecar that was imported. */
+const OUTCOMES = ["done", "extra", "duplicate", "skipped", "failed"] as const;
+type Outcome = (typeof OUTCOMES)[number];
 
-/** Null shows the whole queue. */
-export type QueueFilter = (typeof OUTCOMES)[number] | null;
+/** Null shows the whole queue, where skipped files are only counted. */
+export type QueueFilter = Outcome | null;
+
+/** The list's order, from the top. */
+const STATE_RANKS: Record<UploadState, number> = {
+	failed: 0,
+	processing: 1,
+	uploading: 1,
+	pending: 1,
+	needsFile: 2,
+	overQuota: 2,
+	awaitingAudio: 3,
+	done: 4,
+	duplicate: 4,
+	skipped: 4,
+};
+
+function getRank({ state, unmatchedLines }: UploadJob): number {
+	return STATE_RANKS[unmatchedLines?.length ? "failed" : state];
+}
+
+function matchesFilter(
+	{ kind, state }: UploadJob,
+	filter: QueueFilter,
+): boolean {
+	if (!filter) return state !== "skipped";
+	return filter === (state === "done" && kind !== "audio" ? "extra" : state);
+}
 
 export function selectJobs(
 	jobs: readonly UploadJob[],
 	filter: QueueFilter,
 ): UploadJob[] {
-	const groups = filter ? [[filter]] : STATE_GROUPS;
-	return groups.flatMap((states) =>
-		jobs.filter(({ state }) => states.includes(state)),
-	);
+	return jobs
+		.filter((job) => matchesFilter(job, filter))
+		.sort((left, right) => getRank(left) - getRank(right));
+}
+
+export function countOutcome(
+	{ addedTrackCount, counts }: UploadQueue,
+	outcome: Outcome,
+): number {
+	if (outcome === "done") return addedTrackCount;
+	if (outcome === "extra") return (counts.done ?? 0) - addedTrackCount;
+	return counts[outcome] ?? 0;
 }
 
 interface QueueFilterChipsProps {
@@ -43,14 +69,18 @@ interface QueueFilterChipsProps {
 
 /** The count of each outcome. Pressing one lists those files with their reasons. */
 export function QueueFilterChips({
-	queue: { counts, jobs },
+	queue,
 	filter,
 	onChange,
 }: QueueFilterChipsProps) {
 	const { t } = useTranslation();
 	const { uploads } = useAccount();
-	const outcomes = OUTCOMES.filter((outcome) => counts[outcome]);
-	const retryableJobs = counts.failed ? jobs.filter(canRetry) : [];
+	const outcomes = OUTCOMES.filter(
+		(outcome) => countOutcome(queue, outcome) > 0,
+	);
+	const retryableJobs = queue.counts.failed
+		? queue.jobs.filter(canRetry)
+		: [];
 	if (outcomes.length === 0) return null;
 	return (
 		<View style={styles.chips}>
@@ -61,7 +91,7 @@ export function QueueFilterChips({
 					aria-checked={outcome === filter}
 					isSelected={outcome === filter}
 					label={t(`uploads.filters.${outcome}`, {
-						count: counts[outcome] ?? 0,
+						count: countOutcome(queue, outcome),
 					})}
 					onPress={() =>
 						onChange(outcome === filter ? null : outcome)

@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { ROW_PADDING } from "~/components/row";
 import { Screen, ScreenHeader } from "~/components/screen";
 import { ListSkeleton } from "~/components/skeleton";
-import { StorageMeter } from "~/components/storage-meter";
+
 import { useAccount, useIsOnline } from "~/hooks/use-client";
 import { useBottomInset, useLayout } from "~/hooks/use-layout";
 import { ScrollColumn } from "~/primitives/scroll-column";
@@ -18,8 +18,14 @@ import { BatchCard } from "./batch-card";
 import { ExtrasSection } from "./extras-section";
 import type { QueueHold } from "./format-status";
 import { PickerButtons, PickerCard } from "./picker-card";
-import { type QueueFilter, QueueFilterChips, selectJobs } from "./queue-filter";
+import {
+	countOutcome,
+	type QueueFilter,
+	QueueFilterChips,
+	selectJobs,
+} from "./queue-filter";
 import { NeedsFileNotice, OverQuotaNotice } from "./queue-notices";
+import { StorageLine, StorageSection } from "./storage-section";
 import { UploadRow } from "./upload-row";
 import { WatchedDirectorySection } from "./watched-directory-section";
 
@@ -56,7 +62,8 @@ function QueueList({ queue, header, footer }: QueueListProps) {
 	const hold = useQueueHold();
 	const isFocused = useIsFocused();
 	const [chosenFilter, setFilter] = useState<QueueFilter>(null);
-	if (chosenFilter && !queue.counts[chosenFilter]) setFilter(null);
+	if (chosenFilter && countOutcome(queue, chosenFilter) === 0)
+		setFilter(null);
 	return (
 		<VirtualList
 			// The screen stays mounted behind other tabs, where its rows would only cost frames.
@@ -103,7 +110,7 @@ const SidePanel = memo(function SidePanel({
 			}}
 		>
 			{hasJobs && <PickerCard isMainAction={isMainAction} />}
-			<StorageMeter />
+			<StorageSection />
 			<WatchedDirectorySection />
 			{!hasJobs && <ExtrasSection />}
 		</ScrollView>
@@ -133,7 +140,7 @@ function UploadBody({ queue }: { queue: UploadQueue }) {
 		return (
 			<ScrollColumn style={styles.wideColumn}>
 				<PickerCard isMainAction />
-				<StorageMeter />
+				<StorageSection />
 				<WatchedDirectorySection />
 				<ExtrasSection />
 			</ScrollColumn>
@@ -144,7 +151,7 @@ function UploadBody({ queue }: { queue: UploadQueue }) {
 			header={
 				<>
 					<PickerButtons isMainAction={isMainAction} />
-					<StorageMeter />
+					<StorageLine />
 				</>
 			}
 			footer={<WatchedDirectorySection />}

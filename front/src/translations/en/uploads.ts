@@ -4,7 +4,7 @@ export const uploads = {
 	addMusic: "Add your music",
 	dropHint: "Drop files or folders anywhere in this window.",
 	pickHint: "Upload it once, and it plays on all your devices.",
-	formats: "MP3, AAC, M4A, ALAC, FLAC, WAV and AIFF, up to 2 GB each",
+	formats: "MP3, AAC, M4A, ALAC, FLAC, WAV and AIFF\nUp to 2 GB each",
 	dropToUpload: "Drop to upload",
 	readingFiles: "Looking for music…",
 	ownership: {
@@ -46,6 +46,8 @@ export const uploads = {
 	},
 	filters: {
 		done: "{{count, number}} added",
+		extra_one: "{{count, number}} extra added",
+		extra_other: "{{count, number}} extras added",
 		duplicate: "{{count, number}} already in library",
 		skipped: "{{count, number}} skipped",
 		failed: "{{count, number}} failed",
@@ -126,9 +128,9 @@ export const uploads = {
 		unusedCover: "No song here needs a cover",
 	},
 	extras: {
-		title: "These come along",
+		title: "Extras that come along",
 		cover: "Covers",
-		coverHint: "cover.jpg or folder.png, for songs with no artwork",
+		coverHint: "A cover.jpg or folder.png",
 		lyrics: "Lyrics",
 		lyricsHint: "An .lrc file named like its song",
 		playlist: "Playlists",
@@ -139,8 +141,10 @@ export const uploads = {
 	watch: {
 		title: "Watched folder",
 		choose: "Watch a folder",
-		chooseHint: "New music in it uploads while Cratewell is open.",
-		watching: "New music uploads while Cratewell is open.",
+		chooseHint:
+			"New music in it uploads by itself whenever Cratewell is open.",
+		watching:
+			"New music here uploads by itself whenever Cratewell is open.",
 		needsPermission: "Your browser needs your permission again.",
 		unavailable:
 			"This folder can't be read. Check that its drive is connected.",

@@ -62,7 +62,7 @@ function isStalled({ state }: UploadJob): boolean {
 export async function enqueueFiles(
 	context: UploadContext,
 	pickedFiles: readonly PickedFile[],
-	isAutomatic: boolean,
+	{ isAutomatic }: Pick<UploadJob, "isAutomatic">,
 ): Promise<void> {
 	const { jobs, platform, signal } = context;
 	const selectionId = platform.createId();

@@ -101,13 +101,14 @@ export class JobStore extends JobIndex {
 			const changes = jobIds.map(
 				(jobId): JobChange => [jobId, this.getJob(jobId) ?? null],
 			);
-			platform.instances.broadcastMessage(this.topic, changes);
+
 			await storage.writeEntries(
 				changes.map(([jobId, job]) => [
 					JOB_PREFIX + jobId,
 					job ?? undefined,
 				]),
 			);
+			platform.instances.broadcastMessage(this.topic, changes);
 			for (const [jobId, job] of changes)
 				if (job === (this.getJob(jobId) ?? null))
 					this.unsavedIds.delete(jobId);

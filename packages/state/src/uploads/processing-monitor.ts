@@ -7,6 +7,8 @@ import { requeueJob, type UploadContext } from "./upload-context";
 import type { UploadJob } from "./upload-job";
 
 const POLL_INTERVAL_MS = 1_000;
+/** The server works in order of arrival, so the jobs after this many unfinished ones need no request yet. */
+const MAX_UNFINISHED_CHECKS = 4;
 
 /**
  * Finishes the jobs that the server is processing. A ready track arrives through library sync.
@@ -77,14 +79,15 @@ export class ProcessingMonitor {
 		}
 	}
 
-	/** The server works in order of arrival, so the jobs after an unfinished one need no request yet. */
 	private async checkJobs(candidates: UploadJob[]): Promise<void> {
 		const { jobs } = this.context;
+		let unfinishedCount = 0;
 		for (const { id } of candidates) {
 			const job = jobs.getJob(id);
 			if (job?.state !== "processing" || !jobs.isOwnJob(job)) continue;
 			await this.checkJob(job);
-			if (jobs.getJob(id)?.state === "processing") return;
+			if (jobs.getJob(id)?.state === "processing") unfinishedCount++;
+			if (unfinishedCount === MAX_UNFINISHED_CHECKS) return;
 		}
 	}
 

@@ -1,5 +1,5 @@
 import type { Atom } from "jotai/vanilla";
-import { unsubscribeOnAbort } from "../store";
+import { unsubscribeOnAbort, waitForAtom } from "../store";
 import { requeueFittingJobs } from "./quota-watcher";
 import { Transfer } from "./transfer";
 import type { UploadContext } from "./upload-context";
@@ -68,8 +68,9 @@ export class TransferPool {
 	}
 
 	private async runSlot(slot: number): Promise<void> {
-		const { library, platform } = this.context;
-		await library.waitUntilLoaded();
+		const { library, platform, store } = this.context;
+		// Without the whole library, a duplicate on a full account would be offered an upgrade.
+		await waitForAtom(store, library.hasSyncedAtom, this.context.signal);
 		// The lock makes all tabs share the slots, as they share the connections.
 		while (this.findNextJob())
 			await platform.instances.runExclusive(`upload-slot:${slot}`, () =>

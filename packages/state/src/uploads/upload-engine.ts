@@ -99,7 +99,7 @@ export class UploadEngine {
 				this.removeJobs(jobs.listJobsIn(...FINISHED_STATES));
 			await this.setPaused(false);
 		}
-		await enqueueFiles(this.context, pickedFiles, false);
+		await enqueueFiles(this.context, pickedFiles, { isAutomatic: false });
 	}
 
 	async setPaused(isPaused: boolean): Promise<void> {

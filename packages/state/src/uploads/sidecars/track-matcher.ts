@@ -1,6 +1,7 @@
 import { normalizeName } from "@cratewell/models/album-key";
 import type { Track } from "@cratewell/models/track";
 import { groupBy } from "../../group-by";
+import { memoizeByKey } from "../../library/memoize-by-key";
 import type { UploadContext } from "../upload-context";
 import { getFilePath, isFinished, type UploadJob } from "../upload-job";
 import {
@@ -55,6 +56,13 @@ export class TrackMatcher {
 	private readonly audioJobs: UploadJob[];
 	private candidatesByStem?: Map<string, Candidate[]>;
 	private tracksByLabel?: Map<string, Track[]>;
+	/** Thousands of files can share a name such as "Track 01". */
+	private readonly groupByParent = memoizeByKey((stem: string) =>
+		groupBy(
+			this.listNamesakes(stem),
+			(candidate) => parsePath(getFilePath(candidate)).ancestors[0],
+		),
+	);
 
 	constructor(context: UploadContext, audioJobs: UploadJob[]) {
 		this.context = context;
@@ -92,17 +100,27 @@ export class TrackMatcher {
 		return tracks?.length === 1 ? tracks[0] : undefined;
 	}
 
-	private listBestCandidates(
-		path: ParsedPath,
-		sidecar: UploadJob,
-	): Candidate[] {
+	private listNamesakes(stem: string): Candidate[] {
 		this.candidatesByStem ??= groupBy<Candidate, string>(
 			[...this.audioJobs, ...this.context.library.listTracks()],
 			({ fileName }) => getStem(fileName),
 		);
-		const candidatesByScore = groupBy(
-			this.candidatesByStem.get(path.stem) ?? [],
-			(candidate) => scoreCandidate(candidate, path, sidecar),
+		return this.candidatesByStem.get(stem) ?? [];
+	}
+
+	private listBestCandidates(
+		path: ParsedPath,
+		sidecar: UploadJob,
+	): Candidate[] {
+		const [parent] = path.ancestors;
+		// A file that was picked alone has no parent, and may come from any directory.
+		const candidates = parent
+			? [parent, undefined].flatMap(
+					(key) => this.groupByParent(path.stem).get(key) ?? [],
+				)
+			: this.listNamesakes(path.stem);
+		const candidatesByScore = groupBy(candidates, (candidate) =>
+			scoreCandidate(candidate, path, sidecar),
 		);
 		const bestScore = Math.max(0, ...candidatesByScore.keys());
 		return candidatesByScore.get(bestScore) ?? [];
