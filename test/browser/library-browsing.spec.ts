@@ -86,7 +86,7 @@ test("Back retraces sections, pages and sidebar links @desktop", async ({
 		["Playlists", "Playlists"],
 		["Albums", "Albums"],
 		["Favorites", "Favorites"],
-		["Account", "Account"],
+		["Upload", "Upload"],
 		["Mixes", "Mixes"],
 	] as const;
 	const previousHeadings = ["Songs"];

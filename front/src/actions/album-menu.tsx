@@ -6,7 +6,7 @@ import type { GestureResponderEvent } from "react-native";
 import { Cover } from "~/components/cover";
 import { openMenu } from "~/components/menu";
 import { SIZES } from "~/theme/tokens";
-import { createFavoriteAction } from "./favorite";
+import { createDownloadAction } from "./download";
 import { createGoToArtistAction } from "./go-to-artist";
 import { createPlayActions, createShortcuts } from "./menu-shortcuts";
 import { createDeleteAction } from "./track-editing";
@@ -32,7 +32,7 @@ export function openAlbumMenu(
 			groups: [
 				[
 					...createPlayActions(account, trackIds),
-					createFavoriteAction(account, trackIds),
+					createDownloadAction(account, { trackIds }),
 					createGoToArtistAction(album.artists),
 				],
 				[

@@ -5,6 +5,7 @@ import type { GestureResponderEvent } from "react-native";
 import { Cover } from "~/components/cover";
 import { openMenu } from "~/components/menu";
 import { SIZES } from "~/theme/tokens";
+import { createDownloadAction } from "./download";
 import { createPlayActions, createShortcuts } from "./menu-shortcuts";
 import { createEditAction } from "./track-editing";
 
@@ -28,7 +29,10 @@ export function openArtistMenu(
 			),
 			shortcuts: createShortcuts(account, trackIds),
 			groups: [
-				createPlayActions(account, trackIds),
+				[
+					...createPlayActions(account, trackIds),
+					createDownloadAction(account, { trackIds }),
+				],
 				[
 					{
 						...createEditAction(account, trackIds),

@@ -1,4 +1,5 @@
 import type { Account } from "@cratewell/state/client";
+import type { DownloadTarget } from "@cratewell/state/downloads/download-requests";
 import type { LibraryPlaylist } from "@cratewell/state/library/playlist-index";
 import { t } from "i18next";
 import type { GestureResponderEvent } from "react-native";
@@ -6,9 +7,10 @@ import { openMenu } from "~/components/menu";
 import { Mosaic } from "~/components/mosaic";
 import { SIZES } from "~/theme/tokens";
 import type { Action } from "./action";
+import { createDownloadAction } from "./download";
+import { createExportPlaylistAction } from "./export-playlist";
 import { createPlayActions, createShortcuts } from "./menu-shortcuts";
 import {
-	createAddSongsAction,
 	createDeletePlaylistAction,
 	createEditPlaylistAction,
 	createRenamePlaylistAction,
@@ -17,10 +19,16 @@ import {
 /** The menu of a mix or smart list, which a playlist's menu extends with `groups`. */
 export function openListMenu(
 	account: Account,
-	{ name, trackIds }: Pick<LibraryPlaylist, "name" | "trackIds">,
+	list: DownloadTarget & { name: string },
 	event?: GestureResponderEvent,
 	groups: Action[][] = [],
 ): void {
+	const { name, trackIds } = list;
+	const trackActions = [
+		...createPlayActions(account, trackIds),
+		createDownloadAction(account, list),
+		createExportPlaylistAction(account, list),
+	];
 	openMenu(
 		{
 			title: name,
@@ -33,7 +41,7 @@ export function openListMenu(
 				/>
 			),
 			shortcuts: createShortcuts(account, trackIds),
-			groups: [createPlayActions(account, trackIds), ...groups],
+			groups: [trackIds.length > 0 ? trackActions : [], ...groups],
 		},
 		event,
 	);
@@ -44,9 +52,8 @@ export function openPlaylistMenu(
 	playlist: LibraryPlaylist,
 	event?: GestureResponderEvent,
 ): void {
-	openListMenu(account, playlist, event, [
+	openListMenu(account, { ...playlist, listId: playlist.id }, event, [
 		[
-			createAddSongsAction(playlist.id),
 			createEditPlaylistAction(playlist.id),
 			createRenamePlaylistAction(account, playlist),
 			createDeletePlaylistAction(account, playlist),

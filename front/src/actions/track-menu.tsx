@@ -8,6 +8,7 @@ import { TrackCover } from "~/components/items/track-cover";
 import { openMenu } from "~/components/menu";
 import { SIZES } from "~/theme/tokens";
 import type { Action } from "./action";
+import { createDownloadAction } from "./download";
 import { createFavoriteAction } from "./favorite";
 import { createGoToArtistAction } from "./go-to-artist";
 import { createAddToQueueAction, createPlayNextAction } from "./playback";
@@ -55,6 +56,7 @@ export function openTrackMenu(
 			groups: [
 				[
 					createFavoriteAction(account, trackIds),
+					createDownloadAction(account, { trackIds }),
 					albumId !== options.currentAlbumId && {
 						label: t("library.goToAlbum"),
 						icon: "album",

@@ -11,6 +11,8 @@ interface RowContentProps {
 	leading?: ReactNode;
 	title: string;
 	subtitle?: string;
+	/** For something that cannot be used right now. */
+	isDimmed?: boolean;
 	/** Not interactive: it is inside the row's own touch target. */
 	trailing?: ReactNode;
 }
@@ -19,13 +21,18 @@ export function RowContent({
 	leading,
 	title,
 	subtitle,
+	isDimmed,
 	trailing,
 }: RowContentProps) {
 	return (
 		<>
 			{leading}
 			<View style={styles.text}>
-				<Text variant="item" numberOfLines={1}>
+				<Text
+					variant="item"
+					color={isDimmed ? "secondary" : "text"}
+					numberOfLines={1}
+				>
 					{title}
 				</Text>
 				{subtitle ? (
@@ -67,6 +74,7 @@ export function Row({
 	leading,
 	title,
 	subtitle,
+	isDimmed,
 	trailing,
 	minHeight = SIZES.row,
 	isHighlighted = false,
@@ -85,6 +93,7 @@ export function Row({
 					leading={leading}
 					title={title}
 					subtitle={subtitle}
+					isDimmed={isDimmed}
 					trailing={trailing}
 				/>
 			</Touchable>
@@ -113,7 +122,7 @@ const styles = StyleSheet.create((theme) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 16,
-		padding: ROW_PADDING,
+		paddingHorizontal: ROW_PADDING,
 		borderRadius: RADII.card,
 		_web: { outlineOffset: -2 },
 	}),

@@ -1,9 +1,6 @@
 import type { Unsubscribe } from "@cratewell/state/platform";
 
-// Phones have no page to unload and no address bar.
-
-export function confirmPageUnload(): Unsubscribe {
+/** Phones leave a screen only through its navigator, so there is nothing to intercept. */
+export function interceptPageExit(_onBack: () => void): Unsubscribe {
 	return () => {};
 }
-
-export function undoBrowserBack(): void {}

@@ -1,13 +1,23 @@
 import type { Unsubscribe } from "@cratewell/state/platform";
 
-/** Makes the browser ask before it closes or reloads the page. */
-export function confirmPageUnload(): Unsubscribe {
-	const preventUnload = (event: Event) => event.preventDefault();
-	addEventListener("beforeunload", preventUnload);
-	return () => removeEventListener("beforeunload", preventUnload);
-}
-
-/** The browser changes the URL before the app can refuse to go back. */
-export function undoBrowserBack(): void {
-	history.forward();
+/** Makes the browser ask before it closes or reloads the page, and calls `onBack` in place of its Back. */
+export function interceptPageExit(onBack: () => void): Unsubscribe {
+	const controller = new AbortController();
+	const options = { signal: controller.signal };
+	window.addEventListener(
+		"beforeunload",
+		(event) => event.preventDefault(),
+		options,
+	);
+	window.navigation?.addEventListener(
+		"navigate",
+		(event) => {
+			if (event.navigationType !== "traverse" || !event.cancelable)
+				return;
+			event.preventDefault();
+			onBack();
+		},
+		options,
+	);
+	return () => controller.abort();
 }

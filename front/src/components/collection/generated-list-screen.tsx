@@ -1,5 +1,4 @@
 import type { MixKind } from "@cratewell/models/mix";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { createAddToPlaylistAction } from "~/actions/playlist";
 import { openListMenu } from "~/actions/playlist-menu";
@@ -7,6 +6,7 @@ import { useAccount } from "~/hooks/use-client";
 import type { IconName } from "~/primitives/icons";
 import { formatDuration, formatFacts } from "~/translations/format";
 import { ActionButton } from "../action-button";
+import { DownloadButton } from "../downloads/download-button";
 import { Mosaic } from "../mosaic";
 import { TrackList } from "../track-list/track-list";
 import { CollectionScreen } from "./collection-screen";
@@ -23,8 +23,8 @@ interface GeneratedListScreenProps {
 	name: string;
 	description?: string;
 	trackIds: readonly string[];
-	/** Icon buttons before Add to playlist. */
-	buttons?: ReactNode;
+	/** Given for a list whose download follows its changes. */
+	listId?: string;
 }
 
 /** The page of a mix or smart list. */
@@ -33,7 +33,7 @@ export function GeneratedListScreen({
 	name,
 	description,
 	trackIds,
-	buttons,
+	listId,
 }: GeneratedListScreenProps) {
 	const { t } = useTranslation();
 	const account = useAccount();
@@ -60,14 +60,14 @@ export function GeneratedListScreen({
 			)}
 			buttons={
 				<>
-					{buttons}
+					<DownloadButton trackIds={trackIds} listId={listId} />
 					<ActionButton
 						action={createAddToPlaylistAction(trackIds)}
 					/>
 				</>
 			}
 			onOpenMenu={(event) =>
-				openListMenu(account, { name, trackIds }, event)
+				openListMenu(account, { name, trackIds, listId }, event)
 			}
 			renderList={(listProps) => (
 				<TrackList {...listProps} trackIds={trackIds} />

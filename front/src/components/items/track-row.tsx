@@ -1,12 +1,15 @@
 import type { Track } from "@cratewell/models/track";
+import { t } from "i18next";
 import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
+import { useIsUnavailable } from "~/hooks/use-downloads";
 import { Icon } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
 import { RADII } from "~/theme/tokens";
+import { DownloadMark } from "../downloads/download-mark";
 import { ROW_PADDING, Row } from "../row";
 import { TrackCell } from "./track-columns";
 import { TrackCover } from "./track-cover";
@@ -30,10 +33,17 @@ interface TrackRowProps {
 interface LeadingProps extends Pick<TrackRowProps, "isCurrent" | "isSelected"> {
 	track: Track;
 	coverSize: number | null;
+	isUnavailable: boolean;
 }
 
 /** The cover or track number, with the check box or the playing mark over it. */
-function Leading({ track, coverSize, isCurrent, isSelected }: LeadingProps) {
+function Leading({
+	track,
+	coverSize,
+	isCurrent,
+	isSelected,
+	isUnavailable,
+}: LeadingProps) {
 	const mark =
 		isSelected === undefined ? (
 			isCurrent && <Icon name="sound" size={20} isFilled />
@@ -56,7 +66,9 @@ function Leading({ track, coverSize, isCurrent, isSelected }: LeadingProps) {
 	return (
 		<>
 			<TrackCover trackId={track.id} size={coverSize} />
-			{mark && <View style={styles.coverOverlay(coverSize)}>{mark}</View>}
+			{(mark || isUnavailable) && (
+				<View style={styles.coverOverlay(coverSize)}>{mark}</View>
+			)}
 		</>
 	);
 }
@@ -74,22 +86,28 @@ export const TrackRow = memo(function TrackRow({
 	const track = useAtomValue(library.getTrackAtom(trackId));
 	const isCurrentTrack = useAtomValue(player.getIsCurrentAtom(trackId));
 	const isCurrent = isCurrentRow ?? isCurrentTrack;
+	const isUnavailable = useIsUnavailable(trackId);
 	if (!track) return null;
+	const subtitle = isUnavailable ? t("downloads.unavailable") : track.artist;
 	return (
 		<Row
 			role={isSelected === undefined ? "button" : "checkbox"}
 			aria-checked={isSelected}
 			aria-current={isCurrent}
 			accessibilityState={{ selected: isCurrent }}
-			label={`${track.title}, ${track.artist}`}
+			label={`${track.title}, ${subtitle}`}
 			title={track.title}
-			subtitle={layout.hasArtistSubtitle ? track.artist : undefined}
+			subtitle={
+				layout.hasArtistSubtitle || isUnavailable ? subtitle : undefined
+			}
+			isDimmed={isUnavailable}
 			minHeight={layout.height}
 			isHighlighted={isSelected === undefined && isCurrent}
 			leading={
 				<Leading
 					track={track}
 					coverSize={layout.coverSize}
+					isUnavailable={isUnavailable}
 					isCurrent={isCurrent}
 					isSelected={isSelected}
 				/>
@@ -104,6 +122,7 @@ export const TrackRow = memo(function TrackRow({
 							isFilled
 						/>
 					)}
+					<DownloadMark trackId={trackId} />
 					{layout.columns.map((column) => (
 						<TrackCell
 							key={column.sort}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Action } from "~/actions/action";
+import { createDownloadAction } from "~/actions/download";
 import { createFavoriteAction } from "~/actions/favorite";
 import { createShortcuts } from "~/actions/menu-shortcuts";
 import { createAddToPlaylistAction } from "~/actions/playlist";
@@ -59,6 +60,7 @@ export function SelectionBar({
 		const groups = [
 			[
 				createFavoriteAction(account, distinctIds),
+				createDownloadAction(account, { trackIds: distinctIds }),
 				createEditAction(account, distinctIds),
 			],
 			[...listActions, createDeleteAction(account, distinctIds)],

@@ -9,6 +9,7 @@ import { ActionButton } from "~/components/action-button";
 import { CollectionScreen } from "~/components/collection/collection-screen";
 import { MissingScreen } from "~/components/collection/missing-screen";
 import { Cover } from "~/components/cover";
+import { DownloadButton } from "~/components/downloads/download-button";
 import {
 	ALBUM_ROW_LAYOUT,
 	COMPILATION_ROW_LAYOUT,
@@ -74,7 +75,12 @@ function AlbumScreen({ album }: { album: Album }) {
 				<Cover artworkKey={album.artworkKey} name={title} size={size} />
 			)}
 			buttons={
-				<ActionButton action={createAddToPlaylistAction(trackIds)} />
+				<>
+					<DownloadButton trackIds={trackIds} />
+					<ActionButton
+						action={createAddToPlaylistAction(trackIds)}
+					/>
+				</>
 			}
 			onOpenMenu={(event) => openAlbumMenu(account, album, event)}
 			renderList={(listProps) => (

@@ -2,15 +2,17 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { confirmPageUnload, undoBrowserBack } from "~/platform/page-exit";
+import { navigateBack } from "~/components/screen";
+import { interceptPageExit } from "~/platform/page-exit";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 
 /** Asks before the screen closes in any way while it `hasChanges`. */
 export function useDiscardGuard(hasChanges: boolean): void {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	// The router handles the browser's Back as a reset, which usePreventRemove does not see.
 	useEffect(
-		() => (hasChanges ? confirmPageUnload() : undefined),
+		() => (hasChanges ? interceptPageExit(navigateBack) : undefined),
 		[hasChanges],
 	);
 	usePreventRemove(hasChanges, async ({ data: { action } }) => {
@@ -22,7 +24,5 @@ export function useDiscardGuard(hasChanges: boolean): void {
 			isDestructive: true,
 		});
 		if (isConfirmed) navigation.dispatch(action);
-		// The router turns the browser's Back into a reset.
-		else if (action.type === "RESET") undoBrowserBack();
 	});
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AlbumItem } from "~/components/items/album-item";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount, usePreference } from "~/hooks/use-client";
+import { useAvailableList } from "~/hooks/use-downloads";
 import { RepairLink } from "../repair/repair-link";
 import { EmptyLibrary } from "./empty-library";
 import { useSectionBackdrop } from "./section-backdrop";
@@ -22,7 +23,10 @@ export function AlbumsSection() {
 	const { t } = useTranslation();
 	const { albums } = useAccount().library;
 	const [order, setOrder] = usePreference(ALBUM_ORDER);
-	const list = useAtomValue(albums.getListAtom(order.sort, order.isReversed));
+	const fullList = useAtomValue(
+		albums.getListAtom(order.sort, order.isReversed),
+	);
+	const list = useAvailableList(fullList, "albums");
 	const { ids } = list;
 	const { rail, listProps } = useLetterRail(list);
 	useSectionBackdrop(albums.getAlbum(ids[0] ?? "")?.trackIds[0]);

@@ -6,6 +6,7 @@ import { ArtistItem } from "~/components/items/artist-item";
 import { ROW_PADDING } from "~/components/row";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount, usePreference } from "~/hooks/use-client";
+import { useAvailableList } from "~/hooks/use-downloads";
 import { useLayout } from "~/hooks/use-layout";
 import { VirtualList } from "~/primitives/virtual-list";
 import { BREAKPOINTS, SIZES } from "~/theme/tokens";
@@ -27,9 +28,10 @@ export function ArtistsSection() {
 	const isGrid = contentWidth >= BREAKPOINTS.sm;
 	const { artists } = useAccount().library;
 	const [order, setOrder] = usePreference(ARTIST_ORDER);
-	const list = useAtomValue(
+	const fullList = useAtomValue(
 		artists.getListAtom(order.sort, order.isReversed),
 	);
+	const list = useAvailableList(fullList, "artists");
 	const { ids } = list;
 	const { rail, listProps } = useLetterRail(list);
 	useSectionBackdrop(artists.getArtist(ids[0] ?? "")?.trackIds[0]);

@@ -1,14 +1,19 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { OfflineEmptyState } from "~/components/downloads/offline-empty-state";
 import { GridSkeleton, ListSkeleton } from "~/components/skeleton";
 import { useAccount } from "~/hooks/use-client";
+import { useIsOffline } from "~/hooks/use-downloads";
 import { EmptyState } from "~/primitives/empty-state";
 
 export function EmptyLibrary({ isGrid = false }: { isGrid?: boolean }) {
 	const { t } = useTranslation();
-	if (!useAtomValue(useAccount().library.hasSyncedAtom))
-		return isGrid ? <GridSkeleton /> : <ListSkeleton />;
+	const { library } = useAccount();
+	const isLoaded = useAtomValue(library.isLoadedAtom);
+	const hasSynced = useAtomValue(library.hasSyncedAtom);
+	if (useIsOffline() && isLoaded) return <OfflineEmptyState />;
+	if (!hasSynced) return isGrid ? <GridSkeleton /> : <ListSkeleton />;
 	return (
 		<EmptyState
 			icon="library"

@@ -7,6 +7,7 @@ import { GridSkeleton } from "~/components/skeleton";
 import { Tile } from "~/components/tile";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount } from "~/hooks/use-client";
+import { useAvailableItems, useIsOffline } from "~/hooks/use-downloads";
 import { EmptyState } from "~/primitives/empty-state";
 import { useMixes } from "../mix/use-mixes";
 import { EmptyLibrary } from "./empty-library";
@@ -38,11 +39,18 @@ function MixTile({ mix: { kind, trackIds } }: { mix: Mix }) {
 
 export function MixesSection() {
 	const { t } = useTranslation();
-	const { mixes, hasTracks, isRefreshing, refreshMixes } = useMixes();
+	const {
+		mixes: allMixes,
+		hasTracks,
+		isRefreshing,
+		refreshMixes,
+	} = useMixes();
+	const mixes = useAvailableItems(allMixes);
+	const isOffline = useIsOffline();
 	useSectionBackdrop(mixes[0]?.trackIds[0]);
 
 	function renderEmptyState() {
-		if (!hasTracks) return <EmptyLibrary isGrid />;
+		if (!hasTracks || isOffline) return <EmptyLibrary isGrid />;
 		if (isRefreshing) return <GridSkeleton />;
 		return (
 			<EmptyState

@@ -4,6 +4,7 @@ import { openNewPlaylistSheet } from "~/actions/playlist";
 import { PlaylistItem } from "~/components/items/playlist-item";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount } from "~/hooks/use-client";
+import { useAvailableItems } from "~/hooks/use-downloads";
 import { Chip } from "~/primitives/chip";
 import { EmptyState } from "~/primitives/empty-state";
 import { EmptyLibrary } from "./empty-library";
@@ -13,7 +14,8 @@ import { SectionHeader } from "./section-header";
 export function PlaylistsSection() {
 	const { t } = useTranslation();
 	const account = useAccount();
-	const playlists = useAtomValue(account.library.playlists.listAtom);
+	const allPlaylists = useAtomValue(account.library.playlists.listAtom);
+	const playlists = useAvailableItems(allPlaylists);
 	const hasSynced = useAtomValue(account.library.hasSyncedAtom);
 	useSectionBackdrop(playlists[0]?.trackIds[0]);
 
@@ -42,8 +44,14 @@ export function PlaylistsSection() {
 			items={playlists}
 			getKey={({ id }) => id}
 			renderTile={({ id }) => <PlaylistItem id={id} layout="tile" />}
-			header={playlists.length > 0 ? header : null}
-			empty={hasSynced ? emptyState : <EmptyLibrary isGrid />}
+			header={allPlaylists.length > 0 ? header : null}
+			empty={
+				hasSynced && allPlaylists.length === 0 ? (
+					emptyState
+				) : (
+					<EmptyLibrary isGrid />
+				)
+			}
 		/>
 	);
 }

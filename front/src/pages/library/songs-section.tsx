@@ -10,6 +10,7 @@ import { PlayButtons } from "~/components/collection/play-buttons";
 import { selectHeadedRowLayout } from "~/components/items/track-row-layout";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount, usePreference } from "~/hooks/use-client";
+import { useAvailableList } from "~/hooks/use-downloads";
 import { useLayout } from "~/hooks/use-layout";
 import { EmptyLibrary } from "./empty-library";
 import { useSectionBackdrop } from "./section-backdrop";
@@ -36,9 +37,10 @@ export function SongsSection() {
 	const { t } = useTranslation();
 	const account = useAccount();
 	const [order, setOrder] = usePreference(SONG_ORDER);
-	const list = useAtomValue(
+	const fullList = useAtomValue(
 		account.library.songs.getListAtom(order.sort, order.isReversed),
 	);
+	const list = useAvailableList(fullList, "songs");
 	const { ids } = list;
 	const { rail, listProps } = useLetterRail(list);
 	const rowLayout = selectHeadedRowLayout(useLayout().contentWidth);

@@ -2,13 +2,13 @@ import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent } from "react-native";
 import {
-	createAddSongsAction,
 	createEditPlaylistAction,
 	createRemoveEntriesAction,
 } from "~/actions/playlist";
 import { openPlaylistMenu } from "~/actions/playlist-menu";
 import { ActionButton } from "~/components/action-button";
 import { CollectionScreen } from "~/components/collection/collection-screen";
+import { DownloadButton } from "~/components/downloads/download-button";
 import { Mosaic } from "~/components/mosaic";
 import { MenuButton } from "~/components/row";
 import { Screen, ScreenHeader } from "~/components/screen";
@@ -53,7 +53,7 @@ function PlaylistScreen({ playlist }: PlaylistScreenProps) {
 			)}
 			buttons={
 				<>
-					<ActionButton action={createAddSongsAction(id)} />
+					<DownloadButton trackIds={trackIds} listId={id} />
 					<ActionButton action={createEditPlaylistAction(id)} />
 				</>
 			}

@@ -1,3 +1,4 @@
+import { FAVORITES_LIST_ID } from "@cratewell/state/downloads/download-requests";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
@@ -23,7 +24,12 @@ function SmartListScreen({
 	const name = t(`library.smartLists.${kind}.title`);
 	if (trackIds.length > 0)
 		return (
-			<GeneratedListScreen kind={kind} name={name} trackIds={trackIds} />
+			<GeneratedListScreen
+				kind={kind}
+				name={name}
+				trackIds={trackIds}
+				listId={kind === "favorites" ? FAVORITES_LIST_ID : undefined}
+			/>
 		);
 	if (!hasSynced) return <MissingScreen isLoading />;
 	return (
