@@ -1,10 +1,13 @@
 // Unistyles must be configured before any stylesheet is created.
 import "./theme/configure-styles";
+import type { BillingServiceFactory } from "@cratewell/state/billing/billing-service";
 import { type Client, startClient } from "@cratewell/state/client";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { getDefaultStore } from "jotai";
 import { use } from "react";
+import { startCrashReporting } from "./diagnostics/crash-reporting";
+import { ErrorScreen } from "./diagnostics/error-screen";
 import { reportError } from "./diagnostics/report-error";
 import { ClientContext } from "./hooks/use-client";
 import { createAudioOutput } from "./platform/audio/audio-output";
@@ -16,18 +19,25 @@ import { configureTranslations } from "./translations/configure-translations";
 /** What an entry point hands to the app. */
 interface AppServices {
 	serverUrl: string;
+	/** Without it, plans are shown but cannot be bought. */
+	createBillingService?: BillingServiceFactory;
 }
 
-function App({ clientPromise }: { clientPromise: Promise<Client> }) {
+function App({ clientPromise }: { clientPromise: Promise<Client | null> }) {
+	const client = use(clientPromise);
+	if (!client) return <ErrorScreen />;
 	return (
-		<ClientContext value={use(clientPromise)}>
+		<ClientContext value={client}>
 			<ExpoRoot context={require.context("./app")} />
 		</ClientContext>
 	);
 }
 
 /** Starts the engines at once, so that the lock screen and the car work with no screen mounted. */
-export function startApp({ serverUrl }: AppServices): Promise<Client> {
+export function startApp({
+	serverUrl,
+	createBillingService,
+}: AppServices): Promise<Client> {
 	configureTranslations();
 	const clientPromise = startClient({
 		store: getDefaultStore(),
@@ -37,7 +47,18 @@ export function startApp({ serverUrl }: AppServices): Promise<Client> {
 		uploadPlatform,
 		signal: new AbortController().signal,
 		reportError,
+		createBillingService,
 	});
-	registerRootComponent(() => <App clientPromise={clientPromise} />);
+	const settledClientPromise = clientPromise.then(
+		(client) => {
+			startCrashReporting(client);
+			return client;
+		},
+		(error) => {
+			reportError(error);
+			return null;
+		},
+	);
+	registerRootComponent(() => <App clientPromise={settledClientPromise} />);
 	return clientPromise;
 }

@@ -57,6 +57,7 @@ import ShuffleIcon from "iconsax-react-nativejs/dist/cjs/Shuffle";
 import SmsIcon from "iconsax-react-nativejs/dist/cjs/Sms";
 import SortIcon from "iconsax-react-nativejs/dist/cjs/Sort";
 import SoundIcon from "iconsax-react-nativejs/dist/cjs/Sound";
+import Sun1Icon from "iconsax-react-nativejs/dist/cjs/Sun1";
 import TaskIcon from "iconsax-react-nativejs/dist/cjs/Task";
 import TickCircleIcon from "iconsax-react-nativejs/dist/cjs/TickCircle";
 import TrashIcon from "iconsax-react-nativejs/dist/cjs/Trash";
@@ -126,6 +127,7 @@ export const ICONS = {
 	sort: SortIcon,
 	sound: SoundIcon,
 	storage: DriverIcon,
+	theme: Sun1Icon,
 	unchecked: RecordIcon,
 	upload: ExportCurveIcon,
 	volume: VolumeHighIcon,

@@ -18,7 +18,7 @@ export const APPEARANCE: Preference<ThemeName | "system"> = {
 	defaultValue: "system",
 };
 
-const ThemeNameContext = createContext<ThemeName>("light");
+export const ThemeNameContext = createContext<ThemeName>("light");
 
 export function AppearanceProvider({ children }: PropsWithChildren) {
 	const [appearance] = usePreference(APPEARANCE);

@@ -1,4 +1,5 @@
 import { ApiError } from "@cratewell/api/api-error";
+import { intlFormat } from "date-fns/intlFormat";
 import { millisecondsToHours } from "date-fns/millisecondsToHours";
 import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
 import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
@@ -30,6 +31,15 @@ export function formatDuration(durationMs: number): string {
 	if (hours > 0)
 		return `${t("common.hours", { value: hours })} ${minutesText}`;
 	return minutes > 0 ? minutesText : t("common.seconds", { value: seconds });
+}
+
+/** "Feb 8, 2027". */
+export function formatDate(isoTime: string): string {
+	return intlFormat(isoTime, {
+		year: "numeric",
+		month: "short",
+		day: "numeric",
+	});
 }
 
 /** Decimal units with three significant digits: "17.7 kB", "1 GB". */

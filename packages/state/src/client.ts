@@ -1,5 +1,8 @@
+import type { CrashReport } from "@cratewell/models/crash-report";
 import { ArtworkEngine } from "./artwork/artwork-engine";
 import { createHttpCacheEraser } from "./artwork/http-cache";
+import { BillingEngine } from "./billing/billing-engine";
+import type { BillingServiceFactory } from "./billing/billing-service";
 import {
 	type DeviceContext,
 	type DeviceOptions,
@@ -7,6 +10,7 @@ import {
 } from "./device/device-context";
 import { DownloadEngine } from "./downloads/download-engine";
 import type { DownloadStorage } from "./downloads/download-storage";
+import { DurableQueue } from "./durable-queue";
 import { LibraryEngine } from "./library/library-engine";
 import type { AudioOutput } from "./player/audio-output";
 import { PlayerEngine } from "./player/player-engine";
@@ -17,6 +21,9 @@ import type { UploadPlatform } from "./uploads/upload-platform";
 
 /** A signed-in account and its engines. */
 export interface Account extends AccountContext {
+	/** Null in a build whose entry hands in no store. */
+	billing: BillingEngine | null;
+	crashReports: DurableQueue<CrashReport>;
 	library: LibraryEngine;
 	artwork: ArtworkEngine;
 	downloads: DownloadEngine;
@@ -30,6 +37,7 @@ export interface Client {
 }
 
 interface ClientOptions extends DeviceOptions {
+	createBillingService?: BillingServiceFactory;
 	/** Outlives accounts: each account's player takes it over. */
 	audioOutput: AudioOutput;
 	downloadStorage: DownloadStorage;
@@ -40,6 +48,17 @@ function startAccount(
 	context: AccountContext,
 	options: ClientOptions,
 ): Account {
+	const billingService = options.createBillingService?.(
+		context.store.get(context.userAtom),
+	);
+	const billing = billingService
+		? new BillingEngine(context, billingService)
+		: null;
+	const crashReports = new DurableQueue(
+		context,
+		"crash-report",
+		context.api.account.sendCrashReport,
+	);
 	const library = new LibraryEngine(context);
 	const downloads = new DownloadEngine(
 		context,
@@ -58,7 +77,16 @@ function startAccount(
 		localFiles: downloads,
 	});
 	const uploads = new UploadEngine(context, library, options.uploadPlatform);
-	return { ...context, library, artwork, downloads, player, uploads };
+	return {
+		...context,
+		billing,
+		crashReports,
+		library,
+		artwork,
+		downloads,
+		player,
+		uploads,
+	};
 }
 
 /** Resolves once the stored session has been read. It waits for no request. */

@@ -6,6 +6,7 @@ import { useLayout } from "~/hooks/use-layout";
 import { OfflineBanner } from "../downloads/offline-banner";
 import { StorageFullAlert } from "../downloads/storage-full-alert";
 import { UpdateBanner } from "../downloads/update-banner";
+import { OverageBanner } from "../overage-banner";
 import { DockedPlayer } from "../player/docked-player";
 import { RefusedEditBanner } from "../refused-edit-banner";
 import { TabBar } from "./tab-bar";
@@ -34,6 +35,7 @@ export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 				}
 			>
 				<UpdateBanner />
+				<OverageBanner />
 				<RefusedEditBanner />
 				<OfflineBanner />
 				<DockedPlayer />

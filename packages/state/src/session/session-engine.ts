@@ -34,6 +34,7 @@ export class SessionEngine<Account> {
 	private readonly lifecycle: AccountLifecycle<Account>;
 	private readonly anonymousApi: Api;
 	private active?: { context: AccountContext; controller: AbortController };
+	private isDeletingAccount = false;
 
 	constructor(device: DeviceContext, lifecycle: AccountLifecycle<Account>) {
 		this.device = device;
@@ -93,11 +94,27 @@ export class SessionEngine<Account> {
 		const context = this.active?.context;
 		if (!context) return;
 		await context.api.auth.signOut().catch(() => undefined);
-		await this.endSession([
-			[PENDING_ERASURE_PREFIX + context.userId, context.userId],
-		]);
+		await this.removeAccount(context.userId);
+	}
+
+	/** Deletes the account on the server, then removes it from this device. */
+	async deleteAccount(): Promise<void> {
+		const context = this.active?.context;
+		if (!context) return;
+		// The long poll's 401 arrives first, and must not end the session as expired, which keeps local data.
+		this.isDeletingAccount = true;
+		try {
+			await context.api.account.deleteAccount();
+		} finally {
+			this.isDeletingAccount = false;
+		}
+		await this.removeAccount(context.userId);
+	}
+
+	private async removeAccount(userId: string): Promise<void> {
+		await this.endSession([[PENDING_ERASURE_PREFIX + userId, userId]]);
 		this.device.store.set(this.expiredEmailAtom, null);
-		await this.eraseAccount(context.userId);
+		await this.eraseAccount(userId);
 	}
 
 	private async openStoredAccount(): Promise<void> {
@@ -124,7 +141,7 @@ export class SessionEngine<Account> {
 			user,
 			controller.signal,
 			() => {
-				if (controller.signal.aborted) return;
+				if (controller.signal.aborted || this.isDeletingAccount) return;
 				store.set(this.expiredEmailAtom, user.email);
 				this.endSession().catch(reportError);
 			},

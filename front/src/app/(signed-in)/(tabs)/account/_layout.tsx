@@ -1,0 +1,3 @@
+export { AccountStack as default } from "~/pages/account/account-stack";
+
+export const unstable_settings = { anchor: "index" };

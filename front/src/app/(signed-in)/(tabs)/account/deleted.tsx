@@ -1,0 +1,1 @@
+export { DeletedTracksPage as default } from "~/pages/account/deleted/deleted-tracks-page";

@@ -1,0 +1,1 @@
+export { PlansPage as default } from "~/pages/account/plans/plans-page";

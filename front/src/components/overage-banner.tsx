@@ -1,0 +1,28 @@
+import { usePathname } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { PLANS_LINK } from "~/actions/upgrade";
+import { useUser } from "~/hooks/use-client";
+import { Icon } from "~/primitives/icon";
+import { formatBytes } from "~/translations/format";
+import { Banner } from "./banner";
+
+/** Dismissing hides it until the next launch. */
+export function OverageBanner() {
+	const { t } = useTranslation();
+	const { usedBytes, quotaBytes } = useUser();
+	const [isDismissed, setIsDismissed] = useState(false);
+	const isOnPlansPage = usePathname() === PLANS_LINK.href;
+	if (usedBytes <= quotaBytes || isDismissed || isOnPlansPage) return null;
+	return (
+		<Banner
+			leading={<Icon name="warning" color="error" />}
+			title={t("account.overage.title", {
+				size: formatBytes(usedBytes - quotaBytes),
+			})}
+			message={t("account.overage.message")}
+			action={{ ...PLANS_LINK, label: t("account.upgrade") }}
+			onDismiss={() => setIsDismissed(true)}
+		/>
+	);
+}

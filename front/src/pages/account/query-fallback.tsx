@@ -1,0 +1,31 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { ListSkeleton } from "~/components/skeleton";
+import { useIsOnline } from "~/hooks/use-client";
+import { EmptyState } from "~/primitives/empty-state";
+import { formatError } from "~/translations/format";
+
+/** The offline, error or loading state of a query that has no data. */
+export function QueryFallback({ query }: { query: UseQueryResult }) {
+	const { t } = useTranslation();
+	if (!useIsOnline())
+		return (
+			<EmptyState
+				icon="offline"
+				title={t("account.offline.title")}
+				message={t("account.offline.message")}
+			/>
+		);
+	if (!query.isError) return <ListSkeleton />;
+	return (
+		<EmptyState
+			icon="warning"
+			title={t("account.loadFailed")}
+			message={formatError(query.error)}
+			action={{
+				label: t("account.tryAgain"),
+				onPress: () => query.refetch(),
+			}}
+		/>
+	);
+}
