@@ -60,6 +60,10 @@ export function registerArtworkRoutes(
 			),
 	);
 
+	api.delete("/browser-cache", PUBLIC_ROUTE, (_request, reply) =>
+		reply.status(204).header("clear-site-data", '"cache"').send(),
+	);
+
 	api.put(
 		"/tracks/:id/artwork",
 		{ config: { streamsBody: true } },

@@ -1,0 +1,87 @@
+import { signUp } from "@cratewell/test/support/accounts";
+import {
+	createDownloadDevice,
+	launchDownloads,
+} from "@cratewell/test/support/download-app";
+import { getFixturePath, uploadTrack } from "@cratewell/test/support/fixtures";
+import { useTestServer } from "@cratewell/test/support/test-server";
+import { describe, expect, it, vi } from "vitest";
+import { DATA_SAVER } from "../player/data-saver";
+
+const server = useTestServer();
+
+async function launchWithAlacTrack() {
+	const account = await signUp(server);
+	const { id } = await uploadTrack(account, getFixturePath("alac-16.m4a"));
+	const app = await launchDownloads(createDownloadDevice(server, account));
+	async function downloadTrack(dataSaver = "off") {
+		app.store.set(app.context.preferences.getAtom(DATA_SAVER), dataSaver);
+		await app.downloadTarget({ trackIds: [id] });
+		return app.downloads.openFile(id);
+	}
+	return { ...app, trackId: id, downloadTrack };
+}
+
+describe("the downloaded copy of an ALAC track", () => {
+	it.each([
+		{ dataSaver: "off", isCellular: true, format: "flac" },
+		{ dataSaver: "cellular", isCellular: false, format: "flac" },
+		{ dataSaver: "cellular", isCellular: true, format: "m4a" },
+	])(
+		"is $format with data saver $dataSaver and isCellular $isCellular",
+		async ({ dataSaver, isCellular, format }) => {
+			const app = await launchWithAlacTrack();
+			app.device.memoryDevice.setNetworkStatus({
+				isConnected: true,
+				isCellular,
+			});
+			expect((await app.downloadTrack(dataSaver)).format).toBe(format);
+		},
+	);
+
+	it("is never the large one that the server offers during a conversion", async () => {
+		const app = await launchWithAlacTrack();
+		const { playback } = app.context.api;
+		const playableLink = await playback.getStreamLink(
+			app.trackId,
+			"playable",
+		);
+		vi.spyOn(playback, "getStreamLink").mockResolvedValueOnce(playableLink);
+		expect((await app.downloadTrack("always")).format).toBe("m4a");
+		expect(app.storage.audioTransfers).toHaveLength(1);
+	});
+});
+
+it("keeps a playlist's download whose track a resync does not list", async () => {
+	const { library, trackId, ...app } = await launchWithAlacTrack();
+	const listId = await library.playlists.createPlaylist("Rips", [trackId]);
+	await library.syncNow();
+	await app.downloadTarget({ listId, trackIds: [trackId] });
+	await server.runQuery("DELETE FROM tracks WHERE id = $1", [trackId]);
+	await server.runQuery("DELETE FROM sync_checkpoints WHERE user_id = $1", [
+		app.context.userId,
+	]);
+	await library.syncNow();
+	app.stop();
+
+	const nextLaunch = await launchDownloads(app.device);
+	expect(
+		nextLaunch.store.get(nextLaunch.downloads.lists.onlyCopiesAtom),
+	).toMatchObject([{ trackId }]);
+	expect(await nextLaunch.downloads.openFile(trackId)).not.toBeNull();
+});
+
+it("fails at once, with the server's reason, on a suspended account", async () => {
+	const { downloads, store, trackId, ...app } = await launchWithAlacTrack();
+	await server.runQuery(
+		"UPDATE users SET suspended_at = now() WHERE id = $1",
+		[app.context.userId],
+	);
+	const getStreamLink = vi.spyOn(app.context.api.playback, "getStreamLink");
+	await downloads.requestDownload({ trackIds: [trackId] });
+	await app.waitForStatus(trackId, "failed");
+	expect(store.get(downloads.progress.failuresAtom).get(trackId).code).toBe(
+		"account_suspended",
+	);
+	expect(getStreamLink).toHaveBeenCalledOnce();
+});
