@@ -205,6 +205,18 @@ describe("limits, under a memory cap", () => {
 		},
 	);
 
+	it("refuses more codes than a client may request in an hour", async () => {
+		const { sendRequest } = await createLibrary();
+		await environment.runQuery("UPDATE rate_limits SET points = $1", [
+			LIMITS.codesPerHourPerClient,
+		]);
+		expect(
+			await sendRequest("POST", "/api/auth/signin", {
+				email: createEmail(),
+			}),
+		).toBe(429);
+	});
+
 	it("refuses more codes than an address may have in an hour", async () => {
 		const { sendRequest } = await createLibrary();
 		const body = { email: createEmail() };

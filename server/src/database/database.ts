@@ -24,6 +24,8 @@ export class Database implements OnApplicationShutdown {
 			connectionString: settings.DATABASE_URL,
 			max: settings.DATABASE_POOL_SIZE,
 			connectionTimeoutMillis: 10_000,
+			// Queries that a transaction starts together take one round trip, which shortens its locks.
+			pipeline: true,
 			keepAlive: true,
 			keepAliveInitialDelayMillis: 10_000,
 			// Frees the row locks of a server that vanished without closing its connections.

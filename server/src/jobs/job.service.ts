@@ -4,7 +4,7 @@ import {
 	type OnApplicationBootstrap,
 	type OnModuleDestroy,
 } from "@nestjs/common";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { type CronItem, parseCronItems, type TaskList } from "graphile-worker";
 import { z } from "zod";
 import { Database, type QueryExecutor } from "../database/database";
@@ -13,6 +13,15 @@ import { jobDuration } from "../metrics/metrics";
 import { SETTINGS, type Settings } from "../settings/settings";
 import type { JobDefinition, JobHandler } from "./job";
 import { JobRunner } from "./job-runner";
+
+/** An SQL function call that enqueues the job, for use inside a larger statement. */
+export function buildEnqueueCall<Payload>(
+	job: JobDefinition<Payload>,
+	payload: Payload,
+	runAt?: Date,
+): SQL {
+	return sql`graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, queue_name => ${job.getQueueName?.(payload) ?? null}, run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null})`;
+}
 
 @Injectable()
 export class JobService implements OnApplicationBootstrap, OnModuleDestroy {
@@ -33,7 +42,7 @@ export class JobService implements OnApplicationBootstrap, OnModuleDestroy {
 		runAt?: Date,
 	): Promise<void> {
 		await executor.execute(
-			sql`SELECT 1 FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, queue_name => ${job.getQueueName?.(payload) ?? null}, run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null})`,
+			sql`SELECT 1 FROM ${buildEnqueueCall(job, payload, runAt)}`,
 		);
 	}
 

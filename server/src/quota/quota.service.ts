@@ -1,6 +1,6 @@
 import { fitsQuota } from "@cratewell/models/plan";
 import { Injectable } from "@nestjs/common";
-import { and, count, eq, ne, sql } from "drizzle-orm";
+import { and, count, eq, not, sql } from "drizzle-orm";
 import type { Transaction } from "../database/database";
 import { type UploadRow, uploads } from "../database/schema/uploads";
 import { JobService } from "../jobs/job.service";
@@ -13,6 +13,12 @@ import { UserService } from "../user/user.service";
 /** Literal statuses let PostgreSQL use `uploads_reservation_index`. */
 export const isReservation = sql`${uploads.status} IN ('uploading', 'processing')`;
 const isIdleReservation = sql`${uploads.status} = 'uploading' AND ${uploads.lastActiveAt} < now() - interval '10 minutes'`;
+
+type FileIdentity = Pick<UploadRow, "contentHash" | "sizeBytes">;
+
+function isUnfinishedUploadOf({ contentHash, sizeBytes }: FileIdentity) {
+	return sql`(${uploads.status}, ${uploads.contentHash}, ${uploads.sizeBytes}) = ('uploading', ${contentHash}, ${sizeBytes})`;
+}
 
 interface ReservedUsage {
 	quotaBytes: number;
@@ -41,12 +47,12 @@ export class QuotaService {
 		await this.releaseIdleReservations(locked, usage, sizeBytes);
 	}
 
+	/** Leaves out the reservation of an unfinished upload of `resumedFile`. */
 	async getUsage(
 		{ transaction, account }: LockedAccount,
-		excludedUploadId?: string,
+		resumedFile?: FileIdentity,
 	): Promise<ReservedUsage> {
-		const user = await this.userService.getUser(account.id, transaction);
-		const groups = await transaction
+		const reservationQuery = transaction
 			.select({
 				isIdle: sql<boolean>`${isIdleReservation}`,
 				sizeBytes: sql`sum(${uploads.sizeBytes})`.mapWith(Number),
@@ -57,12 +63,14 @@ export class QuotaService {
 				and(
 					eq(uploads.userId, account.id),
 					isReservation,
-					excludedUploadId
-						? ne(uploads.id, excludedUploadId)
-						: undefined,
+					resumedFile && not(isUnfinishedUploadOf(resumedFile)),
 				),
 			)
 			.groupBy(sql`1`);
+		const [user, groups] = await Promise.all([
+			this.userService.getUser(account.id, transaction),
+			reservationQuery,
+		]);
 		const usage = {
 			quotaBytes: user.quotaBytes,
 			usedBytes: user.usedBytes,

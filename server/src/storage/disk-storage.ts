@@ -1,20 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
 import {
 	access,
 	constants,
-	mkdir,
 	open,
 	readdir,
 	rename,
 	rm,
 	stat,
-	writeFile,
 } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
 import { getErrorCode } from "../exceptions/error-code";
+import { createDirectory, syncPath, writeSyncedFile } from "./durable-files";
 import {
 	type ObjectContent,
 	ObjectNotFoundError,
@@ -22,28 +19,10 @@ import {
 	type StoredObject,
 } from "./storage";
 
-const WRITE_BUFFER_BYTES = 1024 * 1024;
 const READ_BUFFER_BYTES = 256 * 1024;
 
 function ignoreMissingFile(error: unknown): undefined {
 	if (getErrorCode(error) !== "ENOENT") throw error;
-}
-
-async function syncDirectory(path: string): Promise<void> {
-	const directory = await open(path);
-	await directory.sync().finally(() => directory.close());
-}
-
-/** A new directory survives a power failure only once its parent is synced. */
-async function createDirectory(path: string): Promise<void> {
-	const topCreatedPath = await mkdir(path, { recursive: true });
-	if (!topCreatedPath) return;
-	for (
-		let child = path;
-		child.startsWith(topCreatedPath);
-		child = dirname(child)
-	)
-		await syncDirectory(dirname(child));
 }
 
 export class DiskStorage implements Storage {
@@ -67,16 +46,7 @@ export class DiskStorage implements Storage {
 		const path = this.resolvePath(stagedKey);
 		await createDirectory(dirname(path));
 		try {
-			if (Buffer.isBuffer(content))
-				await writeFile(path, content, { flush: true });
-			else
-				await pipeline(
-					content,
-					createWriteStream(path, {
-						flush: true,
-						highWaterMark: WRITE_BUFFER_BYTES,
-					}),
-				);
+			await writeSyncedFile(path, content);
 		} catch (error) {
 			await rm(path, { force: true });
 			throw error;
@@ -86,7 +56,7 @@ export class DiskStorage implements Storage {
 	async commitObject(stagedKey: string, key: string): Promise<void> {
 		const path = this.resolvePath(key);
 		await rename(this.resolvePath(stagedKey), path);
-		await syncDirectory(dirname(path));
+		await syncPath(dirname(path));
 	}
 
 	async readObject(key: string, startOffset = 0): Promise<Readable> {

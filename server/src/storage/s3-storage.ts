@@ -1,6 +1,3 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { basename, join } from "node:path";
 import { Readable } from "node:stream";
 import {
 	AbortMultipartUploadCommand,
@@ -19,6 +16,7 @@ import {
 import { Upload } from "@aws-sdk/lib-storage";
 import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
 import type { S3Settings } from "../settings/settings";
+import { deleteAbandonedCopies, withLocalCopy } from "./local-copies";
 import { createS3Client } from "./s3-client";
 import {
 	type DirectUrlOptions,
@@ -50,6 +48,7 @@ export class S3Storage implements Storage {
 	}
 
 	async initialize(): Promise<void> {
+		await deleteAbandonedCopies();
 		try {
 			await this.checkAvailability();
 		} catch (error) {
@@ -110,14 +109,7 @@ export class S3Storage implements Storage {
 		key: string,
 		readFile: (path: string) => Promise<Result>,
 	): Promise<Result> {
-		const directory = await mkdtemp(join(tmpdir(), "cratewell-object-"));
-		try {
-			const path = join(directory, basename(key));
-			await writeFile(path, await this.readObject(key));
-			return await readFile(path);
-		} finally {
-			await rm(directory, { recursive: true, force: true });
-		}
+		return withLocalCopy(await this.readObject(key), readFile);
 	}
 
 	createDirectUrl(key: string, options: DirectUrlOptions): Promise<string> {

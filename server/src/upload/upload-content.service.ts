@@ -1,15 +1,10 @@
-import { createHash, randomUUID } from "node:crypto";
 import type { IncomingMessage } from "node:http";
 import type { UploadProgress } from "@cratewell/models/upload";
 import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
-import type { UploadPartRow, UploadRow } from "../database/schema/uploads";
+import type { UploadRow } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
-import { ObjectNotFoundError, Storage } from "../storage/storage";
-import {
-	getAudioKey,
-	getTrackPrefix,
-	getUploadPartKey,
-} from "../storage/storage-keys";
+import { Storage } from "../storage/storage";
+import { getAudioKey, getTrackPrefix } from "../storage/storage-keys";
 import { BodyReader } from "./body-reader";
 import { getBodyRange } from "./byte-range";
 import {
@@ -17,12 +12,8 @@ import {
 	UploadNotFoundException,
 	WrongOffsetException,
 } from "./upload.exceptions";
+import { type StagedPart, UploadPartService } from "./upload-part.service";
 import { UploadStateService } from "./upload-state.service";
-
-interface StagedPart extends UploadPartRow {
-	/** Computed only for a part at offset 0, which may turn out to be the whole file. */
-	contentHash?: string;
-}
 
 function getProgress({ receivedBytes, status }: UploadRow): UploadProgress {
 	return { offset: receivedBytes, status };
@@ -38,6 +29,7 @@ export class UploadContentService implements OnApplicationShutdown {
 
 	constructor(
 		private readonly storage: Storage,
+		private readonly uploadPartService: UploadPartService,
 		private readonly uploadStateService: UploadStateService,
 	) {}
 
@@ -45,8 +37,7 @@ export class UploadContentService implements OnApplicationShutdown {
 		uploadId: string,
 		request: IncomingMessage,
 	): Promise<UploadProgress> {
-		const upload = await this.uploadStateService.findUpload(uploadId);
-		if (!upload) throw new UploadNotFoundException();
+		const upload = await this.getUpload(uploadId);
 		if (upload.status !== "uploading") return getProgress(upload);
 		const range = getBodyRange(request.headers, upload.sizeBytes);
 		if (range.startOffset > upload.receivedBytes)
@@ -59,7 +50,9 @@ export class UploadContentService implements OnApplicationShutdown {
 		this.activeWrites.delete(write);
 		reader.discardRemainder();
 
-		const progress = await this.reloadProgress(upload);
+		if (outcome.status === "fulfilled" && outcome.value)
+			return { offset: upload.sizeBytes, status: "processing" };
+		const progress = getProgress(await this.getUpload(uploadId));
 		// A storage error is expected if another request ended the upload and deleted its parts.
 		if (
 			outcome.status === "rejected" &&
@@ -75,24 +68,20 @@ export class UploadContentService implements OnApplicationShutdown {
 		await Promise.allSettled(this.activeWrites);
 	}
 
-	private async reloadProgress({
-		id,
-		userId,
-	}: UploadRow): Promise<UploadProgress> {
-		const upload = await this.uploadStateService.findUpload(id);
-		if (upload) return getProgress(upload);
-		// The upload was cancelled meanwhile, perhaps before this request wrote its last file.
-		await this.storage.deletePrefix(getTrackPrefix(userId, id));
-		throw new UploadNotFoundException();
+	private async getUpload(uploadId: string): Promise<UploadRow> {
+		const upload = await this.uploadStateService.findUpload(uploadId);
+		if (!upload) throw new UploadNotFoundException();
+		return upload;
 	}
 
+	/** Returns true if this request completed the upload. */
 	private async storeBody(
 		upload: UploadRow,
 		reader: BodyReader,
-	): Promise<void> {
+	): Promise<boolean> {
 		let offset = upload.receivedBytes;
 		while (await reader.hasNextPart()) {
-			const part = await this.stagePart(
+			const part = await this.uploadPartService.stagePart(
 				upload,
 				offset,
 				reader.readPart(),
@@ -105,18 +94,19 @@ export class UploadContentService implements OnApplicationShutdown {
 
 			await this.storage.deleteObjects([part.key]);
 			const current = await this.uploadStateService.findUpload(upload.id);
-			if (current?.status !== "uploading") return;
+			if (current?.status !== "uploading") break;
 		}
+		return false;
 	}
 
 	private async completeUpload(
 		upload: UploadRow,
 		lastPart: StagedPart,
-	): Promise<void> {
+	): Promise<boolean> {
 		const file =
 			lastPart.startOffset === 0
 				? lastPart
-				: await this.joinParts(upload, lastPart);
+				: await this.uploadPartService.joinParts(upload, lastPart);
 		if (
 			file.endOffset !== upload.sizeBytes ||
 			file.contentHash !== upload.contentHash
@@ -127,72 +117,27 @@ export class UploadContentService implements OnApplicationShutdown {
 				await this.uploadStateService.markFailed(upload, exception.body)
 			)
 				throw exception;
-			return;
+			return false;
 		}
+		return this.commitOriginal(upload, file.key);
+	}
+
+	private async commitOriginal(
+		{ id, userId }: UploadRow,
+		stagedKey: string,
+	): Promise<boolean> {
 		await this.storage.commitObject(
-			file.key,
-			getAudioKey(upload.userId, upload.id, "original"),
+			stagedKey,
+			getAudioKey(userId, id, "original"),
 		);
-		const partKeys = await this.uploadStateService.markProcessing(upload);
-		await this.storage.deleteObjects(partKeys);
-	}
-
-	/** `lastPart` is never recorded, so after a crash here the client sends it again. */
-	private async joinParts(
-		upload: UploadRow,
-		lastPart: StagedPart,
-	): Promise<StagedPart> {
-		try {
-			const parts = await this.uploadStateService.listParts(upload.id);
-			return await this.stagePart(
-				upload,
-				0,
-				this.readParts([...parts, lastPart]),
-			);
-		} finally {
-			await this.storage.deleteObjects([lastPart.key]);
+		const partKeys = await this.uploadStateService.markProcessing(id);
+		if (partKeys) {
+			await this.storage.deleteObjects(partKeys);
+			return true;
 		}
-	}
-
-	/** Stops at a missing part, as after a restored backup, which then fails the size check. */
-	private async *readParts(parts: UploadPartRow[]): AsyncGenerator<Buffer> {
-		let offset = 0;
-		try {
-			for (const part of parts) {
-				if (part.startOffset > offset) return;
-				yield* await this.storage.readObject(
-					part.key,
-					offset - part.startOffset,
-				);
-				offset = part.endOffset;
-			}
-		} catch (error) {
-			if (!(error instanceof ObjectNotFoundError)) throw error;
-		}
-	}
-
-	private async stagePart(
-		upload: UploadRow,
-		startOffset: number,
-		chunks: AsyncIterable<Buffer>,
-	): Promise<StagedPart> {
-		const key = getUploadPartKey(upload.userId, upload.id, randomUUID());
-		const hash = startOffset === 0 ? createHash("sha256") : undefined;
-		let endOffset = startOffset;
-		async function* measureChunks() {
-			for await (const chunk of chunks) {
-				hash?.update(chunk);
-				endOffset += chunk.length;
-				yield chunk;
-			}
-		}
-		await this.storage.stageObject(key, measureChunks());
-		return {
-			uploadId: upload.id,
-			key,
-			startOffset,
-			endOffset,
-			contentHash: hash?.digest("hex"),
-		};
+		const isCancelled = !(await this.uploadStateService.findUpload(id));
+		if (isCancelled)
+			await this.storage.deletePrefix(getTrackPrefix(userId, id));
+		return false;
 	}
 }

@@ -29,6 +29,18 @@ describe.each(STORAGE_BACKENDS)("upload content on $name", ({ variables }) => {
 		return { account, content, ...(await createUpload(account, content)) };
 	}
 
+	async function sendFirstBytes(upload, byteCount) {
+		const put = openPut(upload.uploadUrl, SIZE_BYTES);
+		const stageObject = vi.spyOn(server.app.get(Storage), "stageObject");
+		put.write(upload.content.subarray(0, byteCount));
+		await waitUntil(
+			"the server reads the body",
+			() => stageObject.mock.calls.length > 0,
+		);
+		stageObject.mockRestore();
+		return put;
+	}
+
 	async function stallUpload({ account, content, id, uploadUrl }, offset) {
 		const put = openPut(uploadUrl, SIZE_BYTES);
 		put.write(content.subarray(0, offset));
@@ -153,14 +165,7 @@ describe.each(STORAGE_BACKENDS)("upload content on $name", ({ variables }) => {
 
 	it("resumes after the bytes of a cut connection", async () => {
 		const upload = await startUpload();
-		const put = openPut(upload.uploadUrl, SIZE_BYTES);
-		const stageObject = vi.spyOn(server.app.get(Storage), "stageObject");
-		put.write(upload.content.subarray(0, 1_000));
-		await waitUntil(
-			"the server reads the body",
-			() => stageObject.mock.calls.length > 0,
-		);
-		stageObject.mockRestore();
+		const put = await sendFirstBytes(upload, 1_000);
 		put.destroy();
 		await waitUntilOffset(upload.account, upload.id, 1_000);
 		await sendPart(upload.uploadUrl, upload.content, 1_000);
@@ -210,6 +215,19 @@ describe.each(STORAGE_BACKENDS)("upload content on $name", ({ variables }) => {
 		const upload = await startUpload();
 		await sendPart(upload.uploadUrl, upload.content, 0, 1_000);
 		await upload.account.api.uploads.deleteUpload(upload.id);
+		await pollKeys(upload).toEqual([]);
+	});
+
+	it("keeps nothing of an upload that is cancelled during its PUT", async () => {
+		const upload = await startUpload();
+		const put = await sendFirstBytes(upload, 1_000);
+		await upload.account.api.uploads.deleteUpload(upload.id);
+		const [response] = await once(
+			put.end(upload.content.subarray(1_000)),
+			"response",
+		);
+		put.destroy();
+		expect(response.statusCode).toBe(404);
 		await pollKeys(upload).toEqual([]);
 	});
 

@@ -9,7 +9,7 @@ import {
 	uploads,
 } from "../database/schema/uploads";
 import { ingestJob } from "../ingest/ingest.job";
-import { JobService } from "../jobs/job.service";
+import { buildEnqueueCall, JobService } from "../jobs/job.service";
 import { deletePrefixJob } from "../storage/delete-prefix.job";
 import { getTrackPrefix } from "../storage/storage-keys";
 
@@ -67,27 +67,20 @@ export class UploadStateService {
 		});
 	}
 
-	/** Hands the upload to ingest. Returns the keys of the parts that it no longer needs. */
-	markProcessing({ id, sizeBytes }: UploadRow): Promise<string[]> {
-		return this.database.orm.transaction(async (transaction) => {
-			const { rowCount } = await transaction
-				.update(uploads)
-				.set({
-					status: "processing",
-					receivedBytes: sizeBytes,
-					lastActiveAt: sql`now()`,
-				})
-				.where(isUploading(id));
-			if (!rowCount) return [];
-			await this.jobService.enqueueJob(transaction, ingestJob, {
-				uploadId: id,
-			});
-			const parts = await transaction
-				.delete(uploadParts)
-				.where(eq(uploadParts.uploadId, id))
-				.returning({ key: uploadParts.key });
-			return parts.map(({ key }) => key);
-		});
+	/** Hands the upload to ingest. Returns the keys of its spent parts, or null if it was no longer uploading. */
+	async markProcessing(uploadId: string): Promise<string[] | null> {
+		// One statement in place of a transaction, because every upload passes here.
+		const { rows } = await this.database.orm.execute<{
+			keys: string[];
+		}>(sql`
+			WITH upload AS (
+				UPDATE ${uploads} SET status = 'processing', received_bytes = size_bytes, last_active_at = now()
+				WHERE ${isUploading(uploadId)} RETURNING id
+			), parts AS (
+				DELETE FROM ${uploadParts} WHERE upload_id = (SELECT id FROM upload) RETURNING key
+			)
+			SELECT ARRAY(SELECT key FROM parts) AS keys, (${buildEnqueueCall(ingestJob, { uploadId })}).id FROM upload`);
+		return rows[0]?.keys ?? null;
 	}
 
 	/** Deletes the upload's files. Returns false if its status has changed since the row was read. */

@@ -3,6 +3,7 @@ import { UploadController } from "./upload.controller";
 import { UploadService } from "./upload.service";
 import { UploadCleanupService } from "./upload-cleanup.service";
 import { UploadContentService } from "./upload-content.service";
+import { UploadPartService } from "./upload-part.service";
 import { UploadStateService } from "./upload-state.service";
 
 @Module({
@@ -10,6 +11,7 @@ import { UploadStateService } from "./upload-state.service";
 	providers: [
 		UploadCleanupService,
 		UploadContentService,
+		UploadPartService,
 		UploadService,
 		UploadStateService,
 	],

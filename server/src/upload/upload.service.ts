@@ -114,17 +114,13 @@ export class UploadService {
 		request: UploadRequest,
 	): Promise<Pick<UploadTarget, "id" | "offset">> {
 		const { transaction, account } = locked;
-		const sameContent = await selectSameContent(
-			locked,
-			request.contentHash,
-		);
+		const [sameContent, usage] = await Promise.all([
+			selectSameContent(locked, request.contentHash),
+			this.quotaService.getUsage(locked, request),
+		]);
 		const resumedUpload = sameContent.find(
 			({ status, sizeBytes }) =>
 				status === "uploading" && sizeBytes === request.sizeBytes,
-		);
-		const usage = await this.quotaService.getUsage(
-			locked,
-			resumedUpload?.id,
 		);
 		const refusal = findUploadRefusal(request, {
 			...usage,
