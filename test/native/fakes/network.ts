@@ -1,0 +1,35 @@
+type ConnectionType = "wifi" | "cellular" | "none";
+type Listener = (state: { type: ConnectionType; isConnected: boolean }) => void;
+
+const listeners = new Set<Listener>();
+let type: ConnectionType = "wifi";
+let isConfigured = false;
+
+function getState() {
+	return { type, isConnected: type !== "none" };
+}
+
+export const netInfoModule = {
+	configure() {
+		isConfigured = true;
+		listeners.clear();
+	},
+	addEventListener(listener: Listener) {
+		if (!isConfigured)
+			throw new Error("netinfo polls a Google host unless configured");
+		listeners.add(listener);
+		queueMicrotask(() => listener(getState()));
+		return () => listeners.delete(listener);
+	},
+};
+
+export const network = {
+	setConnection(nextType: ConnectionType) {
+		type = nextType;
+		for (const listener of listeners) listener(getState());
+	},
+	reset() {
+		type = "wifi";
+		isConfigured = false;
+	},
+};

@@ -1,0 +1,61 @@
+import "@shopify/flash-list/jestSetup";
+import "react-native-gesture-handler/jestSetup";
+import "react-native-unistyles/mocks";
+import { setMaxListeners } from "node:events";
+import { TextDecoder } from "node:util";
+import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
+import "../fakes/file-transfers";
+import { trackPlayerModule } from "../fakes/track-player";
+
+jest.mock("react-native-worklets", () =>
+	require("react-native-worklets/src/mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+	require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+	__esModule: true,
+	...require("@gorhom/bottom-sheet/mock"),
+}));
+
+jest.mock("@react-native-community/netinfo", () => ({
+	__esModule: true,
+	default: require("../fakes/network").netInfoModule,
+}));
+jest.mock("expo-constants", () => ({
+	...jest.requireActual("expo-constants"),
+	__esModule: true,
+	default: {
+		executionEnvironment: "bare",
+		expoConfig: { scheme: "cratewell", version: "0.0.0" },
+	},
+}));
+jest.mock("expo-crypto", () => ({
+	randomUUID: () => require("node:crypto").randomUUID(),
+}));
+jest.mock(
+	"expo-document-picker",
+	() => require("../fakes/document-picker").documentPickerModule,
+);
+jest.mock(
+	"expo-secure-store",
+	() => require("../fakes/secure-store").secureStoreModule,
+);
+jest.mock("react-native-blob-util", () => ({
+	__esModule: true,
+	default: require("../fakes/blob-util").blobUtilModule,
+}));
+jest.mock("react-native-mmkv", () => require("../fakes/mmkv").mmkvModule);
+
+NativeModules.TrackPlayer = trackPlayerModule;
+
+configure({ asyncUtilTimeout: 20_000 });
+// Node warns about an AbortSignal with many listeners; Hermes has no such limit.
+setMaxListeners(0);
+// Where Buffer exists, @exodus/bytes expects Node's decoder in place of Expo's UTF-8 one.
+globalThis.TextDecoder = TextDecoder;
