@@ -4,6 +4,7 @@ import { PlaybackSettings } from "~/components/player/playback-settings";
 import { Screen, ScreenHeader } from "~/components/screen";
 import { SettingButton, SettingsSection } from "~/components/settings";
 import { APP_VERSION } from "~/diagnostics/app-version";
+import { DownloadSettings } from "~/pages/downloads/download-settings";
 import { ScrollColumn } from "~/primitives/scroll-column";
 import { Text } from "~/primitives/text";
 import { AccountSummary } from "./account-summary";
@@ -40,6 +41,7 @@ export function AccountPage() {
 					/>
 				</SettingsSection>
 				<PlaybackSettings />
+				<DownloadSettings />
 				<AppearanceSettings />
 				<SettingsSection title={t("account.accountSection")}>
 					<SettingButton
