@@ -6,6 +6,8 @@ extend([a11yPlugin]);
 
 const MAX_DARK_LUMINANCE = 0.2;
 const MIN_LIGHT_CHANNEL = 150;
+/** A dark yellow reads as olive, so these hues move to the orange end of the range. */
+const YELLOW_HUES = { min: 28, max: 68 };
 
 export const BACKDROP_OPACITY: Record<ThemeName, number> = {
 	light: 0.5,
@@ -14,9 +16,8 @@ export const BACKDROP_OPACITY: Record<ThemeName, number> = {
 
 /** Limits an artwork colour so that the theme's text keeps its contrast on top of it. */
 export function adaptArtworkColor(color: string, themeName: ThemeName): string {
-	let adapted = colord(color);
 	if (themeName === "light") {
-		const { r, g, b } = adapted.toRgb();
+		const { r, g, b } = colord(color).toRgb();
 		const liftChannel = (value: number) =>
 			MIN_LIGHT_CHANNEL + (value * (255 - MIN_LIGHT_CHANNEL)) / 255;
 		return colord({
@@ -25,9 +26,11 @@ export function adaptArtworkColor(color: string, themeName: ThemeName): string {
 			b: liftChannel(b),
 		}).toHex();
 	}
-	while (adapted.luminance() >= MAX_DARK_LUMINANCE)
-		adapted = adapted.darken(0.02);
-	return adapted.toHex();
+	const { h, s, v } = colord(color).toHsv();
+	const isYellow = h > YELLOW_HUES.min && h < YELLOW_HUES.max;
+	const dimmed = { h: isYellow ? YELLOW_HUES.min : h, s, v };
+	while (colord(dimmed).luminance() >= MAX_DARK_LUMINANCE) dimmed.v -= 2;
+	return colord(dimmed).toHex();
 }
 
 /** Two stable colours for a name that has no artwork. White text is readable on both. */
