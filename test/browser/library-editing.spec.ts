@@ -49,7 +49,8 @@ test("an invalid year shows its error beside the field", async ({ page }) => {
 test("leaving an edit asks before it discards typed text", async ({ page }) => {
 	await chooseFromMenu(page, "Vacancy", "Edit");
 	await getField(page, "Lyrics").fill("Neon on the water");
-	await page.goBack();
+	// page.goBack() would wait for the navigation that the app cancels.
+	await page.evaluate("history.back()");
 	await getButton(page, "Keep editing").click();
 	await expect(page).toHaveURL(/edit$/);
 	await expect(getField(page, "Lyrics")).toHaveValue("Neon on the water");
@@ -182,7 +183,7 @@ test("a split album is repaired with one press, which can be undone", async ({
 	]);
 	const fetchSecondTrack = () => account.api.library.getTrack(secondId);
 	await getLink(page, "Albums").click();
-	await getLink(page, "1 album to repair").click();
+	await getLink(page, "1 to repair").click();
 	await expect(page.getByRole("group", { name: "Understory" })).toContainText(
 		"Understory (Disc 2)",
 	);

@@ -8,7 +8,9 @@ import { openMenu } from "~/components/menu";
 import { SIZES } from "~/theme/tokens";
 import { createDownloadAction } from "./download";
 import { createGoToArtistAction } from "./go-to-artist";
-import { createPlayActions, createShortcuts } from "./menu-shortcuts";
+import { createShortcuts } from "./menu-shortcuts";
+import { createPlayAction } from "./playback";
+import { createSaveAlbumAction } from "./save-originals";
 import { createDeleteAction } from "./track-editing";
 
 export function openAlbumMenu(
@@ -31,7 +33,7 @@ export function openAlbumMenu(
 			shortcuts: createShortcuts(account, trackIds),
 			groups: [
 				[
-					...createPlayActions(account, trackIds),
+					createPlayAction(account, trackIds),
 					createDownloadAction(account, { trackIds }),
 					createGoToArtistAction(album.artists),
 				],
@@ -41,6 +43,7 @@ export function openAlbumMenu(
 						icon: "edit",
 						run: () => router.push(`/albums/${album.id}/edit`),
 					},
+					createSaveAlbumAction(account, album),
 					createDeleteAction(account, trackIds),
 				],
 			],

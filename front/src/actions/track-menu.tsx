@@ -13,6 +13,7 @@ import { createFavoriteAction } from "./favorite";
 import { createGoToArtistAction } from "./go-to-artist";
 import { createAddToQueueAction, createPlayNextAction } from "./playback";
 import { createAddToPlaylistAction } from "./playlist";
+import { createSaveTrackAction } from "./save-originals";
 import { createDeleteAction, createEditAction } from "./track-editing";
 
 interface TrackMenuOptions {
@@ -74,6 +75,7 @@ export function openTrackMenu(
 						run: onSelect,
 					},
 					createEditAction(account, trackIds),
+					createSaveTrackAction(account, trackId),
 					...listActions,
 				],
 			],

@@ -1,14 +1,10 @@
 import type { ArtworkSize } from "@cratewell/models/artwork";
-import { Image } from "expo-image";
-import { LinearGradient } from "expo-linear-gradient";
 import { useAtomValue } from "jotai";
 import { memo, useState } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
-import { Text } from "~/primitives/text";
 import { generateArtworkColors } from "~/theme/artwork-colors";
 import { RADII, SIZES } from "~/theme/tokens";
+import { CoverImage, CoverInitials } from "./cover-art/cover-art";
 
 const SHAPE_RADII = { rounded: RADII.base, circle: RADII.pill, square: 0 };
 
@@ -21,13 +17,6 @@ interface CoverProps {
 	shape?: keyof typeof SHAPE_RADII;
 }
 
-const FILL_STYLE = {
-	position: "absolute",
-	width: "100%",
-	height: "100%",
-	alignItems: "center",
-	justifyContent: "center",
-} as const;
 const MAX_MEDIUM_WIDTH = 200;
 
 function selectArtworkSize(width = MAX_MEDIUM_WIDTH): ArtworkSize {
@@ -54,52 +43,27 @@ export const Cover = memo(function Cover({
 	const artworkSize = selectArtworkSize(size);
 	const details = artworkKey ? library.getArtwork(artworkKey) : undefined;
 	const uri = artworkKey && resolveUri(artworkKey, artworkSize);
-	return (
-		<View aria-hidden style={styles.frame(size, SHAPE_RADII[shape])}>
-			{uri && uri !== failedUri ? (
-				<Image
-					alt=""
-					source={{ uri, cacheKey: `${artworkKey}-${artworkSize}` }}
-					// Decoding a blurhash for every row would cost frames while scrolling.
-					placeholder={
-						artworkSize === "large" && details
-							? { blurhash: details.blurhash }
-							: undefined
-					}
-					recyclingKey={artworkKey}
-					onError={() => setFailedUri(uri)}
-					style={{
-						...FILL_STYLE,
-						backgroundColor: details?.colors[0],
-					}}
-				/>
-			) : (
-				<LinearGradient
-					colors={generateArtworkColors(name)}
-					start={[0, 0]}
-					end={[1, 1]}
-					style={FILL_STYLE}
-				>
-					<Text
-						variant={artworkSize === "small" ? "item" : "display"}
-						maxFontSizeMultiplier={1}
-						style={styles.initials}
-					>
-						{getInitials(name)}
-					</Text>
-				</LinearGradient>
-			)}
-		</View>
+	const frame = {
+		width: size ?? ("100%" as const),
+		aspectRatio: 1,
+		borderRadius: SHAPE_RADII[shape],
+	};
+	return uri && uri !== failedUri ? (
+		<CoverImage
+			frame={frame}
+			uri={uri}
+			cacheKey={`${artworkKey}-${artworkSize}`}
+			backgroundColor={details?.colors[0]}
+			// Decoding a blurhash for every row would cost frames while scrolling.
+			blurhash={artworkSize === "large" ? details?.blurhash : undefined}
+			onError={() => setFailedUri(uri)}
+		/>
+	) : (
+		<CoverInitials
+			frame={frame}
+			initials={getInitials(name)}
+			colors={generateArtworkColors(name)}
+			variant={artworkSize === "small" ? "item" : "display"}
+		/>
 	);
 });
-
-const styles = StyleSheet.create((theme) => ({
-	frame: (size: number | undefined, borderRadius: number) => ({
-		width: size ?? "100%",
-		aspectRatio: 1,
-		overflow: "hidden",
-		borderRadius,
-		backgroundColor: theme.colors.divider,
-	}),
-	initials: { color: "#ffffff" },
-}));

@@ -1,7 +1,6 @@
 import { useVirtualizer } from "@tanstack/react-virtual";
 import {
 	type CSSProperties,
-	useCallback,
 	useEffect,
 	useImperativeHandle,
 	useLayoutEffect,
@@ -22,6 +21,8 @@ const SCROLLER_STYLE: CSSProperties = {
 	flex: "1 1 0",
 	overflow: "hidden auto",
 	contain: "strict",
+	// Browsers repaint a transparent scroller on every frame unless it has its own layer.
+	willChange: "scroll-position",
 };
 const ROW_STYLE: CSSProperties = {
 	...COLUMN_STYLE,
@@ -48,25 +49,28 @@ export function VirtualList<Item>({
 	const scrollerRef = useRef<HTMLDivElement>(null);
 	const [headerHeight, setHeaderHeight] = useState(0);
 	const paddingBottom = useBottomInset();
-	const getHeight = useCallback(
-		(index: number) =>
-			typeof itemHeight === "number"
-				? itemHeight
-				: itemHeight(items[index] as Item),
-		[itemHeight, items],
-	);
+	const [hasScrolled, setHasScrolled] = useState(false);
+	const getHeight = (index: number) =>
+		typeof itemHeight === "number"
+			? itemHeight
+			: itemHeight(items[index] as Item);
+	const measuredItems = typeof itemHeight === "number" ? null : items;
 	const virtualizer = useVirtualizer({
 		count: items.length,
 		getScrollElement: () => scrollerRef.current,
 		estimateSize: getHeight,
 		scrollMargin: headerHeight,
+		// A list that was not scrolled yet, as while typing a search, renders only what shows.
 		overscan:
-			items.length > 0
+			hasScrolled && items.length > 0
 				? Math.ceil(OVERSCAN_PIXELS / getHeight(items.length - 1))
-				: 0,
+				: 1,
 	});
 	// biome-ignore lint/correctness/useExhaustiveDependencies: the virtualizer caches what getHeight returned.
-	useLayoutEffect(() => virtualizer.measure(), [virtualizer, getHeight]);
+	useLayoutEffect(
+		() => virtualizer.measure(),
+		[virtualizer, itemHeight, measuredItems],
+	);
 	useEffect(() => {
 		if (scrollResetKey !== undefined && virtualizer.scrollOffset)
 			scrollerRef.current?.scrollTo(0, 0);
@@ -90,9 +94,10 @@ export function VirtualList<Item>({
 				paddingInline: paddingHorizontal,
 				scrollPaddingBottom: paddingBottom,
 			}}
-			onScroll={
-				onScroll && ((event) => onScroll(event.currentTarget.scrollTop))
-			}
+			onScroll={(event) => {
+				setHasScrolled(true);
+				onScroll?.(event.currentTarget.scrollTop);
+			}}
 		>
 			<View onLayout={measureHeader}>{header}</View>
 			<div

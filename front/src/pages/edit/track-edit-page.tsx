@@ -7,6 +7,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { runCommand } from "~/actions/action";
+import { createSaveTrackAction } from "~/actions/save-originals";
 import { createDeleteAction } from "~/actions/track-editing";
 import { MissingScreen } from "~/components/collection/missing-screen";
 import { SettingButton, SettingsSection } from "~/components/settings";
@@ -31,7 +32,10 @@ function TrackEditScreen({ track }: { track: Track }) {
 	const album = isInUnknownAlbum(track)
 		? undefined
 		: albums.getAlbum(getAlbumId(track));
-	const fileActions = [createDeleteAction(account, [track.id])];
+	const fileActions = [
+		createSaveTrackAction(account, track.id),
+		createDeleteAction(account, [track.id]),
+	];
 	return (
 		<EditForm
 			title={t("editing.editSongs", { count: 1 })}

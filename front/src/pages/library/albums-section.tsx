@@ -32,19 +32,14 @@ export function AlbumsSection() {
 	useSectionBackdrop(albums.getAlbum(ids[0] ?? "")?.trackIds[0]);
 
 	const header = (
-		<>
-			<SectionHeader
-				summary={t("common.albumCount", { count: ids.length })}
-				sortButton={
-					<SortButton
-						sorts={SORTS}
-						order={order}
-						onChange={setOrder}
-					/>
-				}
-			/>
+		<SectionHeader
+			summary={t("common.albumCount", { count: ids.length })}
+			sortButton={
+				<SortButton sorts={SORTS} order={order} onChange={setOrder} />
+			}
+		>
 			<RepairLink />
-		</>
+		</SectionHeader>
 	);
 	return (
 		<>

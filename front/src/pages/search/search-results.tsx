@@ -1,5 +1,5 @@
 import { useStore } from "jotai";
-import { Fragment, use, useCallback, useState } from "react";
+import { Fragment, memo, use, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { runCommand } from "~/actions/action";
@@ -21,7 +21,11 @@ import { useSearchResults } from "./use-search-results";
 const PREVIEW_COUNT = 2;
 
 /** The best artists, albums and playlists, above every matching song. Show all lists one of those groups alone. */
-export function SearchResults({ query }: { query: string }) {
+export const SearchResults = memo(function SearchResults({
+	query,
+}: {
+	query: string;
+}) {
 	const { t } = useTranslation();
 	const { gutter } = useLayout();
 	const store = useStore();
@@ -108,4 +112,4 @@ export function SearchResults({ query }: { query: string }) {
 			empty={groups.length === 0 ? <NoResults /> : null}
 		/>
 	);
-}
+});

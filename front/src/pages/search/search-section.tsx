@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useAtom } from "jotai";
-import { use, useEffect } from "react";
+import { use, useDeferredValue, useEffect } from "react";
 import { SearchHistory } from "./search-history";
 import { SearchQueryContext } from "./search-query";
 import { SearchResults } from "./search-results";
@@ -11,8 +11,10 @@ export function SearchSection() {
 	useEffect(() => {
 		if (urlQuery) setQuery(String(urlQuery));
 	}, [urlQuery, setQuery]);
-	return query.trim() ? (
-		<SearchResults query={query} />
+	// Typing interrupts the rendering of results that are already outdated.
+	const deferredQuery = useDeferredValue(query.trim());
+	return deferredQuery ? (
+		<SearchResults query={deferredQuery} />
 	) : (
 		<SearchHistory onSelect={setQuery} />
 	);

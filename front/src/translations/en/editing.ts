@@ -74,8 +74,7 @@ export const editing = {
 	},
 	repair: {
 		title: "Album repair",
-		open_one: "{{count, number}} album to repair",
-		open_other: "{{count, number}} albums to repair",
+		open: "{{count, number}} to repair",
 		introduction:
 			"These songs look like they belong together. Nothing changes until you choose Fix.",
 		kinds: {

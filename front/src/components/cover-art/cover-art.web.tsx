@@ -1,0 +1,53 @@
+// In browsers, expo-image and expo-linear-gradient measure themselves after each mount, which costs frames in long lists.
+import { FONT_FAMILY } from "~/platform/fonts";
+import { TYPE_SCALE } from "~/theme/tokens";
+import { CachedImage } from "./cached-image";
+import type { CoverImageProps, CoverInitialsProps } from "./cover-art-props";
+
+export function CoverImage(props: CoverImageProps) {
+	const { frame, uri, backgroundColor, onError } = props;
+	if (props.blurhash) return <CachedImage {...props} />;
+	return (
+		<img
+			key={uri}
+			alt=""
+			src={uri}
+			draggable={false}
+			onError={onError}
+			style={{
+				...frame,
+				backgroundColor,
+				flexShrink: 0,
+				objectFit: "cover",
+				pointerEvents: "none",
+			}}
+		/>
+	);
+}
+
+export function CoverInitials({
+	frame,
+	initials,
+	colors,
+	variant,
+}: CoverInitialsProps) {
+	const { fontSize, fontWeight } = TYPE_SCALE[variant];
+	return (
+		<div
+			aria-hidden
+			style={{
+				...frame,
+				flexShrink: 0,
+				display: "grid",
+				placeItems: "center",
+				background: `linear-gradient(135deg, ${colors.join(", ")})`,
+				color: "#ffffff",
+				fontFamily: FONT_FAMILY,
+				fontSize,
+				fontWeight,
+			}}
+		>
+			{initials}
+		</div>
+	);
+}
