@@ -1,4 +1,16 @@
 // Expo compiles only this file, so the TypeScript that it imports needs a loader.
 import "tsx/cjs";
+import releaseConfig from "@cratewell/front/app.config";
+import type { ExpoConfig } from "expo/config";
 
-export { default } from "@cratewell/front/app.config";
+const { android, ios, name } = releaseConfig;
+
+/** Has its own ids, so that it installs beside the release build. */
+const config: ExpoConfig = {
+	...releaseConfig,
+	name: `${name} Dev`,
+	ios: { ...ios, bundleIdentifier: `${ios?.bundleIdentifier}.dev` },
+	android: { ...android, package: `${android?.package}.dev` },
+};
+
+export default config;

@@ -1,5 +1,6 @@
-import { Stack } from "expo-router";
+import { SplashScreen, Stack } from "expo-router";
 import { useAtomValue } from "jotai";
+import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useClient } from "~/hooks/use-client";
 import { KeyboardProvider } from "~/primitives/keyboard";
@@ -7,6 +8,7 @@ import { AppearanceProvider } from "~/theme/appearance";
 
 export function RootLayout() {
 	const isSignedIn = useAtomValue(useClient().session.accountAtom) !== null;
+	useEffect(() => SplashScreen.hide(), []);
 	return (
 		<GestureHandlerRootView>
 			<KeyboardProvider>
