@@ -3,7 +3,7 @@ import "./theme/configure-styles";
 import type { BillingServiceFactory } from "@cratewell/state/billing/billing-service";
 import { type Client, startClient } from "@cratewell/state/client";
 import { registerRootComponent } from "expo";
-import { ExpoRoot } from "expo-router";
+import { ExpoRoot, SplashScreen } from "expo-router";
 import { getDefaultStore } from "jotai";
 import { use } from "react";
 import { startCrashReporting } from "./diagnostics/crash-reporting";
@@ -11,6 +11,7 @@ import { ErrorScreen } from "./diagnostics/error-screen";
 import { reportError } from "./diagnostics/report-error";
 import { ClientContext } from "./hooks/use-client";
 import { createAudioOutput } from "./platform/audio/audio-output";
+import { connectCar } from "./platform/car/connect-car";
 import { createPlatform } from "./platform/create-platform";
 import { downloadStorage } from "./platform/downloads/download-storage";
 import { uploadPlatform } from "./platform/uploads/upload-platform";
@@ -38,6 +39,8 @@ export function startApp({
 	serverUrl,
 	createBillingService,
 }: AppServices): Promise<Client> {
+	// The root layout hides it, once the first screen is there.
+	SplashScreen.preventAutoHideAsync().catch(reportError);
 	configureTranslations();
 	const clientPromise = startClient({
 		store: getDefaultStore(),
@@ -59,6 +62,7 @@ export function startApp({
 			return null;
 		},
 	);
+	connectCar(settledClientPromise);
 	registerRootComponent(() => <App clientPromise={settledClientPromise} />);
 	return clientPromise;
 }

@@ -25,7 +25,7 @@ function createProject(platform) {
 		testMatch: ["**/*.spec.ts"],
 		transform: {
 			"\\.[jt]sx?$": [
-				"babel-jest",
+				join(__dirname, "support/shared-transformer.cjs"),
 				{
 					configFile: join(repositoryRoot, "front/babel.config.js"),
 					plugins: [join(__dirname, "support/require-context.cjs")],
@@ -47,5 +47,7 @@ function createProject(platform) {
 
 module.exports = {
 	projects: [createProject("ios"), createProject("android")],
+	// The platforms share compiled files only within one process.
+	maxWorkers: 1,
 	testTimeout: 180_000,
 };

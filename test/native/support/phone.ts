@@ -5,6 +5,7 @@ import { createElement } from "react";
 import { AppRegistry, Dimensions } from "react-native";
 import { startApp } from "~/start-app";
 import { startMemoryServerProcess } from "../../memory-server/memory-server-process";
+import { carPlay } from "../fakes/carplay";
 import { fileSystem } from "../fakes/file-system";
 import { transfers } from "../fakes/file-transfers";
 import { mmkv } from "../fakes/mmkv";
@@ -36,13 +37,11 @@ async function launchApp(serverUrl: string) {
 	processController = new AbortController();
 	const { signal } = processController;
 	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
-	const startClientSpy = jest
-		.spyOn(clientModule, "startClient")
-		.mockImplementation((options) => startClient({ ...options, signal }));
-	startApp({ serverUrl });
+	jest.spyOn(clientModule, "startClient").mockImplementation((options) =>
+		startClient({ ...options, signal }),
+	);
+	const client = await startApp({ serverUrl });
 	const Root = registerComponent.mock.lastCall[1]();
-	const client: clientModule.Client =
-		await startClientSpy.mock.results.at(-1).value;
 	const { store } = client.device;
 	return {
 		client,
@@ -57,6 +56,7 @@ async function launchApp(serverUrl: string) {
 export const phone = {
 	server: undefined as Awaited<ReturnType<typeof startMemoryServerProcess>>,
 	email: "",
+	killApp,
 	launchApp: () => launchApp(phone.server.url),
 
 	/** Seeds `tracks`, launches the app and signs in without a screen. */
@@ -100,6 +100,7 @@ export function registerPhoneHooks() {
 		setWindowSize(390, 844);
 		for (const fake of [fileSystem, transfers, mmkv, network, secureStore])
 			fake.reset();
+		carPlay.disconnect();
 		consoleError.mockClear();
 		await phone.server.resetSwitches();
 	});

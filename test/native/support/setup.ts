@@ -4,7 +4,8 @@ import "react-native-unistyles/mocks";
 import { setMaxListeners } from "node:events";
 import { TextDecoder } from "node:util";
 import { configure } from "@testing-library/react-native";
-import { NativeModules } from "react-native";
+import { AppRegistry, NativeModules, Platform } from "react-native";
+import { carPlayModule } from "../fakes/carplay";
 import "../fakes/file-transfers";
 import { trackPlayerModule } from "../fakes/track-player";
 
@@ -53,6 +54,9 @@ jest.mock("react-native-blob-util", () => ({
 jest.mock("react-native-mmkv", () => require("../fakes/mmkv").mmkvModule);
 
 NativeModules.TrackPlayer = trackPlayerModule;
+if (Platform.OS === "ios") NativeModules.RNCarPlay = carPlayModule;
+// It warns when a second launch registers the playback service again.
+jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation();
 
 configure({ asyncUtilTimeout: 20_000 });
 // Node warns about an AbortSignal with many listeners; Hermes has no such limit.
