@@ -35,9 +35,11 @@ export function DockedPlayer() {
 	);
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
 	card: {
+		borderWidth: 1,
+		borderColor: theme.colors.divider,
 		borderRadius: RADII.card,
 		boxShadow: "0 2px 14px rgba(0, 0, 0, 0.18)",
 	},
-});
+}));

@@ -37,10 +37,7 @@ export function PlaybackBanner({ track }: { track: Track }) {
 			})}
 			action={{
 				label: t("player.resume.action"),
-				onPress() {
-					player.seekTo(resumePositionMs);
-					player.play();
-				},
+				onPress: () => player.playFrom(resumePositionMs),
 			}}
 		/>
 	);

@@ -30,7 +30,9 @@ export function PlayerBar({ track }: { track: Track }) {
 						coverSize={52}
 						onPress={() => router.navigate(NOW_PLAYING_PATH)}
 					/>
-					<FavoriteButton track={track} iconSize={20} />
+					{isSingleRow && (
+						<FavoriteButton track={track} iconSize={20} />
+					)}
 				</View>
 				<TransportControls size="small" />
 				{isSingleRow && scrubber}

@@ -96,7 +96,7 @@ const styles = StyleSheet.create((theme) => ({
 	activeMode: { backgroundColor: theme.colors.fill },
 	dot: {
 		position: "absolute",
-		bottom: 4,
+		bottom: 3,
 		alignSelf: "center",
 		width: 4,
 		height: 4,

@@ -26,7 +26,7 @@ export function LyricsPanel() {
 			panel="lyrics"
 			renderDetail={(track, { lyrics, lyricTimings }) =>
 				lyrics ? (
-					<View style={styles.fadedEdges}>
+					<View style={styles.fadedTop}>
 						{lyricTimings ? (
 							<TimedLyrics
 								lyrics={lyrics}
@@ -57,11 +57,10 @@ export function LyricsPanel() {
 }
 
 const styles = StyleSheet.create({
-	fadedEdges: {
+	fadedTop: {
 		flex: 1,
 		_web: {
-			maskImage:
-				"linear-gradient(transparent, black 24px, black calc(100% - 32px), transparent)",
+			maskImage: "linear-gradient(transparent, black 24px)",
 		},
 	},
 	plainText: { lineHeight: 34 },

@@ -42,10 +42,7 @@ export function WideControls({ track }: { track: Track }) {
 			<View style={styles.stripRow}>
 				<View style={styles.leading}>
 					<View style={styles.wideHeading}>
-						<TrackHeading
-							track={track}
-							variant={isShort ? "compact" : "large"}
-						/>
+						<TrackHeading track={track} />
 					</View>
 				</View>
 				<View style={styles.wideTransport}>
@@ -62,33 +59,22 @@ export function WideControls({ track }: { track: Track }) {
 
 interface StackedControlsProps {
 	track: Track;
-	/** Shrinks the controls, and shows the cover that the panel displaced. */
-	isPanelOpen: boolean;
+
 	hasHeading: boolean;
 }
 
-export function StackedControls({
-	track,
-	isPanelOpen,
-	hasHeading,
-}: StackedControlsProps) {
+export function StackedControls({ track, hasHeading }: StackedControlsProps) {
 	const { arrangement, isShort } = usePlayerLayout();
-	const isCompact = isShort || isPanelOpen;
-	const artworkHeading = isShort ? "compact" : "large";
+
 	const column = (
-		<View style={styles.column(isCompact)}>
+		<View style={styles.column(isShort)}>
 			<PlaybackBanner track={track} />
 			<View>
-				{hasHeading && (
-					<TrackHeading
-						track={track}
-						variant={isPanelOpen ? "withCover" : artworkHeading}
-					/>
-				)}
+				{hasHeading && <TrackHeading track={track} />}
 				<CaptionedScrubber track={track} />
 			</View>
 			<View style={styles.stackedTransport}>
-				<TransportControls size={isCompact ? "medium" : "large"} />
+				<TransportControls size={isShort ? "medium" : "large"} />
 			</View>
 			<PanelButtons track={track} />
 		</View>
@@ -110,7 +96,7 @@ const CENTERED_CONTENT = { flexGrow: 1, justifyContent: "center" } as const;
 
 const styles = StyleSheet.create({
 	strip: (isShort: boolean) => ({
-		gap: 4,
+		gap: isShort ? 6 : 12,
 		paddingHorizontal: 24,
 		paddingBottom: isShort ? 12 : 28,
 	}),
@@ -121,11 +107,11 @@ const styles = StyleSheet.create({
 	wideTransport: { width: { xs: 280, xl: 328 } },
 	trailing: { flex: 1, flexDirection: "row", justifyContent: "flex-end" },
 	scroller: { flex: 1 },
-	column: (isCompact: boolean) => ({
-		gap: isCompact ? 8 : 20,
+	column: (isShort: boolean) => ({
+		gap: isShort ? 8 : 24,
 		paddingHorizontal: 24,
 		paddingTop: 8,
-		paddingBottom: 12,
+		paddingBottom: isShort ? 8 : 16,
 	}),
 	// Lines the outer glyphs up with the ends of the scrubber.
 	stackedTransport: { marginHorizontal: -12 },

@@ -13,6 +13,7 @@ import { useAccount } from "~/hooks/use-client";
 import { useCoverColors } from "~/hooks/use-cover-colors";
 import { EmptyState } from "~/primitives/empty-state";
 import { OverlayHost } from "~/primitives/overlay/overlay-host";
+import { formatFacts } from "~/translations/format";
 import { ArtworkStage, MAX_ARTWORK_SIZE } from "./artwork-stage";
 import { StackedControls, WideControls } from "./player-controls";
 import { TopBar } from "./top-bar";
@@ -20,10 +21,11 @@ import { useMinimize } from "./use-minimize";
 import { type Arrangement, usePlayerLayout } from "./use-player-layout";
 
 const MARGIN = 24;
+const COLUMN_WIDTH = MAX_ARTWORK_SIZE + 2 * MARGIN;
 const MAX_WIDTHS = {
-	portrait: MAX_ARTWORK_SIZE + 2 * MARGIN,
+	portrait: COLUMN_WIDTH,
 	landscape: 960,
-	wide: 1_280,
+	wide: 2 * COLUMN_WIDTH,
 };
 
 /** Keeps its value while another screen, such as the track editor, covers the player. */
@@ -48,9 +50,8 @@ export function PlayerLayout() {
 	const { minimizePlayer, createSwipe, slideStyle } = useMinimize();
 	const isPanelOpen = panel !== undefined;
 	const isWide = arrangement === "wide";
-	// A small phone has no room for the track's heading under a panel.
-	const isTitleInTopBar =
-		isPanelOpen && isShort && arrangement === "portrait";
+	// In portrait, a panel also takes the place of the track's heading.
+	const isTitleInTopBar = isPanelOpen && arrangement === "portrait";
 
 	return (
 		<Animated.View
@@ -67,7 +68,9 @@ export function PlayerLayout() {
 						<TopBar
 							track={track}
 							subtitle={
-								isTitleInTopBar ? track?.title : track?.album
+								isTitleInTopBar
+									? formatFacts(track?.title, track?.artist)
+									: track?.album
 							}
 							onMinimize={minimizePlayer}
 						/>
@@ -114,7 +117,6 @@ export function PlayerLayout() {
 					{track && !isWide && (
 						<StackedControls
 							track={track}
-							isPanelOpen={isPanelOpen}
 							hasHeading={!isTitleInTopBar}
 						/>
 					)}
@@ -139,7 +141,7 @@ const styles = StyleSheet.create({
 		maxWidth: MAX_WIDTHS[arrangement],
 		paddingBottom,
 	}),
-	stage: { flex: 1, flexDirection: "row", gap: MARGIN },
+	stage: { flex: 1, flexDirection: "row" },
 	artwork: (isShort: boolean) => ({
 		flex: 1,
 		paddingHorizontal: MARGIN,
@@ -150,7 +152,8 @@ const styles = StyleSheet.create({
 		flex: 1,
 		alignSelf: "center",
 		height: "100%",
-		maxHeight: isWide ? MAX_ARTWORK_SIZE + 2 * MARGIN : undefined,
+		maxHeight: isWide ? COLUMN_WIDTH : undefined,
+		_web: { maskImage: "linear-gradient(to top, transparent, black 28px)" },
 	}),
 	hidden: { display: "none" },
 });

@@ -7,11 +7,14 @@ import type { Action } from "~/actions/action";
 import { createMoveActions } from "~/actions/reorder";
 import { openTrackMenu } from "~/actions/track-menu";
 import { TrackRow } from "~/components/items/track-row";
+import { TWO_LINE_ROW_LAYOUT } from "~/components/items/track-row-layout";
 import { ROW_PADDING } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
 import { Chip } from "~/primitives/chip";
 import { ReorderableList } from "~/primitives/reorderable-list";
 import { PANEL_GUTTER, PanelHeader } from "./panel-header";
+
+const ROW_LAYOUT = { ...TWO_LINE_ROW_LAYOUT, height: 64, coverSize: 48 };
 
 const getEntryKey = ({ id }: QueueEntry) => `entry-${id}`;
 
@@ -74,6 +77,7 @@ export function QueuePanel() {
 					library.getTrack(trackId)?.title ?? ""
 				}
 				initialIndex={currentIndex}
+				paddingBottom={PANEL_GUTTER}
 				paddingHorizontal={PANEL_GUTTER - ROW_PADDING}
 				onMove={({ id }, toIndex) => player.moveEntry(id, toIndex)}
 				onRemove={({ id }) => player.removeEntry(id)}
@@ -81,6 +85,8 @@ export function QueuePanel() {
 					<TrackRow
 						trackId={entry.trackId}
 						index={index}
+						layout={ROW_LAYOUT}
+						isCurrent={index === currentIndex}
 						onPress={() => player.jumpToEntry(entry.id)}
 						onOpenMenu={(_, event) =>
 							openEntryMenu(entry, index, event)

@@ -24,7 +24,9 @@ export function saveResumePositions(state: PlayerState): void {
 			.editTracks([track.id], { resumePositionMs })
 			.catch(state.context.reportError);
 	}
-	state.onEvents(["paused"], savePosition);
+	state.onEvents(["paused", "seeked"], () => {
+		if (!state.isPlaying) savePosition();
+	});
 	// A paused position is already saved, and another device may have moved on from it.
 	state.onEvents(["trackLeaving"], () => {
 		if (state.isPlaying) savePosition();

@@ -1,4 +1,5 @@
 import type { PlaybackState } from "@cratewell/models/playback";
+import { groupBy } from "../group-by";
 import { createEntries, type Queue, type QueueEntry } from "./queue";
 
 /** The large part of a serialized queue, which is written only when it has changed. */
@@ -39,12 +40,7 @@ function arrangeEntries(
 	entries: readonly QueueEntry[],
 	trackIds: readonly string[],
 ): QueueEntry[] {
-	const entriesByTrackId = new Map<string, QueueEntry[]>();
-	for (const entry of entries) {
-		const duplicates = entriesByTrackId.get(entry.trackId);
-		if (duplicates) duplicates.push(entry);
-		else entriesByTrackId.set(entry.trackId, [entry]);
-	}
+	const entriesByTrackId = groupBy(entries, ({ trackId }) => trackId);
 	const listedEntries = trackIds.flatMap(
 		(trackId) => entriesByTrackId.get(trackId)?.shift() ?? [],
 	);
