@@ -3,6 +3,7 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import DraggableFlatList, {
 	type DraggableFlatListProps,
 } from "react-native-draggable-flatlist";
+import { useDelayedFlag } from "~/hooks/use-delayed-flag";
 import { playHapticTick } from "~/platform/haptics";
 import { SIZES, TYPE_SCALE } from "~/theme/tokens";
 import { ReorderableRow } from "./reorderable-row";
@@ -33,6 +34,9 @@ type DragValues = Parameters<
 
 const ROW_TEXT_HEIGHT = TYPE_SCALE.item.lineHeight + TYPE_SCALE.body.lineHeight;
 const AUTOSCROLL_EDGE = 32;
+const AUTOSCROLL_SPEED = 100;
+/** In a scrolled list, the library takes a row that was just picked up to be at the edge. */
+const AUTOSCROLL_DELAY_MS = 300;
 /** Keeps the list's pan gesture from taking scrolls and swipes while no row is held. */
 const IDLE_ACTIVATION_DISTANCE = 10_000;
 const DROP_ANIMATION = {
@@ -65,6 +69,7 @@ export function ReorderableList<Item>({
 	const { fontScale } = useWindowDimensions();
 	const [headerHeight, setHeaderHeight] = useState(0);
 	const [isDragging, setIsDragging] = useState(false);
+	const canAutoscroll = useDelayedFlag(isDragging, AUTOSCROLL_DELAY_MS);
 	const dragValuesRef = useRef<DragValues>(null);
 	const rowHeight =
 		SIZES.row +
@@ -117,6 +122,7 @@ export function ReorderableList<Item>({
 			onScrollOffsetChange={onScroll}
 			activationDistance={isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
 			autoscrollThreshold={AUTOSCROLL_EDGE + paddingBottom}
+			autoscrollSpeed={canAutoscroll ? AUTOSCROLL_SPEED : 0}
 			animationConfig={DROP_ANIMATION}
 			initialScrollIndex={initialIndex}
 			windowSize={3}

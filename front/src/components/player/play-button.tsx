@@ -1,9 +1,10 @@
 import { useAtomValue } from "jotai";
-import { useEffect, useState } from "react";
+
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
+import { useDelayedFlag } from "~/hooks/use-delayed-flag";
 import { Icon } from "~/primitives/icon";
 import { Touchable } from "~/primitives/touchable";
 import { useColors } from "~/theme/appearance";
@@ -12,28 +13,17 @@ import { RADII, SIZES } from "~/theme/tokens";
 /** Most tracks start sooner than this, and a spinner would only flash. */
 const SPINNER_DELAY_MS = 600;
 
-function useIsStalled(): boolean {
-	const status = useAtomValue(useAccount().player.statusAtom);
-	const isLoading = status === "buffering" || status === "waitingForNetwork";
-	const [isStalled, setIsStalled] = useState(false);
-	useEffect(() => {
-		if (!isLoading) return;
-		const timeout = setTimeout(() => setIsStalled(true), SPINNER_DELAY_MS);
-		return () => {
-			clearTimeout(timeout);
-			setIsStalled(false);
-		};
-	}, [isLoading]);
-	return isStalled;
-}
-
 /** A filled disc of `discSize`, or a plain icon without it. */
 export function PlayButton({ discSize }: { discSize?: number }) {
 	const { t } = useTranslation();
 	const { player } = useAccount();
 	const colors = useColors();
-	const command = useAtomValue(player.isPlayingAtom) ? "pause" : "play";
-	const isStalled = useIsStalled();
+	const status = useAtomValue(player.statusAtom);
+	const command = status === "paused" ? "play" : "pause";
+	const isStalled = useDelayedFlag(
+		status === "buffering" || status === "waitingForNetwork",
+		SPINNER_DELAY_MS,
+	);
 	const color = discSize ? "onButton" : "text";
 	return (
 		<Touchable
