@@ -11,6 +11,7 @@ export const deletedTrackSchema = trackSchema
 		title: true,
 		artist: true,
 		album: true,
+		albumKey: true,
 		artworkKey: true,
 		durationMs: true,
 		sizeBytes: true,

@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from "node:crypto";
+import { ACTIVITY_RESOLUTION_MINUTES } from "@cratewell/models/device";
 import { Injectable } from "@nestjs/common";
 import { eq, type SQL, sql } from "drizzle-orm";
 import { Database } from "../database/database";
@@ -27,8 +28,7 @@ export class SessionService {
 				userId: sessions.userId,
 				deviceId: sessions.deviceId,
 				deviceName: sessions.deviceName,
-				// Limits the writes of `lastActiveAt` to one per session in this interval.
-				isActivityStale: sql<boolean>`${sessions.lastActiveAt} < now() - interval '10 minutes'`,
+				isActivityStale: sql<boolean>`${sessions.lastActiveAt} < now() - make_interval(mins => ${ACTIVITY_RESOLUTION_MINUTES})`,
 			})
 			.from(sessions)
 			.where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))

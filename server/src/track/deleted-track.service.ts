@@ -41,6 +41,7 @@ export class DeletedTrackService implements OnModuleInit {
 				title: tracks.title,
 				artist: tracks.artist,
 				album: tracks.album,
+				albumKey: tracks.albumKey,
 				artworkKey: tracks.artworkKey,
 				durationMs: tracks.durationMs,
 				sizeBytes: tracks.sizeBytes,

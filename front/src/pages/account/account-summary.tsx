@@ -32,7 +32,11 @@ export function AccountSummary() {
 					shape="circle"
 				/>
 				<View style={styles.names}>
-					<Text variant="item" selectable>
+					<Text
+						variant="item"
+						numberOfLines={1}
+						ellipsizeMode="middle"
+					>
 						{email}
 					</Text>
 					<Text color="secondary">

@@ -1,6 +1,13 @@
-import type { Device } from "@cratewell/models/device";
+import {
+	ACTIVITY_RESOLUTION_MINUTES,
+	type Device,
+} from "@cratewell/models/device";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { formatDistanceToNow } from "date-fns/formatDistanceToNow";
+import { t } from "i18next";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { runCommand } from "~/actions/action";
 import { SettingRow, SettingsSection } from "~/components/settings";
 import { useAccount, useUser } from "~/hooks/use-client";
@@ -12,6 +19,17 @@ import { formatDate } from "~/translations/format";
 import { AccountSubpage } from "./account-subpage";
 import { useScreenQuery } from "./queries";
 import { QueryFallback } from "./query-fallback";
+
+function formatActivity({ lastActiveAt }: Device): string {
+	if (
+		differenceInMinutes(Date.now(), lastActiveAt) <=
+		ACTIVITY_RESOLUTION_MINUTES
+	)
+		return t("account.devices.justActive");
+	return t("account.devices.lastActive", {
+		distance: formatDistanceToNow(lastActiveAt),
+	});
+}
 
 interface DeviceListProps {
 	devices: Device[];
@@ -43,17 +61,17 @@ function DeviceList({ devices, onSignOut }: DeviceListProps) {
 						key={device.id}
 						icon="devices"
 						label={device.name}
-						description={t("account.devices.lastActive", {
-							distance: formatDistanceToNow(device.lastActiveAt),
-						})}
+						description={formatActivity(device)}
 					>
-						<Chip
-							label={t("account.signOut.label")}
-							aria-label={t("account.devices.signOut", {
-								name: device.name,
-							})}
-							onPress={() => onSignOut(device)}
-						/>
+						<View style={styles.action}>
+							<Chip
+								label={t("account.signOut.label")}
+								aria-label={t("account.devices.signOut", {
+									name: device.name,
+								})}
+								onPress={() => onSignOut(device)}
+							/>
+						</View>
 					</SettingRow>
 				))}
 				{otherDevices.length === 0 && (
@@ -101,3 +119,8 @@ export function DevicesPage() {
 		</AccountSubpage>
 	);
 }
+
+const styles = StyleSheet.create({
+	// Lines up with the label when the row wraps.
+	action: { paddingLeft: 38 },
+});

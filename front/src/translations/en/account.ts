@@ -25,12 +25,11 @@ export const account = {
 	},
 	overage: {
 		title: "{{size}} over your plan",
-		message: "Uploads are paused. Your music still plays.",
+		message: "Music plays, uploads wait.",
 	},
 	plans: {
 		title: "Plans",
 		names: { free: "Free", plus: "Plus", pro: "Pro" },
-		headline: "Room for your whole collection",
 		pitch: "Every plan has every feature. Only the storage differs.",
 		period: "Billing period",
 		periods: { month: "Monthly", year: "Yearly" },
@@ -63,6 +62,7 @@ export const account = {
 		current: "This device",
 		others: "Other devices",
 		signedIn: "Signed in {{date}}",
+		justActive: "Active just now",
 		lastActive: "Active {{distance}} ago",
 		none: "No other devices",
 		noneMessage:

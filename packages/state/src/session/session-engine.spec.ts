@@ -49,6 +49,17 @@ describe("SessionEngine", () => {
 		expect(app.getAccount()).toBeNull();
 	});
 
+	it("erases a deleted account whose long poll got its 401 first", async () => {
+		const { device, app, context } = await startSignedInApp();
+		const { cursor } = await context.api.library.getChanges({});
+		const longPoll = context.api.library.getChanges({
+			since: cursor,
+			wait: 25,
+		});
+		await Promise.allSettled([longPoll, app.session.deleteAccount()]);
+		expect(device.listStoredKeys().join()).not.toContain(context.userId);
+	});
+
 	it("keeps an expired account's data for its next sign-in", async () => {
 		const { app, email, context } = await startSignedInApp();
 		await expireSession(context);

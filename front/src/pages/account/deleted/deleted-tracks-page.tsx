@@ -46,8 +46,7 @@ export function DeletedTracksPage() {
 
 	function openTrackMenu(track: DeletedTrack, event: GestureResponderEvent) {
 		const albumTracks = tracks.filter(
-			({ album, artworkKey }) =>
-				album === track.album && artworkKey === track.artworkKey,
+			({ albumKey }) => albumKey === track.albumKey,
 		);
 		openMenu(
 			{

@@ -1,6 +1,7 @@
 import { hasErrorCode } from "@cratewell/api/api-error";
 import type { DeletedTrack } from "@cratewell/models/deleted-track";
 import {
+	fetchDeletedTracks,
 	purgeDeletedTracks,
 	restoreDeletedTracks,
 } from "@cratewell/state/library/deleted-tracks";
@@ -34,10 +35,9 @@ function formatRestoreResult(
 }
 
 export function useDeletedTracks() {
-	const { api } = useAccount();
-	const query = useScreenQuery(
-		["deletedTracks"],
-		api.library.getDeletedTracks,
+	const { api, library } = useAccount();
+	const query = useScreenQuery(["deletedTracks"], () =>
+		fetchDeletedTracks(api, library.albums),
 	);
 
 	const restoration = useCommand(async (tracks: DeletedTrack[]) => {

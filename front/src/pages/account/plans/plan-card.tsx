@@ -33,7 +33,7 @@ export function PlanCard({
 	const quotaBytes = PLAN_QUOTA_BYTES[plan];
 	return (
 		<View style={styles.card(isCurrent)}>
-			<View>
+			<View style={styles.description}>
 				<View style={styles.line}>
 					<Text role="heading" aria-level={2} variant="item">
 						{t(`account.plans.names.${plan}`)}
@@ -64,7 +64,7 @@ export function PlanCard({
 						</View>
 					)}
 				</View>
-				<Text color="secondary" style={styles.capacity}>
+				<Text color="secondary">
 					{t("account.plans.capacity", {
 						songCount: Math.floor(quotaBytes / TYPICAL_SONG_BYTES),
 						albumCount: Math.floor(
@@ -112,5 +112,5 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	// Makes the price as tall as the quota beside it.
 	period: { marginTop: -3 },
-	capacity: { marginTop: 4 },
+	description: { gap: 4 },
 }));

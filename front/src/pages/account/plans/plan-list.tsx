@@ -42,11 +42,13 @@ export function PlanList({ products }: { products: StoreProduct[] }) {
 		if (!isUpgrade && !isPeriodChange) return undefined;
 		const isBusy = purchase.isPending && purchase.variables === id;
 		return {
-			label: isUpgrade
-				? t("account.plans.buy", {
-						plan: t(`account.plans.names.${tier}`),
-					})
-				: t(`account.plans.switchTo.${period}`),
+			// An operator's grant has no period to switch from.
+			label:
+				isUpgrade || !subscription?.period
+					? t("account.plans.buy", {
+							plan: t(`account.plans.names.${tier}`),
+						})
+					: t(`account.plans.switchTo.${period}`),
 			variant: tier === suggestedPlan ? "filled" : "outlined",
 			isBusy,
 			disabled: !isOnline || (purchase.isPending && !isBusy),

@@ -29,10 +29,7 @@ export function PlansPage() {
 	} = useScreenQuery(["products"], async () => billing?.getProducts() ?? []);
 	return (
 		<AccountSubpage title={t("account.plans.title")}>
-			<View style={styles.introduction}>
-				<Text variant="title">{t("account.plans.headline")}</Text>
-				<Text color="secondary">{t("account.plans.pitch")}</Text>
-			</View>
+			<Text color="secondary">{t("account.plans.pitch")}</Text>
 			{!billing && (
 				<Banner
 					leading={<Icon name="info" />}
@@ -99,7 +96,6 @@ export function PlansPage() {
 }
 
 const styles = StyleSheet.create({
-	introduction: { gap: 4 },
 	periods: { flexDirection: "row", gap: 8, marginVertical: -6 },
 	restoreButton: { alignSelf: "flex-start", marginLeft: -12, marginTop: -8 },
 });
