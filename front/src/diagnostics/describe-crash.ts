@@ -14,8 +14,11 @@ export function describeCrash(
 	error: unknown,
 ): Pick<CrashReport, "errorName" | "frames"> {
 	if (!(error instanceof Error)) return { errorName: "NonError", frames: [] };
-	// V8 and Hermes start the stack with the message, whose lines could parse as frames.
-	const stack = (error.stack ?? "").replace(error.message, "");
+	const stack = (error.stack ?? "")
+		// V8 and Hermes start the stack with the message, whose lines could parse as frames.
+		.replace(error.message, "")
+		// The parser takes this part of a Hermes bytecode frame for the function's name.
+		.replaceAll("address at ", "");
 	return {
 		errorName: parseIdentifier(error.name) ?? "Error",
 		frames: parseStackTrace(stack)
