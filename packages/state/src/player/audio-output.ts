@@ -2,7 +2,7 @@ import type { AudioFormat } from "@cratewell/models/track";
 import type { Unsubscribe } from "../platform";
 
 /** What the lock screen, the control panel and the car show. */
-export interface SourceMetadata {
+interface SourceMetadata {
 	title: string;
 	artist: string;
 	album: string;

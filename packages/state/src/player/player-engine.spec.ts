@@ -127,10 +127,11 @@ describe("queue edits", () => {
 		expect(listQueue()).toEqual(["A", "C"]);
 	});
 
-	it("advances when the playing track is deleted", async () => {
+	it("advances at once when the playing track is deleted", async () => {
 		const { library, output } = await launchPlayingPlayer();
-		await library.editor.deleteTracks(["A"]);
+		const deletion = library.editor.deleteTracks(["A"]);
 		expect(output.audibleTitle).toBe("B");
+		await deletion;
 	});
 
 	it("unloads the output when every track is deleted", async () => {

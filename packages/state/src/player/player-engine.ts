@@ -94,6 +94,11 @@ export class PlayerEngine {
 				this.removeEntries(({ trackId }) => removedIds.has(trackId));
 			}),
 		);
+		// The library drops a track before it reports the deletion, and a resync reports none.
+		state.watchAtoms([state.trackAtom], () => {
+			if (!state.track)
+				this.removeEntries((entry) => !state.isInLibrary(entry));
+		});
 		const isRestoredAtom = atom(false);
 		this.isRestoredAtom = isRestoredAtom;
 		restoreQueue(state)

@@ -5,7 +5,7 @@ import type { PlayerState } from "./player-state";
 export const SLEEP_PRESET_MINUTES = [5, 15, 30, 45, 60];
 const FADE_DURATION_MS = 10_000;
 
-export type SleepSetting =
+type SleepSetting =
 	| { mode: "minutes"; minutes: number; endsAtMs: number }
 	| { mode: "endOfTrack" };
 
