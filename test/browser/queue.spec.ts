@@ -6,6 +6,7 @@ import {
 	dragBy,
 	expectAudible,
 	getAudibleOutput,
+	getBox,
 	getButton,
 	playInNowPlaying,
 	playTrack,
@@ -142,4 +143,24 @@ test("a drag works far down a long queue @desktop", async ({
 	await expect
 		.poll(async () => (await listQueue(page)).join())
 		.toContain("1501,1503,1504,1502,1505");
+});
+
+test("holding a row at the edge scrolls the queue @desktop", async ({
+	signedInPage: page,
+	server,
+	account,
+}) => {
+	await seedTracks(server, account.user.id, 30);
+	await addListedSongs(page, account, 1);
+	await playAndOpenQueue(page);
+	const { x } = await getBox(getButton(page, "Reorder Title 1"));
+
+	await page.mouse.down();
+	await page.mouse.move(x, 800, { steps: 15 });
+
+	await expect(getButton(page, "Reorder Title 30")).toBeInViewport();
+	await page.mouse.up();
+	await expect
+		.poll(async () => (await listQueue(page)).slice(-2))
+		.toContain(1);
 });

@@ -3,7 +3,7 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import DraggableFlatList, {
 	type DraggableFlatListProps,
 } from "react-native-draggable-flatlist";
-import { useDelayedFlag } from "~/hooks/use-delayed-flag";
+import { useSharedValue } from "react-native-reanimated";
 import { playHapticTick } from "~/platform/haptics";
 import { SIZES, TYPE_SCALE } from "~/theme/tokens";
 import { ReorderableRow } from "./reorderable-row";
@@ -34,9 +34,6 @@ type DragValues = Parameters<
 
 const ROW_TEXT_HEIGHT = TYPE_SCALE.item.lineHeight + TYPE_SCALE.body.lineHeight;
 const AUTOSCROLL_EDGE = 32;
-const AUTOSCROLL_SPEED = 100;
-/** In a scrolled list, the library takes a row that was just picked up to be at the edge. */
-const AUTOSCROLL_DELAY_MS = 300;
 /** Keeps the list's pan gesture from taking scrolls and swipes while no row is held. */
 const IDLE_ACTIVATION_DISTANCE = 10_000;
 const DROP_ANIMATION = {
@@ -69,11 +66,18 @@ export function ReorderableList<Item>({
 	const { fontScale } = useWindowDimensions();
 	const [headerHeight, setHeaderHeight] = useState(0);
 	const [isDragging, setIsDragging] = useState(false);
-	const canAutoscroll = useDelayedFlag(isDragging, AUTOSCROLL_DELAY_MS);
+	const scrollCorrection = useSharedValue(0);
 	const dragValuesRef = useRef<DragValues>(null);
 	const rowHeight =
 		SIZES.row +
 		Math.ceil(ROW_TEXT_HEIGHT * Math.max(0, Math.min(fontScale, 2) - 1));
+
+	function beginDrag() {
+		// For one frame the library adds all scrolling since the last drag to this one, which starts an autoscroll. This cancels it.
+		scrollCorrection.set(-(dragValuesRef.current?.scrollOffset.get() ?? 0));
+		playHapticTick();
+		setIsDragging(true);
+	}
 
 	function moveItem(fromIndex: number, toIndex: number) {
 		const item = items[fromIndex];
@@ -109,10 +113,7 @@ export function ReorderableList<Item>({
 			onAnimValInit={(values) => {
 				dragValuesRef.current = values;
 			}}
-			onDragBegin={() => {
-				playHapticTick();
-				setIsDragging(true);
-			}}
+			onDragBegin={beginDrag}
 			onDragEnd={({ from, to }) => {
 				setIsDragging(false);
 				// The library lets go of a row only when the order changes, and would keep scrolling for it.
@@ -122,7 +123,7 @@ export function ReorderableList<Item>({
 			onScrollOffsetChange={onScroll}
 			activationDistance={isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
 			autoscrollThreshold={AUTOSCROLL_EDGE + paddingBottom}
-			autoscrollSpeed={canAutoscroll ? AUTOSCROLL_SPEED : 0}
+			outerScrollOffset={scrollCorrection}
 			animationConfig={DROP_ANIMATION}
 			initialScrollIndex={initialIndex}
 			windowSize={3}

@@ -14,7 +14,7 @@ const CONTROL_SIZES = {
 	medium: { disc: 56, skipIcon: 28, modeIcon: 22 },
 	large: { disc: 72, skipIcon: 32, modeIcon: 24 },
 };
-export type ControlSize = keyof typeof CONTROL_SIZES;
+type ControlSize = keyof typeof CONTROL_SIZES;
 
 interface ModeButtonProps extends Omit<TouchableProps, "children"> {
 	icon: IconName;

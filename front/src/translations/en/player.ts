@@ -41,8 +41,7 @@ export const player = {
 	problem: {
 		unavailableOffline: "Not available offline",
 		title: "Can't play {{title}}",
-		unplayable:
-			"Its audio didn't load. The file may be damaged, or this device may not support it.",
+		unplayable: "The file may be damaged, or unsupported on this device.",
 		skip: "Skip",
 	},
 	continue: {
@@ -65,7 +64,7 @@ export const player = {
 	lyrics: {
 		title: "Lyrics",
 		empty: "No lyrics",
-		emptyMessage: "Type or paste them once, and every device has them.",
+		emptyMessage: "Add them once for all your devices.",
 		add: "Add lyrics",
 		unavailable: "Lyrics aren't on this device",
 	},
