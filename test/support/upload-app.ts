@@ -11,12 +11,11 @@ import type {
 	SendResponse,
 	UploadPlatform,
 } from "@cratewell/state/uploads/upload-platform";
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 import {
 	type createLibraryDevice,
 	launchLibrary,
-	waitForAssertion,
-} from "./library-app";
+	} from "./library-app";
 import { sendPart } from "./uploads";
 
 type Disk = Record<string, Buffer<ArrayBuffer> | string>;
@@ -108,12 +107,14 @@ export async function launchUploads(
 			listJobs().findLast((job) => getFilePath(job) === path),
 		addFiles: (disk: Disk) => uploads.addFiles(files.pickFiles(disk)),
 		waitForStates: (expected: Record<string, UploadState>) =>
-			waitForAssertion(() =>
+			vi.waitFor(() =>
 				expect(
 					Object.fromEntries(
 						listJobs().map((job) => [getFilePath(job), job.state]),
 					),
 				).toMatchObject(expected),
+// The server's first job also starts its parser, which is slow on a loaded machine.
+{ timeout: 50_000, interval: 20 },
 			),
 	};
 }

@@ -5,9 +5,10 @@ import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
 import { filePicker } from "~/platform/uploads/file-picker";
 import { Button } from "~/primitives/button";
-import { Icon } from "~/primitives/icon";
+
 import { Text } from "~/primitives/text";
 import { RADII, SIZES } from "~/theme/tokens";
+import { CrateIllustration } from "../sign-in/crate-illustration";
 import { addFiles } from "./add-files";
 
 interface PickerProps {
@@ -49,9 +50,7 @@ export function PickerCard({
 	const canDrop = useLayout().isWide && filePicker.listenForDrops;
 	return (
 		<View style={[styles.card, isTall && styles.tallCard]}>
-			<View style={styles.iconDisc}>
-				<Icon name="upload" size={28} />
-			</View>
+			<CrateIllustration width={isTall ? 264 : 120} />
 			<View style={styles.text}>
 				<Text
 					role="heading"
@@ -88,11 +87,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderColor: theme.colors.outline,
 	},
 	tallCard: { flexGrow: 1 },
-	iconDisc: {
-		padding: 18,
-		borderRadius: RADII.pill,
-		backgroundColor: theme.colors.fill,
-	},
+	
 	text: { gap: 6, alignSelf: "stretch" },
 	buttonColumn: { width: "100%", maxWidth: SIZES.form - 64 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
