@@ -3,7 +3,11 @@ import sharp from "sharp";
 import type { TestAccount } from "../support/accounts";
 import { getFixturePath, uploadTrack } from "../support/fixtures";
 import { expect, test } from "./support/fixtures";
-import { dropFiles, getUploadRow, writeMusicDirectory } from "./support/uploads";
+import {
+	dropFiles,
+	getUploadRow,
+	writeMusicDirectory,
+} from "./support/uploads";
 
 const SONG_PATH = getFixturePath("disc1-track1.mp3");
 
@@ -28,20 +32,29 @@ test("a cover, an .lrc file and a cue sheet beside a song become its artwork, ly
 			'    TITLE "Encore"',
 			"    INDEX 01 00:01:00",
 		].join("\r\n"),
-		"Live/cover.jpg": await sharp({ create: { width: 64, height: 64, channels: 3, background: "teal" } }).jpeg().toBuffer(),
+		"Live/cover.jpg": await sharp({
+			create: { width: 64, height: 64, channels: 3, background: "teal" },
+		})
+			.jpeg()
+			.toBuffer(),
 	});
 	await dropFiles(page, [directory]);
 
-	await expect(page.getByRole("checkbox")).toHaveText(["1 added", "3 extras added"]);
-	await expect.poll(() => fetchOnlyTrack(account)).toMatchObject({
-		artworkKey: expect.any(String),
-		lyrics: "First line",
-		lyricTimings: [500],
-		chapters: [
-			{ title: "Opening", startMs: 0 },
-			{ title: "Encore", startMs: 1_000 },
-		],
-	});
+	await expect(page.getByRole("checkbox")).toHaveText([
+		"1 added",
+		"3 extras added",
+	]);
+	await expect
+		.poll(() => fetchOnlyTrack(account))
+		.toMatchObject({
+			artworkKey: expect.any(String),
+			lyrics: "First line",
+			lyricTimings: [500],
+			chapters: [
+				{ title: "Opening", startMs: 0 },
+				{ title: "Encore", startMs: 1_000 },
+			],
+		});
 });
 
 test("an .m3u file becomes a playlist, with a report of the lines that matched nothing", async ({
@@ -49,28 +62,40 @@ test("an .m3u file becomes a playlist, with a report of the lines that matched n
 }) => {
 	const directory = await writeMusicDirectory({
 		"Album/01 Song.mp3": await readFile(SONG_PATH),
-		"Road trip.m3u": "D:\\MP3\\album\\01 song.mp3\r\nD:\\MP3\\Lost\\02.mp3\r\n",
+		"Road trip.m3u":
+			"D:\\MP3\\album\\01 song.mp3\r\nD:\\MP3\\Lost\\02.mp3\r\n",
 	});
 	await dropFiles(page, [directory]);
-	await getUploadRow(page, "Road trip.m3u").getByRole("button", { name: "1 line matched no song" }).click();
-	await expect(page.getByRole("dialog")).toContainText("D:\\MP3\\Lost\\02.mp3");
+	await getUploadRow(page, "Road trip.m3u")
+		.getByRole("button", { name: "1 line matched no song" })
+		.click();
+	await expect(page.getByRole("dialog")).toContainText(
+		"D:\\MP3\\Lost\\02.mp3",
+	);
 
 	await page.goto("/playlists");
-	await expect(page.getByRole("link", { name: "Road trip, 1 song" })).toBeVisible();
+	await expect(
+		page.getByRole("link", { name: "Road trip, 1 song" }),
+	).toBeVisible();
 });
 
 test("a playlist exports as M3U8", async ({ signedInPage: page, account }) => {
 	const track = await uploadTrack(account, SONG_PATH, "Music/Album");
 	const playlistId = crypto.randomUUID();
 	const editedAt = new Date().toISOString();
-	await account.api.library.savePlaylist(playlistId, { name: "AC/DC", editedAt });
+	await account.api.library.savePlaylist(playlistId, {
+		name: "AC/DC",
+		editedAt,
+	});
 	await account.api.library.editPlaylistEntries(playlistId, {
 		put: [{ id: crypto.randomUUID(), trackId: track.id, position: "a0" }],
 		remove: [],
 		editedAt,
 	});
 	await page.goto("/playlists");
-	await page.getByRole("link", { name: "AC/DC, 1 song" }).click({ button: "right" });
+	await page
+		.getByRole("link", { name: "AC/DC, 1 song" })
+		.click({ button: "right" });
 	const [download] = await Promise.all([
 		page.waitForEvent("download"),
 		page.getByRole("menuitem", { name: "Export as M3U8" }).click(),

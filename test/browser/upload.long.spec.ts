@@ -10,11 +10,21 @@ import { signUp } from "../support/accounts";
 import { getPeakMemoryMb } from "../support/process-memory";
 import { createServerEnvironment } from "../support/server-environment";
 import { startServerProcess } from "../support/server-process";
-import { createNoiseFile, createWavHeader, uploadContent } from "../support/uploads";
+import {
+	createNoiseFile,
+	createWavHeader,
+	uploadContent,
+} from "../support/uploads";
 import { expect, test } from "./support/fixtures";
 import { expectAudible, playTrack } from "./support/player";
 import { signInOnPage } from "./support/sign-in";
-import { chooseFiles, dropFiles, getUploadRow, openUploadPage, writeMusicDirectory } from "./support/uploads";
+import {
+	chooseFiles,
+	dropFiles,
+	getUploadRow,
+	openUploadPage,
+	writeMusicDirectory,
+} from "./support/uploads";
 
 const LONG_WAIT = { timeout: 800_000 };
 const CHUNK_BYTES = 8_000_000;
@@ -28,7 +38,9 @@ async function reportTabMemory(browser: Browser) {
 	const session = await browser.newBrowserCDPSession();
 	const { processInfo } = await session.send("SystemInfo.getProcessInfo");
 	const peaksMb = await Promise.all(
-		processInfo.filter(({ type }) => type === "renderer").map(({ id }) => getPeakMemoryMb(id)),
+		processInfo
+			.filter(({ type }) => type === "renderer")
+			.map(({ id }) => getPeakMemoryMb(id)),
 	);
 	reportFigure("Peak tab memory", `${Math.max(...peaksMb)} MB`);
 }
@@ -46,9 +58,15 @@ async function hashStream(chunks) {
 	return hash.digest("hex");
 }
 
-test("a 2 GB upload that is cut three times ends byte-identical @desktop", async ({ page, browser }) => {
+test("a 2 GB upload that is cut three times ends byte-identical @desktop", async ({
+	page,
+	browser,
+}) => {
 	const path = test.info().outputPath("set.wav");
-	await pipeline(generateNoise(LIMITS.audioFileBytes), createWriteStream(path));
+	await pipeline(
+		generateNoise(LIMITS.audioFileBytes),
+		createWriteStream(path),
+	);
 	const server = await createServerEnvironment();
 	const proxy = await startTcpProxy(server.url, 80);
 	const variables = { ...server.variables, PUBLIC_URL: proxy.url };
@@ -69,42 +87,78 @@ test("a 2 GB upload that is cut three times ends byte-identical @desktop", async
 		await openUploadPage(page);
 		await chooseFiles(page, path);
 
-		const progressBar = page.getByRole("progressbar", { name: "Upload progress" });
+		const progressBar = page.getByRole("progressbar", {
+			name: "Upload progress",
+		});
 		for (const percent of [15, 35, 55]) {
 			await expect
-				.poll(async () => Number(await progressBar.getAttribute("aria-valuenow")), { ...LONG_WAIT, intervals: [50] })
+				.poll(
+					async () =>
+						Number(await progressBar.getAttribute("aria-valuenow")),
+					{ ...LONG_WAIT, intervals: [50] },
+				)
 				.toBeGreaterThan(percent);
 			await proxy.close();
-			await expect(page.getByRole("heading", { name: "Waiting for a connection" })).toBeVisible();
+			await expect(
+				page.getByRole("heading", { name: "Waiting for a connection" }),
+			).toBeVisible();
 			await proxy.open();
 		}
-		await expect(getUploadRow(page, "set.wav")).toContainText("Added", LONG_WAIT);
+		await expect(getUploadRow(page, "set.wav")).toContainText(
+			"Added",
+			LONG_WAIT,
+		);
 		await reportTabMemory(browser);
-		reportFigure("Peak server memory", `${await getPeakMemoryMb(serverProcess.pid)} MB`);
+		reportFigure(
+			"Peak server memory",
+			`${await getPeakMemoryMb(serverProcess.pid)} MB`,
+		);
 
 		expect(new Set(putOffsets).size).toBeGreaterThanOrEqual(4);
 		const { tracks } = await api.library.getChanges({});
-		const { url } = await api.playback.getStreamLink(tracks[0].id, "original");
-		expect(await hashStream((await fetch(url)).body)).toBe(await hashStream(createReadStream(path)));
+		const { url } = await api.playback.getStreamLink(
+			tracks[0].id,
+			"original",
+		);
+		expect(await hashStream((await fetch(url)).body)).toBe(
+			await hashStream(createReadStream(path)),
+		);
 	} finally {
 		await serverProcess.stop("SIGKILL");
 		await Promise.all([proxy.close(), server.dispose(), rm(path)]);
 	}
 });
 
-test("a drop of 5,000 files uploads while music plays @desktop", async ({ signedInPage: page, account, browser }) => {
-	const paths = Array.from({ length: 5_000 }, (_, index) => `Album ${Math.floor(index / 10)}/${index % 10}.wav`);
-	const directory = await writeMusicDirectory(Object.fromEntries(paths.map((path) => [path, createNoiseFile(20_000)])));
+test("a drop of 5,000 files uploads while music plays @desktop", async ({
+	signedInPage: page,
+	account,
+	browser,
+}) => {
+	const paths = Array.from(
+		{ length: 5_000 },
+		(_, index) => `Album ${Math.floor(index / 10)}/${index % 10}.wav`,
+	);
+	const directory = await writeMusicDirectory(
+		Object.fromEntries(
+			paths.map((path) => [path, createNoiseFile(20_000)]),
+		),
+	);
 	// Fifteen minutes, so the track outlasts the batch.
 	await uploadContent(account, createNoiseFile(160_000_000));
 	await playTrack(page, "noise");
 	const observations = await page.evaluateHandle(() => {
 		const result = { taskDurationsMs: [0], interruptionCount: 0 };
 		new PerformanceObserver((list) =>
-			result.taskDurationsMs.push(...list.getEntries().map(({ duration }) => duration)),
+			result.taskDurationsMs.push(
+				...list.getEntries().map(({ duration }) => duration),
+			),
 		).observe({ type: "longtask" });
 		for (const type of ["waiting", "pause"])
-			document.addEventListener(type, () => result.interruptionCount++, true);
+			document.addEventListener(
+				type,
+				() => result.interruptionCount++,
+				true,
+			);
 		return result;
 	});
 	const startMs = Date.now();
@@ -113,8 +167,12 @@ test("a drop of 5,000 files uploads while music plays @desktop", async ({ signed
 	await expect(page.getByText("5,000 songs added")).toBeVisible(LONG_WAIT);
 	reportFigure("Batch time", `${Date.now() - startMs} ms`);
 	await reportTabMemory(browser);
-	const { taskDurationsMs, interruptionCount } = await observations.jsonValue();
-	reportFigure("Longest main-thread task", `${Math.max(...taskDurationsMs)} ms`);
+	const { taskDurationsMs, interruptionCount } =
+		await observations.jsonValue();
+	reportFigure(
+		"Longest main-thread task",
+		`${Math.max(...taskDurationsMs)} ms`,
+	);
 	await expectAudible(page, "noise");
 	expect(interruptionCount).toBe(0);
 	await rm(directory, { recursive: true });

@@ -4,12 +4,18 @@ import { getFixturePath } from "../support/fixtures";
 import { expect, test } from "./support/fixtures";
 import { getUploadRow, openUploadPage } from "./support/uploads";
 
-async function copyIntoDirectory(page: Page, fixtureName: string, fileName: string) {
+async function copyIntoDirectory(
+	page: Page,
+	fixtureName: string,
+	fileName: string,
+) {
 	const bytes = [...(await readFile(getFixturePath(fixtureName)))];
 	await page.evaluate(
 		async ({ bytes, fileName }) => {
 			const directory = await showDirectoryPicker();
-			const file = await directory.getFileHandle(fileName, { create: true });
+			const file = await directory.getFileHandle(fileName, {
+				create: true,
+			});
 			const stream = await file.createWritable();
 			await stream.write(new Uint8Array(bytes));
 			await stream.close();
@@ -24,7 +30,10 @@ test("a watched folder uploads its files, and new ones after a restart @desktop"
 	// Playwright cannot operate the system's dialog, so it answers with a directory of the page's own file system.
 	await page.addInitScript(() => {
 		window.showDirectoryPicker = async () =>
-			(await navigator.storage.getDirectory()).getDirectoryHandle("Rips", { create: true });
+			(await navigator.storage.getDirectory()).getDirectoryHandle(
+				"Rips",
+				{ create: true },
+			);
 	});
 	await page.reload();
 	await openUploadPage(page);

@@ -12,10 +12,7 @@ import type {
 	UploadPlatform,
 } from "@cratewell/state/uploads/upload-platform";
 import { expect, vi } from "vitest";
-import {
-	type createLibraryDevice,
-	launchLibrary,
-	} from "./library-app";
+import { type createLibraryDevice, launchLibrary } from "./library-app";
 import { sendPart } from "./uploads";
 
 type Disk = Record<string, Buffer<ArrayBuffer> | string>;
@@ -107,14 +104,18 @@ export async function launchUploads(
 			listJobs().findLast((job) => getFilePath(job) === path),
 		addFiles: (disk: Disk) => uploads.addFiles(files.pickFiles(disk)),
 		waitForStates: (expected: Record<string, UploadState>) =>
-			vi.waitFor(() =>
-				expect(
-					Object.fromEntries(
-						listJobs().map((job) => [getFilePath(job), job.state]),
-					),
-				).toMatchObject(expected),
-// The server's first job also starts its parser, which is slow on a loaded machine.
-{ timeout: 50_000, interval: 20 },
+			vi.waitFor(
+				() =>
+					expect(
+						Object.fromEntries(
+							listJobs().map((job) => [
+								getFilePath(job),
+								job.state,
+							]),
+						),
+					).toMatchObject(expected),
+				// The server's first job also starts its parser, which is slow on a loaded machine.
+				{ timeout: 50_000, interval: 20 },
 			),
 	};
 }

@@ -87,7 +87,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderColor: theme.colors.outline,
 	},
 	tallCard: { flexGrow: 1 },
-	
+
 	text: { gap: 6, alignSelf: "stretch" },
 	buttonColumn: { width: "100%", maxWidth: SIZES.form - 64 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 12 },

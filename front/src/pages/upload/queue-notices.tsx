@@ -3,6 +3,7 @@ import type { UploadJob } from "@cratewell/state/uploads/upload-job";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { PLANS_LINK } from "~/actions/upgrade";
 import { useAccount, useUser } from "~/hooks/use-client";
 import { filePicker } from "~/platform/uploads/file-picker";
 import { Button, type ButtonProps } from "~/primitives/button";
@@ -57,7 +58,7 @@ export function OverQuotaNotice({ queue }: { queue: UploadQueue }) {
 				canUpgrade
 					? {
 							label: t("uploads.overQuota.upgrade"),
-							href: "/account/plans",
+							...PLANS_LINK,
 						}
 					: { label: t("uploads.overQuota.openLibrary"), href: "/" }
 			}

@@ -1,8 +1,15 @@
 import { useMemoryServer } from "@cratewell/test/memory-server/use-memory-server";
 import { signUp } from "@cratewell/test/support/accounts";
 import { createLibraryDevice } from "@cratewell/test/support/library-app";
-import { createMemoryFiles, launchUploads, stallPut } from "@cratewell/test/support/upload-app";
-import { createNoiseFile, uploadContent } from "@cratewell/test/support/uploads";
+import {
+	createMemoryFiles,
+	launchUploads,
+	stallPut,
+} from "@cratewell/test/support/upload-app";
+import {
+	createNoiseFile,
+	uploadContent,
+} from "@cratewell/test/support/uploads";
 import { describe, expect, it } from "vitest";
 import { getFilePath } from "./upload-job";
 
@@ -14,7 +21,9 @@ function launchWatcher(device, readDisk, files = createMemoryFiles()) {
 		name: "Rips",
 		hasPermission: async () => true,
 		listFiles: async (includesPath) =>
-			files.pickFiles(readDisk()).filter((file) => includesPath(getFilePath(file))),
+			files
+				.pickFiles(readDisk())
+				.filter((file) => includesPath(getFilePath(file))),
 	};
 	files.platform.directoryRegistry = { loadDirectory: async () => directory };
 	return launchUploads(device, files);
@@ -32,7 +41,9 @@ describe("the watched directory", () => {
 			"Rips/a.wav": content.subarray(0, sizes.shift()),
 		}));
 		await app.waitForStates({ "Rips/a.wav": "done" });
-		expect(app.library.listTracks()).toMatchObject([{ sizeBytes: 100_000 }]);
+		expect(app.library.listTracks()).toMatchObject([
+			{ sizeBytes: 100_000 },
+		]);
 	});
 
 	it("does not bring back a track that was deleted for good, under any name", async () => {
@@ -54,7 +65,10 @@ describe("the watched directory", () => {
 		const content = createNoiseFile();
 		const { id } = await uploadContent(account, content);
 		await account.api.library.deleteTracks({ trackIds: [id] });
-		const app = await launchWatcher(createLibraryDevice(server.url, account), () => ({ "Rips/noise.wav": content }));
+		const app = await launchWatcher(
+			createLibraryDevice(server.url, account),
+			() => ({ "Rips/noise.wav": content }),
+		);
 		await app.waitForStates({ "Rips/noise.wav": "skipped" });
 	});
 
@@ -62,7 +76,11 @@ describe("the watched directory", () => {
 		const disk = { "Rips/a.wav": createNoiseFile() };
 		const files = createMemoryFiles();
 		files.handlePut = stallPut;
-		const app = await launchWatcher(await createDevice(), () => disk, files);
+		const app = await launchWatcher(
+			await createDevice(),
+			() => disk,
+			files,
+		);
 		await app.waitForStates({ "Rips/a.wav": "uploading" });
 		app.stop();
 		const relaunched = await launchWatcher(app.device, () => disk);

@@ -1,23 +1,19 @@
 import { compareText } from "@cratewell/models/compare";
-import { groupBy } from "../group-by";
 import { waitForDelay } from "../store";
 import { splitIntoBatches } from "../sync/split-into-batches";
 import { findFileRefusal, getFileKind } from "./classify-files";
+import { createJobFinder, isUnchanged } from "./find-existing-job";
 import type { UploadContext } from "./upload-context";
 import {
 	createQueuedChange,
 	getFilePath,
-	isFinished,
+	needsUser,
 	type UploadJob,
 } from "./upload-job";
-import type { FileDescription, PickedFile } from "./upload-platform";
+import type { PickedFile } from "./upload-platform";
 
 /** The UI thread gets a turn after this many files. */
 const FILES_PER_TURN = 250;
-
-function getFileKey(file: FileDescription): string {
-	return `${getFilePath(file)}:${file.sizeBytes}`;
-}
 
 async function admitFile(
 	{ jobs, userId }: UploadContext,
@@ -49,16 +45,22 @@ async function admitFile(
 	}
 }
 
-/** True if picking `file` again continues `job` instead of adding another. */
-function isSameFile(job: UploadJob, file: PickedFile): boolean {
-	return isStalled(job) || job.modifiedAtMs === file.modifiedAtMs;
+/** Audio goes first, so that each sidecar finds the job that it waits for. */
+function sortFiles(files: readonly PickedFile[]): PickedFile[] {
+	return files
+		.map((file) => ({
+			file,
+			path: getFilePath(file),
+			rank: getFileKind(file) === "audio" ? 0 : 1,
+		}))
+		.sort(
+			(left, right) =>
+				left.rank - right.rank || compareText(left.path, right.path),
+		)
+		.map(({ file }) => file);
 }
 
-function isStalled({ state }: UploadJob): boolean {
-	return state === "needsFile" || state === "failed" || state === "overQuota";
-}
-
-/** Adds a job for each file, or hands the file to the unfinished job that it already has. */
+/** Adds a job for each file, or hands the file to the job that it already has. */
 export async function enqueueFiles(
 	context: UploadContext,
 	pickedFiles: readonly PickedFile[],
@@ -66,27 +68,19 @@ export async function enqueueFiles(
 ): Promise<void> {
 	const { jobs, platform, signal } = context;
 	const selectionId = platform.createId();
-	const existingJobs = jobs.listJobs();
-	const unfinishedJobs = groupBy(
-		existingJobs.filter((job) => !isFinished(job)),
-		getFileKey,
-	);
+	const findExistingJob = createJobFinder(jobs);
 	const hasUsableFile = pickedFiles.some(
 		(file) => getFileKind(file) !== "other",
 	);
-	let sequence = existingJobs[existingJobs.length - 1]?.sequence ?? 0;
+	let sequence = jobs.listJobs().pop()?.sequence ?? 0;
 
-	async function enqueueFile(file: PickedFile, key: string): Promise<void> {
-		const job = unfinishedJobs
-			.get(key)
-			?.map(({ id }) => jobs.getJob(id))
-			.find((current) => current && isSameFile(current, file));
-		if (job && !isStalled(job)) return;
+	async function enqueueFile(file: PickedFile): Promise<void> {
+		const job = findExistingJob(file);
+		if (job && !needsUser(job)) return;
 		const isIncidental = hasUsableFile || file.folder !== null;
 		const fields = await admitFile(context, file, isIncidental);
 		if (job) {
-			const isUnchanged = job.modifiedAtMs === file.modifiedAtMs;
-			const keepsHash = isUnchanged && job.state !== "failed";
+			const keepsHash = job.state !== "failed" && isUnchanged(job, file);
 			const contentHash = keepsHash ? job.contentHash : undefined;
 			return jobs.updateJob(job.id, { ...fields, contentHash });
 		}
@@ -102,23 +96,10 @@ export async function enqueueFiles(
 		});
 	}
 
-	// Audio goes first, so that each sidecar finds the job that it waits for.
-	const sortedFiles = pickedFiles
-		.map((file) => ({
-			file,
-			key: getFileKey(file),
-			isAudio: getFileKind(file) === "audio",
-		}))
-		.sort(
-			(left, right) =>
-				Number(right.isAudio) - Number(left.isAudio) ||
-				compareText(left.key, right.key),
-		);
-	const batches = splitIntoBatches(sortedFiles, FILES_PER_TURN);
+	const batches = splitIntoBatches(sortFiles(pickedFiles), FILES_PER_TURN);
 	for (const [index, batch] of batches.entries()) {
 		if (index > 0) await waitForDelay(0, signal);
-		for (const { file, key } of batch)
-			if (!signal.aborted) await enqueueFile(file, key);
+		for (const file of batch) if (!signal.aborted) await enqueueFile(file);
 	}
 	await jobs.saveChanges();
 }

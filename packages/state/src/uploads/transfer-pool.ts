@@ -14,6 +14,8 @@ export class TransferPool {
 	private readonly isPausedAtom: Atom<boolean>;
 	private readonly idleSlots = [...TRANSFER_SLOTS];
 	private readonly controllersByJobId = new Map<string, AbortController>();
+	/** The jobs that a pause stopped, which go first afterwards. */
+	private readonly pausedJobIds = new Set<string>();
 
 	constructor(context: UploadContext, isPausedAtom: Atom<boolean>) {
 		this.context = context;
@@ -64,7 +66,12 @@ export class TransferPool {
 	private findNextJob(): UploadJob | undefined {
 		const { jobs, signal, store } = this.context;
 		if (signal.aborted || store.get(this.isPausedAtom)) return undefined;
-		return jobs.findJobIn("pending", (job) => jobs.isOwnJob(job));
+		const pausedJob = [...this.pausedJobIds]
+			.map((jobId) => jobs.getJob(jobId))
+			.find((job) => job?.state === "pending");
+		return (
+			pausedJob ?? jobs.findJobIn("pending", (job) => jobs.isOwnJob(job))
+		);
 	}
 
 	private async runSlot(slot: number): Promise<void> {
@@ -86,10 +93,12 @@ export class TransferPool {
 		const controller = new AbortController();
 		const { signal } = controller;
 		this.controllersByJobId.set(job.id, controller);
+		this.pausedJobIds.delete(job.id);
 		jobs.updateJob(job.id, { state: "uploading" });
 		const transfer = new Transfer(this.context, job, signal);
 		const outcome = await transfer.runTransfer();
 		this.controllersByJobId.delete(job.id);
+		if (signal.aborted) this.pausedJobIds.add(job.id);
 		if (jobs.getJob(job.id))
 			jobs.updateJob(
 				job.id,

@@ -1,47 +1,13 @@
-import { ApiError, hasErrorCode } from "@cratewell/api/api-error";
-import { type ErrorCode, errorBodySchema } from "@cratewell/models/errors";
+import { hasErrorCode } from "@cratewell/api/api-error";
 import { fitsQuota } from "@cratewell/models/plan";
-import { uploadProgressSchema } from "@cratewell/models/upload";
 import { waitForDelay } from "../store";
+import { assertComplete, describeFailure, isRefusal } from "./transfer-errors";
 import type { UploadContext } from "./upload-context";
 import type { UploadJob } from "./upload-job";
-import type { SendResponse } from "./upload-platform";
 
 const RETRY_DELAYS_MS = [1_000, 2_000, 4_000];
-/** Answers to a PUT that a new POST resolves. */
-const STALE_TARGET_CODES: ErrorCode[] = [
-	"not_found",
-	"invalid_signature",
-	"wrong_offset",
-];
 
 type Outcome = Partial<UploadJob>;
-
-function isRefusal(error: unknown): error is ApiError {
-	return (
-		error instanceof ApiError &&
-		!error.isRetryable &&
-		!STALE_TARGET_CODES.some((code) => code === error.code)
-	);
-}
-
-/** Throws unless the server has the whole file. A proxy's or a captive portal's page fails to parse. */
-function assertComplete({ status, body }: SendResponse): void {
-	if (status !== 200) {
-		const { code, message } = errorBodySchema.parse(JSON.parse(body));
-		throw new ApiError(code, message);
-	}
-	const progress = uploadProgressSchema.parse(JSON.parse(body));
-	if (progress.status === "uploading")
-		throw new Error(`The PUT ended at offset ${progress.offset}`);
-}
-
-function describeFailure(error: unknown): Outcome {
-	if (hasErrorCode(error, "quota_exceeded")) return { state: "overQuota" };
-	return error instanceof ApiError && error.code !== "unreachable"
-		? { state: "failed", reason: "serverRefusal", error: error.message }
-		: { state: "failed", reason: "interrupted" };
-}
 
 /** One run of an audio job: hash, check, then send with retries. */
 export class Transfer {
@@ -52,6 +18,7 @@ export class Transfer {
 	private readonly signal: AbortSignal;
 	/** The highest offset that the server has reported. */
 	private storedBytes = 0;
+	private hasSyncedLibrary = false;
 
 	constructor(context: UploadContext, job: UploadJob, signal: AbortSignal) {
 		this.context = context;
@@ -112,8 +79,11 @@ export class Transfer {
 			} catch (error) {
 				if (this.signal.aborted) return {};
 				// The server has every byte: from this job, from a copy of its file, or from another device.
-				if (hasErrorCode(error, "already_in_library"))
-					return this.describeDuplicate();
+				if (hasErrorCode(error, "already_in_library")) {
+					const outcome = await this.describeDuplicate();
+					if (outcome) return outcome;
+					continue;
+				}
 				if (isRefusal(error)) return describeFailure(error);
 				await connectivity.probeServer();
 				const isOffline = !store.get(connectivity.isOnlineAtom);
@@ -158,7 +128,8 @@ export class Transfer {
 		return { state: "processing", sentBytes: sizeBytes };
 	}
 
-	private async describeDuplicate(): Promise<Outcome> {
+	/** Resolves to null if the server must be asked again. */
+	private async describeDuplicate(): Promise<Outcome | null> {
 		const { contentHash, uploadId } = this.job;
 		const processingCopy = this.context.jobs.findJobIn(
 			"processing",
@@ -172,9 +143,11 @@ export class Transfer {
 				isCopy: true,
 			};
 		if (uploadId) return { state: "processing" };
-		// Sidecars look for the track in the local copy.
+		if (this.hasSyncedLibrary) return { state: "duplicate" };
+		// Either the local copy lacks the track, or the outbox still holds its deletion.
+		this.hasSyncedLibrary = true;
 		await this.context.library.syncNow();
-		return { state: "duplicate" };
+		return null;
 	}
 
 	private async hasProgressed(): Promise<boolean> {

@@ -1,6 +1,7 @@
 import { signUp } from "@cratewell/test/support/accounts";
 import {
 	createLibraryDevice,
+	rejectAsUnreachable,
 	waitForAssertion,
 } from "@cratewell/test/support/library-app";
 import { useTestServer } from "@cratewell/test/support/test-server";
@@ -66,6 +67,24 @@ describe("a batch", () => {
 		const app = await launchApp();
 		await app.addFiles({ "a.mp3": "not audio", "b.mp3": "not audio" });
 		await app.waitForStates({ "a.mp3": "failed", "b.mp3": "failed" });
+	});
+
+	it("uploads a file again whose deletion has not reached the server", async () => {
+		const app = await launchApp();
+		const content = createNoiseFile();
+		const { id } = await uploadContent(app.account, content);
+		await app.library.syncNow();
+		const createUploadSpy = vi.spyOn(
+			app.context.api.uploads,
+			"createUpload",
+		);
+		app.device.handleRequest = (request) =>
+			createUploadSpy.mock.settledResults[0]?.type === "rejected"
+				? request.forward()
+				: rejectAsUnreachable();
+		await app.library.editor.deleteTracks([id]);
+		await app.addFiles({ "a.wav": content });
+		await app.waitForStates({ "a.wav": "done" });
 	});
 
 	it("releases a file once it is in the library", async () => {
@@ -152,7 +171,24 @@ describe("after a restart", () => {
 		expect(stored.equals(app.disk["Music/a.wav"])).toBe(true);
 	});
 
-	it("otherwise asks for the file, and continues the same job with it", async () => {
+	it("accepts the parent of the first directory, and does not queue its finished files again", async () => {
+		const app = await launchWithPartialUpload();
+		const finishedFile = { "Disk/Music/b.wav": createNoiseFile() };
+		app.files.handlePut = (put) => put.forward();
+await app.addFiles(finishedFile);
+		await app.waitForStates({ "Disk/Music/b.wav": "done" });
+		app.stop();
+		const relaunched = await launchUploads(app.device);
+		await relaunched.waitForStates({ "Music/a.wav": "needsFile" });
+		await relaunched.addFiles({
+			...finishedFile,
+			"Disk/Music/a.wav": app.disk["Music/a.wav"],
+		});
+		await relaunched.waitForStates({ "Disk/Music/a.wav": "done" });
+		expect(relaunched.listJobs()).toHaveLength(2);
+	});
+
+	it("asks for a file that cannot be reopened, and continues the same job with it", async () => {
 		const app = await launchWithPartialUpload();
 		app.stop();
 		const relaunched = await launchUploads(app.device);

@@ -89,6 +89,10 @@ export function isFinished({ state }: UploadJob): boolean {
 	return FINISHED_STATES.includes(state);
 }
 
+export function needsUser({ state }: UploadJob): boolean {
+	return state === "needsFile" || state === "failed" || state === "overQuota";
+}
+
 export function canRetry({ state, localUri }: UploadJob): boolean {
 	return state === "failed" && localUri !== undefined;
 }
