@@ -1,4 +1,4 @@
-import type { UploadQueue } from "@cratewell/state/uploads/upload-engine";
+import type { UploadQueue } from "@cratewell/state/uploads/queue-publisher";
 import { isFinished } from "@cratewell/state/uploads/upload-job";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";

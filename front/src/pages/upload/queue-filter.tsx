@@ -1,4 +1,4 @@
-import type { UploadQueue } from "@cratewell/state/uploads/upload-engine";
+import type { UploadQueue } from "@cratewell/state/uploads/queue-publisher";
 import {
 	canRetry,
 	type UploadJob,

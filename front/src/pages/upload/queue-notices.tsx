@@ -1,4 +1,4 @@
-import type { UploadQueue } from "@cratewell/state/uploads/upload-engine";
+import type { UploadQueue } from "@cratewell/state/uploads/queue-publisher";
 import type { UploadJob } from "@cratewell/state/uploads/upload-job";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

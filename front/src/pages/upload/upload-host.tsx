@@ -1,4 +1,4 @@
-import type { UploadQueue } from "@cratewell/state/uploads/upload-engine";
+import type { UploadQueue } from "@cratewell/state/uploads/queue-publisher";
 import { router, usePathname } from "expo-router";
 import { t } from "i18next";
 import { useAtomValue } from "jotai";

@@ -1,4 +1,4 @@
-import type { UploadQueue } from "@cratewell/state/uploads/upload-engine";
+import type { UploadQueue } from "@cratewell/state/uploads/queue-publisher";
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { memo, type ReactNode, useState } from "react";

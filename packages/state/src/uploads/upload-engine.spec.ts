@@ -175,7 +175,7 @@ describe("after a restart", () => {
 		const app = await launchWithPartialUpload();
 		const finishedFile = { "Disk/Music/b.wav": createNoiseFile() };
 		app.files.handlePut = (put) => put.forward();
-await app.addFiles(finishedFile);
+		await app.addFiles(finishedFile);
 		await app.waitForStates({ "Disk/Music/b.wav": "done" });
 		app.stop();
 		const relaunched = await launchUploads(app.device);

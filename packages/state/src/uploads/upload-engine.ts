@@ -1,5 +1,4 @@
 import { type Atom, atom } from "jotai/vanilla";
-import throttle from "throttleit";
 import type { LibraryEngine } from "../library/library-engine";
 import type { AccountContext } from "../session/account-context";
 import { StoredValue } from "../sync/stored-value";
@@ -9,6 +8,7 @@ import { adoptOrphanedJobs } from "./job-ownership";
 import { JobStore } from "./job-store";
 import { KnownContent } from "./known-content";
 import { ProcessingMonitor } from "./processing-monitor";
+import { QueuePublisher, type UploadQueue } from "./queue-publisher";
 import { watchQuota } from "./quota-watcher";
 import { importSidecars } from "./sidecars/sidecar-importer";
 import { TransferPool } from "./transfer-pool";
@@ -22,23 +22,11 @@ import {
 	type UploadJob,
 } from "./upload-job";
 import type { PickedFile, UploadPlatform } from "./upload-platform";
-import {
-	summarizeJobs,
-	TimeEstimator,
-	type UploadSummary,
-} from "./upload-summary";
-
-const PUBLISH_INTERVAL_MS = 200;
-
-export interface UploadQueue extends UploadSummary {
-	jobs: readonly UploadJob[];
-	remainingMs: number | null;
-}
 
 /** The account's upload queue. Every instance shows all of it, and runs the jobs whose files it can read. */
 export class UploadEngine {
 	/** Undefined until the stored queue has been read. It changes a few times a second at most. */
-	readonly queueAtom = atom<UploadQueue | undefined>(undefined);
+	readonly queueAtom: Atom<UploadQueue | undefined>;
 	readonly isActiveAtom = atom((get) =>
 		Boolean(get(this.queueAtom)?.activeCount),
 	);
@@ -46,7 +34,7 @@ export class UploadEngine {
 	readonly watcher: DirectoryWatcher;
 	private readonly context: UploadContext;
 	private readonly pauseFlag: StoredValue<boolean>;
-	private readonly timeEstimator = new TimeEstimator();
+
 	private readonly loadPromise: Promise<void>;
 
 	constructor(
@@ -61,15 +49,9 @@ export class UploadEngine {
 		this.pauseFlag = new StoredValue(account, "upload:isPaused", false);
 		this.isPausedAtom = this.pauseFlag.valueAtom;
 
-		// The microtask lets a loop over many jobs finish before the screen sees its first change.
-		const schedulePublish = throttle(
-			() => queueMicrotask(() => this.publishQueue()),
-			PUBLISH_INTERVAL_MS,
-		);
-		jobs.onChange((previous, next) => {
-			this.cleanUpJob(previous, next);
-			schedulePublish();
-		});
+		const publisher = new QueuePublisher(context, this.isPausedAtom);
+		this.queueAtom = publisher.queueAtom;
+		jobs.onChange((previous, next) => this.cleanUpJob(previous, next));
 		new TransferPool(context, this.isPausedAtom).startTransfers();
 		new ProcessingMonitor(context).startMonitoring();
 		watchQuota(context);
@@ -80,7 +62,7 @@ export class UploadEngine {
 			.loadJobs()
 			.catch(account.reportError)
 			.then(() => {
-				schedulePublish();
+				publisher.startPublishing();
 				this.watcher.startWatching();
 			});
 	}
@@ -154,20 +136,5 @@ export class UploadEngine {
 			next?.state === "done" || next?.state === "duplicate";
 		if (isInLibrary && next.contentHash)
 			knownContent.recordHash(next.contentHash);
-	}
-
-	private publishQueue(): void {
-		const { connectivity, store } = this.context;
-		const jobs = this.context.jobs.listJobs();
-		const summary = summarizeJobs(jobs);
-		const isSending =
-			summary.remainingBytes > 0 &&
-			!store.get(this.isPausedAtom) &&
-			store.get(connectivity.isOnlineAtom);
-		if (!isSending) this.timeEstimator.clearSamples();
-		const remainingMs = isSending
-			? this.timeEstimator.estimateRemainingMs(summary, Date.now())
-			: null;
-		store.set(this.queueAtom, { ...summary, jobs, remainingMs });
 	}
 }
