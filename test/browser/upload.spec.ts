@@ -16,7 +16,7 @@ import {
 const TAGGED_FILE = "back-then-front.mp3";
 const CONTENT_URL = "**/api/uploads/*/content*";
 
-test("Acceptance: a first upload shows under Songs, Albums and Artists, and raises the meter @responsive", async ({
+test("Acceptance: a first upload raises the meter, plays, and shows with its cover under Albums and Artists @responsive", async ({
 	page,
 	server,
 }) => {
@@ -30,9 +30,15 @@ test("Acceptance: a first upload shows under Songs, Albums and Artists, and rais
 	await expect(meter).toHaveText(/^[\d.]+ kB of 1 GB used$/);
 
 	await page.goBack();
-	await expect(
-		page.getByRole("button", { name: "Turn It Over, Sleeve Notes" }),
-	).toBeVisible();
+	const positionAdvance = page.waitForFunction(() =>
+		[...document.querySelectorAll("audio")].some(
+			({ currentTime }) => currentTime > 0.3,
+		),
+	);
+	await page
+		.getByRole("button", { name: "Turn It Over, Sleeve Notes" })
+		.click();
+	await positionAdvance;
 	for (const [section, name] of [
 		["Albums", /^Gatefold/],
 		["Artists", /^Sleeve Notes/],
@@ -118,6 +124,24 @@ test("a folder dropped on the library ends with a summary and a reason for each 
 		"Unsupported format",
 	);
 	await expect(getUploadRow(page, "rip.log")).toBeHidden();
+});
+
+test("a folder that the browser may not read leads to guidance", async ({
+	signedInPage: page,
+}) => {
+	await page.evaluate(() => {
+		DataTransferItem.prototype.webkitGetAsEntry = () => ({
+			isDirectory: true,
+			createReader: () => ({
+				readEntries: (_resolve, reject) =>
+					reject(new DOMException("Denied", "NotAllowedError")),
+			}),
+		});
+	});
+	await dropFiles(page, [getFixturePath(TAGGED_FILE)]);
+	await expect(page.getByRole("dialog")).toContainText(
+		"Allow your browser to read that folder",
+	);
 });
 
 test("a failed file goes up on Retry", async ({ signedInPage: page }) => {
