@@ -79,6 +79,7 @@ export function Touchable({
 			{...props}
 			style={({ pressed }) => [
 				styles[feedback],
+				onContextMenu && styles.unselectable,
 				style,
 				pressed && styles.pressed,
 				props.disabled && styles.disabled,
@@ -90,6 +91,8 @@ export function Touchable({
 const styles = StyleSheet.create((theme) => ({
 	highlight: { _web: { _hover: { backgroundColor: theme.colors.fill } } },
 	dim: { _web: { outlineOffset: 2, _hover: { filter: "opacity(0.88)" } } },
+	// A long press or Shift-click would select the text.
+	unselectable: { userSelect: "none" },
 	pressed: { opacity: 0.6 },
 	disabled: { opacity: 0.4 },
 }));

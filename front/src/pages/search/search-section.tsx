@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useAtom } from "jotai";
-import { use, useDeferredValue, useEffect } from "react";
+import { use, useDeferredValue, useEffect, useState } from "react";
 import { SearchHistory } from "./search-history";
 import { SearchQueryContext } from "./search-query";
 import { SearchResults } from "./search-results";
@@ -8,9 +8,11 @@ import { SearchResults } from "./search-results";
 export function SearchSection() {
 	const { q: urlQuery } = useLocalSearchParams<{ q?: string }>();
 	const [query, setQuery] = useAtom(use(SearchQueryContext));
+	// After a reload or from a link. From then on the field leads, and the URL follows it.
+	const [initialQuery] = useState(urlQuery);
 	useEffect(() => {
-		if (urlQuery) setQuery(String(urlQuery));
-	}, [urlQuery, setQuery]);
+		if (initialQuery) setQuery(String(initialQuery));
+	}, [initialQuery, setQuery]);
 	// Typing interrupts the rendering of results that are already outdated.
 	const deferredQuery = useDeferredValue(query.trim());
 	return deferredQuery ? (
