@@ -9,6 +9,7 @@ import {
 	getLink,
 } from "./support/library";
 import { expect, test } from "./support/library-fixtures";
+import { dragBy } from "./support/player";
 import { signInOnPage } from "./support/sign-in";
 
 async function openPlaylist(page: Page) {
@@ -59,8 +60,17 @@ test("the editor reorders by drag and by menu", async ({
 	await createPlaylist(account, trackIds);
 	await openPlaylist(page);
 	await getButton(page, "Edit playlist").click();
+	await dragBy(page.getByLabel("Reorder Vacancy"), 0, 150);
+	await expectTitles(page, ["Deep End", "Parasol", "Vacancy", "Manhã"]);
 	await chooseFromMenu(page, "Parasol", "Move up");
-	await expectTitles(page, ["Vacancy", "Parasol", "Deep End", "Manhã"]);
+	await getButton(page, "Done").click();
+	await expectTitles(page, [
+		"Road trip",
+		"Parasol",
+		"Deep End",
+		"Vacancy",
+		"Manhã",
+	]);
 });
 
 test("Undo returns a removed song to its position", async ({

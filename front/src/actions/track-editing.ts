@@ -25,6 +25,16 @@ export function createEditAction(
 	};
 }
 
+const MAX_QUOTED_LENGTH = 60;
+
+/** Keeps a long title from pushing the rest of the question off the screen. */
+function shortenTitle(title = ""): string {
+	const characters = [...title];
+	return characters.length > MAX_QUOTED_LENGTH
+		? `${characters.slice(0, MAX_QUOTED_LENGTH).join("")}…`
+		: title;
+}
+
 /** `run` asks first, and resolves to false if the user declines. */
 export function createDeleteAction(
 	{ library }: Account,
@@ -37,7 +47,7 @@ export function createDeleteAction(
 		async run() {
 			const values = {
 				count: trackIds.length,
-				title: library.getTrack(trackIds[0] ?? "")?.title ?? "",
+				title: shortenTitle(library.getTrack(trackIds[0] ?? "")?.title),
 			};
 			const isConfirmed = await requestConfirmation({
 				title: t("editing.deletion.title", values),

@@ -1,6 +1,6 @@
 import type { ArtworkSize } from "@cratewell/models/artwork";
 import { useAtomValue } from "jotai";
-import { memo, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { useAccount } from "~/hooks/use-client";
 import { generateArtworkColors } from "~/theme/artwork-colors";
 import { RADII, SIZES } from "~/theme/tokens";
@@ -37,9 +37,16 @@ export const Cover = memo(function Cover({
 	size,
 	shape = "rounded",
 }: CoverProps) {
-	const { artwork, library } = useAccount();
+	const { artwork, library, connectivity, store } = useAccount();
 	const resolveUri = useAtomValue(artwork.uriResolverAtom);
 	const [failedUri, setFailedUri] = useState<string | null>(null);
+	// A cover that failed without a connection loads again when it returns.
+	useEffect(() => {
+		if (failedUri)
+			return store.sub(connectivity.isOnlineAtom, () =>
+				setFailedUri(null),
+			);
+	}, [failedUri, store, connectivity]);
 	const artworkSize = selectArtworkSize(size);
 	const details = artworkKey ? library.getArtwork(artworkKey) : undefined;
 	const uri = artworkKey && resolveUri(artworkKey, artworkSize);

@@ -17,7 +17,7 @@ import { ROW_PADDING } from "../row";
 import { SELECTION_BAR_HEIGHT, SelectionBar } from "./selection-bar";
 import { useSelection } from "./use-selection";
 
-export interface TrackListProps extends ListFrameProps {
+interface TrackListProps extends ListFrameProps {
 	trackIds: readonly string[];
 	/** One key for each row, for a list that can hold a track twice. Defaults to `trackIds`. */
 	rowKeys?: readonly string[];

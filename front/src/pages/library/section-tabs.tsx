@@ -2,12 +2,17 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { LIBRARY_SECTIONS } from "~/components/shell/destinations";
+import { useLayout } from "~/hooks/use-layout";
 import { Text } from "~/primitives/text";
 import { Touchable } from "~/primitives/touchable";
 import { SIZES } from "~/theme/tokens";
 
+/** Below this width, all five tabs fit only in smaller type. */
+const MIN_REGULAR_WIDTH = 370;
+
 export function SectionTabs({ activeHref }: { activeHref: string }) {
 	const { t } = useTranslation();
+	const isCompact = useLayout().contentWidth < MIN_REGULAR_WIDTH;
 	return (
 		<View
 			role="navigation"
@@ -32,7 +37,7 @@ export function SectionTabs({ activeHref }: { activeHref: string }) {
 							style={styles.tab(isActive)}
 						>
 							<Text
-								variant="item"
+								variant={isCompact ? "label" : "item"}
 								color={isActive ? "text" : "secondary"}
 							>
 								{t(labelKey)}
@@ -52,13 +57,14 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	tabs: {
 		flexGrow: 1,
+		maxWidth: 480,
 		justifyContent: "space-between",
-		paddingHorizontal: 8,
+		paddingHorizontal: 11,
 	},
 	tab: (isActive: boolean) => ({
 		minHeight: SIZES.touchTarget,
 		justifyContent: "center",
-		paddingHorizontal: 8,
+		paddingHorizontal: 5,
 		borderBottomWidth: 2,
 		borderBottomColor: isActive ? theme.colors.text : "transparent",
 	}),

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { PropsWithChildren } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { DURATIONS_MS, RADII } from "~/theme/tokens";
 import { closeSheet } from "./sheet-store";
 
+const MAX_WIDTH = 560;
 const ANIMATION = { duration: DURATIONS_MS.fade };
 
 // The library's own background and handle announce themselves as sliders.
@@ -18,6 +19,10 @@ function Handle() {
 }
 
 export function BottomSheetFrame({ children }: PropsWithChildren) {
+	const marginHorizontal = Math.max(
+		0,
+		(useWindowDimensions().width - MAX_WIDTH) / 2,
+	);
 	const insets = useSafeAreaInsets();
 	return (
 		<BottomSheet
@@ -25,6 +30,7 @@ export function BottomSheetFrame({ children }: PropsWithChildren) {
 			// Otherwise its container hides overflow, and browsers scroll that to the focused item.
 			detached
 			enableOverDrag={false}
+			containerStyle={{ marginHorizontal }}
 			onClose={closeSheet}
 			topInset={insets.top + 24}
 			animationConfigs={ANIMATION}

@@ -49,7 +49,7 @@ function ToastCard({
 	}
 	return (
 		<View role="alert" style={styles.card}>
-			<Text color="onButton" style={styles.message}>
+			<Text color="onButton" numberOfLines={4} style={styles.message}>
 				{message}
 			</Text>
 			{action && <Button label={action.label} onPress={runAction} />}
