@@ -3,6 +3,7 @@ import { waitForAtom } from "@cratewell/state/store";
 import { atom, getDefaultStore } from "jotai";
 import type { Workbox } from "workbox-window";
 import { installOfferAtom, pendingUpdateAtom } from "./installation-state";
+import { refreshCachedPolicy } from "./refresh-cached-policy";
 
 declare global {
 	interface WindowEventMap {
@@ -46,6 +47,7 @@ async function registerServiceWorker({ device }: Client): Promise<void> {
 	await workbox.register();
 	// The browser checks only on navigation, and an installed app stays open for weeks. The check fails offline.
 	device.platform.onForeground(() => workbox.update().catch(() => undefined));
+	await refreshCachedPolicy();
 }
 
 /** Makes the web app installable and able to start offline. */
