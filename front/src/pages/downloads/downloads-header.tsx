@@ -29,7 +29,6 @@ function Summary({ trackIds, isSpacious }: DownloadsHeaderProps) {
 					trackIds={trackIds}
 					name={t("common.navigation.downloads")}
 					size={isSpacious ? 120 : 96}
-					icon="download"
 				/>
 				<View style={styles.fill}>
 					<Text variant="title">{formatBytes(usedBytes)}</Text>

@@ -19,6 +19,9 @@ import { BREAKPOINTS, SIZES } from "~/theme/tokens";
 import { DownloadedRow, OnlyCopyRow, PendingRow } from "./download-row";
 import { DownloadsHeader } from "./downloads-header";
 
+/** A long queue must not bury the downloads, which the user removes to make room for it. */
+const MAX_PENDING_ROW_COUNT = 4;
+
 type SectionName = "onlyCopies" | "downloaded" | "pending";
 type ListItem = { key: string } & (
 	| { kind: "heading"; section: SectionName }
@@ -50,7 +53,9 @@ function buildItems(
 		...addHeading("onlyCopies", convertDownloads("onlyCopies", onlyCopies)),
 		...addHeading(
 			"pending",
-			[...pendingIds].map((key) => ({ kind: "pending", key })),
+			[...pendingIds]
+				.slice(0, MAX_PENDING_ROW_COUNT)
+				.map((key) => ({ kind: "pending", key })),
 		),
 	];
 	const downloadedRows = convertDownloads("downloaded", downloaded);

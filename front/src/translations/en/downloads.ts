@@ -46,7 +46,7 @@ export const downloads = {
 		"This device is out of space, so downloads have stopped. The songs that finished are still here. Free up some space to get the rest.",
 	offline: {
 		title: "Offline",
-		message: "Your downloads still play.",
+		message: "Only downloaded songs can play.",
 		unsentEdits_one:
 			"{{count, number}} change will sync when you're back online.",
 		unsentEdits_other:
@@ -57,7 +57,7 @@ export const downloads = {
 	},
 	sections: {
 		onlyCopies: "Only on this device",
-		pending: "To download",
+		pending: "Next to download",
 		downloaded: "Downloaded",
 	},
 	empty: {
