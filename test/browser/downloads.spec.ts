@@ -1,0 +1,258 @@
+import { once } from "node:events";
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+import { createEntry, createPlaylist, createStamp } from "../support/library";
+import { createNoiseFile } from "../support/uploads";
+import { addSongs, addTrack } from "./support/generated-audio";
+import {
+	chooseFromMenu,
+	expectTitles,
+	getButton,
+	getHeading,
+	getLink,
+} from "./support/library";
+import {
+	addAlacAlbum,
+	downloadAlbum,
+	expectDownloads,
+	expectLocalCover,
+	getOfflineBanner,
+	listStoredFiles,
+	openTab,
+	waitForServiceWorker,
+} from "./support/offline";
+import { test } from "./support/offline-fixtures";
+import { expectAudible, playTrack } from "./support/player";
+
+async function openPlaylist(page: Page) {
+	await getLink(page, "Playlists").click();
+	await getLink(page, /^Road trip, /).click();
+}
+
+test("Acceptance: a downloaded album plays with its artwork in airplane mode, and other tracks say Not available offline", async ({
+	signedInPage: page,
+	account,
+	context,
+}) => {
+	await Promise.all([addAlacAlbum(account), addSongs(account, 1, 5)]);
+	await downloadAlbum(page);
+	await context.setOffline(true);
+	await expect(getOfflineBanner(page)).toBeVisible();
+
+	await playTrack(page, "Ebb");
+	await expectLocalCover(page);
+
+	await getButton(page, "Back").click();
+	await expect(getLink(page, /^Test Tones, /)).toBeHidden();
+	await getLink(page, "Songs").click();
+	await expectTitles(page, ["Ebb", "Flood"]);
+	await page.getByRole("searchbox").fill("song");
+	await getButton(page, "Song 1, Not available offline").click();
+	await expect(page.getByRole("alert")).toHaveText("Not available offline");
+});
+
+test("Acceptance: a deleted track leaves its playlist, the downloads and the library, and usage drops", async ({
+	signedInPage: page,
+	account,
+}) => {
+	const playlist = await createPlaylist(
+		account,
+		await addSongs(account, 2, 5),
+	);
+	const { usedBytes } = await account.api.account.getUser();
+	await openPlaylist(page);
+	await getButton(page, "Download all").click();
+	await expect(getButton(page, "Remove download")).toBeVisible();
+
+	await page.goto("/");
+	await chooseFromMenu(page, "Song 1", "Delete from library");
+	await getButton(page, "Delete").click();
+
+	await expectTitles(page, ["Song 2"]);
+	await openPlaylist(page);
+	await expectTitles(page, [playlist.name, "Song 2"]);
+	await openTab(page, "Downloads");
+	await expectDownloads(page, ["Song 2"]);
+	await expect.poll(() => listStoredFiles(page)).toHaveLength(1);
+	await expect
+		.poll(async () => (await account.api.account.getUser()).usedBytes)
+		.toBe(usedBytes / 2);
+	await openTab(page, "Upload");
+	await expect(page.getByText("160 kB of 1 GB used")).toBeVisible();
+});
+
+test("offline with no downloads, the library does not claim to be empty", async ({
+	signedInPage: page,
+	account,
+	context,
+}) => {
+	await addSongs(account, 1, 1);
+	await expectTitles(page, ["Song 1"]);
+	await context.setOffline(true);
+	await expect(getHeading(page, "Nothing downloaded here")).toBeVisible();
+	await context.setOffline(false);
+	await expectTitles(page, ["Song 1"]);
+	await expect(getOfflineBanner(page)).toBeHidden();
+});
+
+test("offline, a playlist dims the track that is not downloaded and plays past it", async ({
+	signedInPage: page,
+	account,
+	context,
+}) => {
+	const shortIds = await addSongs(account, 2, 1);
+	const lastId = await addTrack(account, createNoiseFile(4_000_000), {
+		title: "Finale",
+	});
+	await createPlaylist(account, [...shortIds, lastId]);
+	await openPlaylist(page);
+	await chooseFromMenu(page, "Song 1", "Download");
+	await chooseFromMenu(page, "Finale", "Download");
+	await expect(page.getByRole("img", { name: "Downloaded" })).toHaveCount(2);
+	await context.setOffline(true);
+
+	await expect(
+		getButton(page, "Song 2, Not available offline"),
+	).toBeVisible();
+	await getButton(page, /^Song 1, /).click();
+	await expectAudible(page, "Finale");
+});
+
+test("a downloaded playlist gets the track that another device adds", async ({
+	signedInPage: page,
+	account,
+}) => {
+	const [firstId = "", secondId = ""] = await addSongs(account, 2, 1);
+	const playlist = await createPlaylist(account, [firstId]);
+	await openPlaylist(page);
+	await getButton(page, "Download all").click();
+	await openTab(page, "Downloads");
+	await expectDownloads(page, ["Song 1"]);
+
+	await account.api.library.editPlaylistEntries(playlist.id, {
+		editedAt: createStamp(1),
+		put: [createEntry(secondId, "a0")],
+		remove: [],
+	});
+	await expectDownloads(page, ["Song 1", "Song 2"]);
+});
+
+test("Downloads shows the space used, and Remove and Remove all free it @responsive", async ({
+	signedInPage: page,
+	account,
+}) => {
+	await createPlaylist(account, await addSongs(account, 3, 5));
+	await openPlaylist(page);
+	await getButton(page, "Download all").click();
+	await openTab(page, "Downloads");
+	await expect(page.getByText("480 kB")).toBeVisible();
+	const { violations } = await new AxeBuilder({ page }).analyze();
+	expect(
+		violations.filter(
+			({ impact }) => impact === "serious" || impact === "critical",
+		),
+	).toEqual([]);
+
+	await getButton(page, "Remove download of Song 2").click();
+	await expectDownloads(page, ["Song 1", "Song 3"]);
+	await expect(page.getByText("320 kB")).toBeVisible();
+
+	await getButton(page, "Remove all").click();
+	await getButton(page, "Remove").click();
+	await expect(getHeading(page, "No downloads yet")).toBeVisible();
+	await expect.poll(() => listStoredFiles(page)).toEqual([]);
+});
+
+test("a download that is cut midway is not listed, and continues where it stopped", async ({
+	signedInPage: page,
+	account,
+	context,
+	network,
+}) => {
+	await addTrack(account, createNoiseFile(4_000_000), { title: "Live Set" });
+	const cut = new AbortController();
+	network.holdAudio = {
+		byteCount: 2_000_000,
+		untilCut: once(cut.signal, "abort"),
+	};
+	await chooseFromMenu(page, "Live Set", "Download");
+	await openTab(page, "Downloads");
+	await expect(
+		page.getByRole("progressbar", { name: "Downloading" }),
+	).toHaveAttribute("aria-valuenow", "50");
+
+	await context.setOffline(true);
+	cut.abort();
+	network.holdAudio = null;
+	await expect(page.getByText("Waiting for a connection")).toBeVisible();
+	await expectDownloads(page, []);
+
+	await context.setOffline(false);
+	await expectDownloads(page, ["Live Set"]);
+	expect(
+		network.listRequests("GET /api/audio/").map(({ range }) => range),
+	).toEqual([undefined, "bytes=2000000-"]);
+});
+
+test("a disk that fills up midway alerts once, keeps what finished and leaves no partial file", async ({
+	signedInPage: page,
+	account,
+	context,
+	server,
+}) => {
+	await addSongs(account, 1, 1);
+	await addTrack(account, createNoiseFile(8_000_000), { title: "Live Set" });
+	await chooseFromMenu(page, "Song 1", "Download");
+	await expect(page.getByRole("img", { name: "Downloaded" })).toBeVisible();
+	await waitForServiceWorker(page);
+	const session = await context.newCDPSession(page);
+	const origin = server.url;
+	const { usage } = await session.send("Storage.getUsageAndQuota", {
+		origin,
+	});
+	await session.send("Storage.overrideQuotaForOrigin", {
+		origin,
+		quotaSize: usage + 3_000_000,
+	});
+	// A browser's estimate ignores the disk's free space, so the write itself must fail.
+	await page.evaluate(() => {
+		navigator.storage.estimate = async () => ({ quota: 10e9, usage: 0 });
+	});
+
+	await chooseFromMenu(page, "Live Set", "Download");
+	await page
+		.getByRole("dialog", { name: "Storage full" })
+		.getByRole("button", { name: "Manage downloads" })
+		.click();
+	await expectDownloads(page, ["Song 1"]);
+	await expect.poll(() => listStoredFiles(page)).toHaveLength(1);
+
+	await page.reload();
+	await expect(
+		page.getByRole("status").filter({ hasText: "Storage full" }),
+	).toBeVisible();
+	await expect(page.getByRole("dialog")).toBeHidden();
+	await session.send("Storage.overrideQuotaForOrigin", { origin });
+	await getButton(page, "Try again").click();
+	await expectDownloads(page, ["Song 1", "Live Set"]);
+});
+
+test("a file that the browser evicted is noticed and downloaded again", async ({
+	signedInPage: page,
+	account,
+}) => {
+	await addSongs(account, 1, 1);
+	await chooseFromMenu(page, "Song 1", "Download");
+	await openTab(page, "Downloads");
+	await expectDownloads(page, ["Song 1"]);
+	await page.evaluate(async () => {
+		const root = await navigator.storage.getDirectory();
+		for await (const name of root.keys())
+			await root.removeEntry(name, { recursive: true });
+	});
+
+	await page.reload();
+	await expect(page.getByText("1 download went missing")).toBeVisible();
+	await expectDownloads(page, ["Song 1"]);
+	expect(await listStoredFiles(page)).toHaveLength(1);
+});
