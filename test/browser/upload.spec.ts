@@ -126,6 +126,22 @@ test("a folder dropped on the library ends with a summary and a reason for each 
 	await expect(getUploadRow(page, "rip.log")).toBeHidden();
 });
 
+test("a dropped folder of several hundred files loses none", async ({
+	signedInPage: page,
+}) => {
+	const song = createNoiseFile(1_000);
+	const directory = await writeMusicDirectory(
+		Object.fromEntries(
+			Array.from({ length: 300 }, (_, index) => [`${index}.wav`, song]),
+		),
+	);
+	await dropFiles(page, [directory]);
+	await expect(page.getByRole("checkbox")).toHaveText(
+		["1 added", "299 already in library"],
+		{ timeout: 90_000 },
+	);
+});
+
 test("a folder that the browser may not read leads to guidance", async ({
 	signedInPage: page,
 }) => {
