@@ -3,6 +3,7 @@ import type {
 	AudioOutputEvent,
 } from "@cratewell/state/player/audio-output";
 import { ElementPlayer } from "./element-player";
+import { loadSegmenter } from "./gapless/track-reader";
 import {
 	connectMediaSession,
 	publishMetadata,
@@ -10,13 +11,22 @@ import {
 } from "./media-session";
 import { createOutputEvents } from "./output-events";
 
-/** Two audio elements take turns: one plays while the other preloads the next source. */
+/**
+ * Two audio elements take turns: one plays while the other preloads the next source. Where two
+ * sources can be joined without a gap, the playing element continues, and the other serves only a skip.
+ */
 export function createAudioOutput(): AudioOutput {
 	const { onEvent, emitEvent } = createOutputEvents();
 	let current = createPlayer();
 	let next = createPlayer();
 	let volume = 1;
 	connectMediaSession(emitEvent);
+	// Loads before the first play, but not with the first screen. Playback handles a failed load.
+	for (const type of ["pointerdown", "keydown"])
+		addEventListener(type, () => loadSegmenter().catch(() => undefined), {
+			once: true,
+			capture: true,
+		});
 
 	function createPlayer(): ElementPlayer {
 		const player = new ElementPlayer((event) => {
@@ -26,14 +36,27 @@ export function createAudioOutput(): AudioOutput {
 	}
 
 	function handleEvent(event: AudioOutputEvent): void {
-		const nextSource = next.hasFailed ? null : next.source;
-		if (event.type !== "ended" || !nextSource || !current.isPlaying) {
+		if (event.type !== "ended") emitEvent(event);
+		else if (event.nextSourceId) {
+			activateCurrent();
 			emitEvent(event);
-			return;
-		}
-		output.loadSource(nextSource, 0);
+		} else emitEvent({ ...event, nextSourceId: switchElements() });
+	}
+
+	/** Returns the id of the source that now plays, or null if playback stops. */
+	function switchElements(): string | null {
+		const { source } = next;
+		if (!source || next.hasFailed || !current.isPlaying) return null;
+		output.loadSource(source, 0);
 		output.play();
-		emitEvent({ ...event, nextSourceId: nextSource.id });
+		return source.id;
+	}
+
+	function activateCurrent(): void {
+		next.loadSource(null);
+		current.setVolume(volume);
+		publishMetadata(current.source);
+		publishState();
 	}
 
 	function publishState(): void {
@@ -44,22 +67,24 @@ export function createAudioOutput(): AudioOutput {
 	const output: AudioOutput = {
 		onEvent,
 		loadSource(source, positionMs) {
-			if (next.source?.id === source.id && !next.hasFailed)
+			if (next.source?.id === source.id && !next.hasFailed) {
 				[current, next] = [next, current];
-			else current.loadSource(source);
-			next.loadSource(null);
-			current.setVolume(volume);
-			if (positionMs > 0) current.seekTo(positionMs);
-			publishMetadata(source);
-			publishState();
+				if (positionMs > 0) current.seekTo(positionMs);
+			} else current.loadSource(source, positionMs);
+			activateCurrent();
 		},
-		setNextSource: (source) => next.loadSource(source),
+		setNextSource(source) {
+			next.loadSource(source);
+			current.joinSourceOf(next);
+		},
 		updateSource(source) {
 			if (next.source?.id === source.id) next.source = source;
-			if (current.source?.id !== source.id) return;
-			current.source = source;
-			current.setVolume(volume);
-			publishMetadata(source);
+			if (current.source?.id === source.id) {
+				current.source = source;
+				current.setVolume(volume);
+				publishMetadata(source);
+			}
+			current.joinSourceOf(next);
 		},
 		play() {
 			current.play();
