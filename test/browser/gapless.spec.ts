@@ -98,7 +98,7 @@ test("downloaded tracks play unbroken with no network", async ({
 			.getByRole("menuitem", { name: "Download", exact: true })
 			.click();
 	}
-	await expect(getButton(page, /^Part \d, .*Downloaded/)).toHaveCount(2);
+	await expect(page.getByRole("img", { name: "Downloaded" })).toHaveCount(2);
 	await context.setOffline(true);
 
 	await expectUnbrokenTone(page, 2);

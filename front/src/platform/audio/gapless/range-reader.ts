@@ -35,8 +35,20 @@ export class RangeReader {
 	/** Yields the bytes from `startOffset` on as they arrive, and requests more only on demand. */
 	async *readChunks(startOffset: number): AsyncGenerator<Uint8Array> {
 		const cachedBytes = this.getCachedBytes(startOffset);
-		if (cachedBytes.length > 0) yield cachedBytes;
-		let offset = startOffset + cachedBytes.length;
+		const chunks = this.fetchChunks(startOffset + cachedBytes.length);
+		// The request runs while the cached bytes are processed. Its failure counts only if it is awaited.
+		const firstChunk = chunks.next();
+		firstChunk.catch(() => undefined);
+		yield cachedBytes;
+		const { done, value } = await firstChunk;
+		if (!done) yield value;
+		yield* chunks;
+	}
+
+	private async *fetchChunks(
+		startOffset: number,
+	): AsyncGenerator<Uint8Array, void> {
+		let offset = startOffset;
 		while (offset < this.sizeBytes) {
 			try {
 				const body = await this.fetchRange(offset, RANGE_BYTES);

@@ -19,7 +19,10 @@ export class SegmentBuffer {
 	/** The element time at which the appended audio ends. */
 	endSeconds = 0;
 	private readonly mediaSource = new MediaSource();
-	private readonly sourceBuffer: Promise<SourceBuffer>;
+	private readonly opened = waitForEvent(this.mediaSource, "sourceopen");
+	private readonly mimeType: string;
+	private readonly durationSeconds: number;
+	private sourceBuffer?: SourceBuffer;
 	private encoding?: string;
 
 	constructor(
@@ -27,13 +30,9 @@ export class SegmentBuffer {
 		mimeType: string,
 		durationSeconds: number,
 	) {
-		const { mediaSource } = this;
-		element.src = URL.createObjectURL(mediaSource);
-		this.sourceBuffer = waitForEvent(mediaSource, "sourceopen").then(() => {
-			// Without a duration, the element cannot seek to a time that is not buffered yet.
-			mediaSource.duration = durationSeconds;
-			return mediaSource.addSourceBuffer(mimeType);
-		});
+		this.mimeType = mimeType;
+		this.durationSeconds = durationSeconds;
+		element.src = URL.createObjectURL(this.mediaSource);
 	}
 
 	get hasEnded(): boolean {
@@ -45,7 +44,7 @@ export class SegmentBuffer {
 		segment: Segment,
 		trackStartSeconds: number,
 	): Promise<boolean> {
-		const sourceBuffer = await this.sourceBuffer;
+		const sourceBuffer = await this.getSourceBuffer();
 		this.encoding ??= segment.encoding;
 		// The element would convert another rate or channel count to those of its first segment.
 		if (segment.encoding !== this.encoding)
@@ -69,7 +68,7 @@ export class SegmentBuffer {
 	}
 
 	async removeFrom(startSeconds: number): Promise<void> {
-		const sourceBuffer = await this.sourceBuffer;
+		const sourceBuffer = await this.getSourceBuffer();
 		sourceBuffer.remove(
 			startSeconds - ROUNDING_SECONDS,
 			Number.POSITIVE_INFINITY,
@@ -82,6 +81,15 @@ export class SegmentBuffer {
 	endStream(): void {
 		if (this.mediaSource.readyState === "open")
 			this.mediaSource.endOfStream();
+	}
+
+	private async getSourceBuffer(): Promise<SourceBuffer> {
+		await this.opened;
+		if (this.sourceBuffer) return this.sourceBuffer;
+		// Without a duration, the element cannot seek to a time that is not buffered yet.
+		this.mediaSource.duration = this.durationSeconds;
+		this.sourceBuffer = this.mediaSource.addSourceBuffer(this.mimeType);
+		return this.sourceBuffer;
 	}
 }
 

@@ -3,34 +3,34 @@ import {
 	EncodedAudioPacketSource,
 	type EncodedPacket,
 	EncodedPacketSink,
-	FLAC,
-	Input,
-	MP3,
 	Mp4OutputFormat,
 	Output,
-	ReadableStreamSource,
 } from "mediabunny";
-import type { FileLayout } from "./file-layout";
+import { concatenateBytes, createInput } from "./demuxer-input";
+import type { FileLayout, SeekPoint } from "./file-layout";
+import type { RangeReader } from "./range-reader";
 import type { Segment } from "./segment-buffer";
 
 /** Segments start small, for a quick first sound, and double in size. */
 const MIN_SEGMENT_BYTES = 8 * 1_024;
 const MAX_SEGMENT_BYTES = 256 * 1_024;
-const DEMUXER_CACHE_BYTES = 2 * 1_024 * 1_024;
+/** Less than half a sample at any MP3 sample rate. */
+const SUBSAMPLE_SECONDS = 8e-6;
 
-/** Cuts `chunks`, which begin at the track time `startSeconds`, into segments of whole frames. */
+/** Cuts `file`, from `start` on, into segments of whole frames. */
 export async function* createSegments(
-	chunks: AsyncIterator<Uint8Array>,
+	file: RangeReader,
 	{ header, paddingSeconds }: FileLayout,
-	startSeconds: number,
+	start: SeekPoint,
 ): AsyncGenerator<Segment> {
-	const input = createInput(header, chunks);
+	const chunks = file.readChunks(start.offset);
+	const input = createInput(header, chunks, file.sizeBytes - start.offset);
 	try {
 		const track = await input.getPrimaryAudioTrack();
 		const config = await track?.getDecoderConfig();
 		if (!track || !config) throw new Error("The input has no audio track.");
 		const packets: EncodedPacket[] = [];
-		let timeSeconds = startSeconds;
+		let { timeSeconds } = start;
 		let pendingBytes = 0;
 		let segmentBytes = MIN_SEGMENT_BYTES;
 		for await (const packet of new EncodedPacketSink(track).packets()) {
@@ -51,34 +51,33 @@ export async function* createSegments(
 			pendingBytes = 0;
 			segmentBytes = Math.min(segmentBytes * 2, MAX_SEGMENT_BYTES);
 		}
-		if (packets.length === 0) return;
-		const segment = await buildSegment(packets, config, timeSeconds);
-		yield { ...segment, endSeconds: segment.endSeconds - paddingSeconds };
+		yield* buildLastSegments(packets, config, timeSeconds, paddingSeconds);
 	} finally {
 		input.dispose();
 	}
 }
 
-function createInput(
-	header: Uint8Array,
-	chunks: AsyncIterator<Uint8Array>,
-): Input {
-	const stream = new ReadableStream<Uint8Array>({
-		start(controller) {
-			if (header.length > 0) controller.enqueue(header);
-		},
-		async pull(controller) {
-			const chunk = await chunks.next();
-			if (chunk.done) controller.close();
-			else controller.enqueue(chunk.value);
-		},
-	});
-	return new Input({
-		formats: [FLAC, MP3],
-		source: new ReadableStreamSource(stream, {
-			maxCacheSize: DEMUXER_CACHE_BYTES,
-		}),
-	});
+async function* buildLastSegments(
+	packets: EncodedPacket[],
+	config: AudioDecoderConfig,
+	startSeconds: number,
+	paddingSeconds: number,
+): AsyncGenerator<Segment> {
+	if (!packets[0]) return;
+	const paddingCount = Math.floor(paddingSeconds / packets[0].duration);
+	const segment = await buildSegment(packets, config, startSeconds);
+	const endSeconds = segment.endSeconds - paddingSeconds;
+	yield { ...segment, endSeconds };
+	if (paddingCount === 0) return;
+	// The source buffer drops a frame that is all padding, but the MP3 decoder lags by 529 samples
+	// and needs that frame to finish the one before. It is appended again, trimmed to no samples.
+	yield {
+		...segment,
+		data: concatenateFrames(packets.slice(-paddingCount)),
+		frameBytes: 0,
+		startSeconds: endSeconds - SUBSAMPLE_SECONDS,
+		endSeconds: endSeconds - SUBSAMPLE_SECONDS,
+	};
 }
 
 async function buildSegment(
@@ -91,7 +90,7 @@ async function buildSegment(
 			config.codec === "flac"
 				? await muxFlacToMp4(packets, config)
 				: concatenateFrames(packets),
-		frameBytes: countBytes(packets),
+		frameBytes: packets.reduce((total, { data }) => total + data.length, 0),
 		encoding: `${config.codec} ${config.sampleRate} ${config.numberOfChannels}`,
 		startSeconds,
 		endSeconds: packets.reduce(
@@ -101,18 +100,8 @@ async function buildSegment(
 	};
 }
 
-function countBytes(packets: EncodedPacket[]): number {
-	return packets.reduce((total, { byteLength }) => total + byteLength, 0);
-}
-
 function concatenateFrames(packets: EncodedPacket[]): ArrayBuffer {
-	const bytes = new Uint8Array(countBytes(packets));
-	let offset = 0;
-	for (const { data } of packets) {
-		bytes.set(data, offset);
-		offset += data.length;
-	}
-	return bytes.buffer;
+	return concatenateBytes(packets.map(({ data }) => data)).buffer;
 }
 
 /** A source buffer accepts FLAC only in fragmented MP4. The result starts at time 0. */

@@ -74,18 +74,10 @@ export class TrackReader {
 			loadSegmenter(),
 		]);
 		this.layout = layout;
-		const { offset, timeSeconds } = await layout.findSeekPoint(
-			file,
-			positionSeconds,
-		);
-		const chunks = file.readChunks(offset);
-		let unreadBytes = file.sizeBytes - offset;
+		const start = await layout.findSeekPoint(file, positionSeconds);
+		let unreadBytes = file.sizeBytes - start.offset;
 		let unreadSeconds = Number.POSITIVE_INFINITY;
-		for await (const segment of createSegments(
-			chunks,
-			layout,
-			timeSeconds,
-		)) {
+		for await (const segment of createSegments(file, layout, start)) {
 			unreadBytes -= segment.frameBytes;
 			unreadSeconds = durationSeconds - segment.endSeconds;
 			yield segment;
