@@ -7,8 +7,8 @@ import { expect, test } from "./support/fixtures";
 import { measureFirstPitch } from "./support/pitch";
 import {
 	expectAudible,
-	expectAudibleFrom,
 	expectSilence,
+	expectSoundFrom,
 	getAudibleOutput,
 	getButton,
 	getPositionSeconds,
@@ -136,9 +136,8 @@ test("an expired link is renewed at the same position", async ({
 		({ href }) => href === expiredUrl,
 		(route) => route.fulfill({ status: 403 }),
 	);
-	await seekToSecond(page, 30);
 
-	await expectAudibleFrom(page, "Part 1", 30);
+	await expectSoundFrom(page, 31, () => getScrubber(page).click());
 	expect((await getAudibleOutput(page))?.src).toMatch(/^blob:/);
 });
 
@@ -151,9 +150,8 @@ test("a seek with no network holds its position, and plays when the network retu
 	await context.setOffline(true);
 	await seekToSecond(page, 30);
 	await expectSilence(page);
-	await context.setOffline(false);
 
-	await expectAudibleFrom(page, "Part 1", 30);
+	await expectSoundFrom(page, 30, () => context.setOffline(false));
 });
 
 test("a failed request is repeated while the buffered audio plays on", async ({

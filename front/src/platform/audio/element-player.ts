@@ -103,8 +103,6 @@ export class ElementPlayer {
 	private attachSource(positionMs: number): void {
 		const { element, source, reader } = this;
 		const positionSeconds = positionMs / 1_000;
-		// Chromium would otherwise count the time before the start position as played.
-		if (!element.paused) element.pause();
 		this.timeline?.dispose();
 		this.timeline = null;
 		if (reader) {
