@@ -4,6 +4,7 @@ import {
 	signInSession,
 	startSession,
 } from "@cratewell/test/support/memory-device";
+import { findFreePort } from "@cratewell/test/support/server-environment";
 import { useTestServer } from "@cratewell/test/support/test-server";
 import { describe, expect, it, vi } from "vitest";
 
@@ -35,7 +36,7 @@ describe("SessionEngine", () => {
 	it("opens the stored account while the server is unreachable", async () => {
 		const { device, app, context } = await startSignedInApp();
 		app.stop();
-		device.serverUrl = `${server.url}/not-the-api`;
+		device.serverUrl = `http://127.0.0.1:${await findFreePort()}`;
 		const restartedApp = await startApp(device);
 		await expect(
 			restartedApp.getAccount().api.account.getUser(),
