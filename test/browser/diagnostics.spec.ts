@@ -10,14 +10,12 @@ const test = baseTest.extend({
 
 /** Makes the Devices page throw while rendering, by giving it an invalid date. */
 async function causeRenderError(page) {
-	await page
-		.context()
-		.route("**/api/devices", async (route) =>
-			route.fulfill({
-				response: await route.fetch(),
-				json: [{ isCurrent: true, signedInAt: "invalid" }],
-			}),
-		);
+	await page.context().route("**/api/devices", async (route) =>
+		route.fulfill({
+			response: await route.fetch(),
+			json: [{ isCurrent: true, signedInAt: "invalid" }],
+		}),
+	);
 	await openAccountPage(page, "Devices");
 	await expect(getHeading(page, "Something went wrong")).toBeVisible();
 }

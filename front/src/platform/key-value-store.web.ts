@@ -3,10 +3,15 @@ import { openDB } from "idb";
 
 const OBJECT_STORE = "entries";
 
+/** Async, so that blocked storage rejects instead of throwing while the bundle loads. */
+async function openDatabase() {
+	return openDB("cratewell", 1, {
+		upgrade: (database) => database.createObjectStore(OBJECT_STORE),
+	});
+}
+
 // One database for all stores, so launch opens it once. Keys are `<store name>/<key>`.
-const databasePromise = openDB("cratewell", 1, {
-	upgrade: (database) => database.createObjectStore(OBJECT_STORE),
-});
+const databasePromise = openDatabase();
 
 export function openKeyValueStore(name: string): KeyValueStore {
 	const namespace = `${name}/`;

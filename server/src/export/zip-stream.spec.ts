@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
+import { setImmediate } from "node:timers/promises";
 import { expect, it } from "vitest";
 import { createZipStream } from "./zip-stream";
 
@@ -25,4 +26,23 @@ it("closes the open file when the consumer stops", async () => {
 	await once(archive, "data");
 	archive.destroy();
 	await expect.poll(() => content.destroyed).toBe(true);
+});
+
+it("opens files only as fast as the consumer reads", async () => {
+	const fileSizeBytes = 100_000;
+	const fileCount = 100;
+	let openedCount = 0;
+	async function* generateEntries() {
+		for (; openedCount < fileCount; openedCount++)
+			yield {
+				path: `${openedCount}.mp3`,
+				content: Readable.from(Buffer.alloc(fileSizeBytes)),
+			};
+	}
+	const archive = createZipStream(generateEntries());
+	// Without backpressure, this many turns of the event loop would open every file.
+	for (let turn = 0; turn < fileCount * 10; turn++) await setImmediate();
+	expect(openedCount).toBeLessThan(fileCount / 2);
+	await buffer(archive);
+	expect(openedCount).toBe(fileCount);
 });

@@ -5,25 +5,39 @@ import { SettingButton } from "~/components/settings";
 import { useAccount, useClient } from "~/hooks/use-client";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 
-function confirmSignOut(unsentCount: number): Promise<boolean> {
-	if (unsentCount === 0)
-		return requestConfirmation({
-			title: t("account.signOut.title"),
-			message: t("account.signOut.message"),
-			confirmLabel: t("account.signOut.label"),
-		});
+function confirmSignOut(
+	unsentCount: number,
+	onlyCopyCount: number,
+): Promise<boolean> {
+	const hasUnsentEdits = unsentCount > 0;
+	const losesData = hasUnsentEdits || onlyCopyCount > 0;
+	const paragraphs: string[] = [
+		t(
+			hasUnsentEdits
+				? "account.signOut.unsentMessage"
+				: "account.signOut.message",
+		),
+	];
+	if (onlyCopyCount > 0)
+		paragraphs.push(
+			t("downloads.removal.onlyCopies", { count: onlyCopyCount }),
+		);
 	return requestConfirmation({
-		title: t("account.signOut.unsentTitle", { count: unsentCount }),
-		message: t("account.signOut.unsentMessage"),
-		confirmLabel: t("account.signOut.discard"),
+		title: hasUnsentEdits
+			? t("account.signOut.unsentTitle", { count: unsentCount })
+			: t("account.signOut.title"),
+		message: paragraphs.join("\n\n"),
+		confirmLabel: t(
+			losesData ? "account.signOut.discard" : "account.signOut.label",
+		),
 		cancelLabel: t("account.signOut.stay"),
-		isDestructive: true,
+		isDestructive: losesData,
 	});
 }
 
 export function SignOutButton() {
 	const { session } = useClient();
-	const { library } = useAccount();
+	const { library, downloads, store } = useAccount();
 	const [isFlushing, setIsFlushing] = useState(false);
 
 	async function signOut() {
@@ -31,7 +45,9 @@ export function SignOutButton() {
 		setIsFlushing(true);
 		const unsentCount = await library.flushOutbox();
 		setIsFlushing(false);
-		if (await confirmSignOut(unsentCount)) await session.signOut();
+		const onlyCopies = store.get(downloads.lists.onlyCopiesAtom);
+		if (await confirmSignOut(unsentCount, onlyCopies.length))
+			await session.signOut();
 	}
 
 	return (
