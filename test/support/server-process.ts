@@ -30,11 +30,12 @@ export function buildProcessEnvironment(variables: Record<string, string>) {
 export async function startServerProcess(
 	variables: Record<string, string>,
 	entry: ServerEntry = "production",
+	logFileDescriptor?: number,
 ) {
 	const child = spawn(process.execPath, NODE_ARGUMENTS[entry], {
 		cwd: REPOSITORY_DIRECTORY,
 		env: buildProcessEnvironment(variables),
-		stdio: ["ignore", "inherit", "inherit"],
+		stdio: ["ignore", logFileDescriptor ?? "inherit", "inherit"],
 	});
 	const exitEvent = once(child, "exit");
 	const url = `http://127.0.0.1:${variables.PORT}`;
