@@ -256,3 +256,20 @@ test("a file that the browser evicted is noticed and downloaded again", async ({
 	await expectDownloads(page, ["Song 1"]);
 	expect(await listStoredFiles(page)).toHaveLength(1);
 });
+
+test("with data saver on, an ALAC album downloads as AAC and plays offline", async ({
+	signedInPage: page,
+	account,
+	context,
+}) => {
+	await addAlacAlbum(account);
+	await openTab(page, "Account");
+	await page.getByRole("radio", { name: "Always" }).click();
+	await openTab(page, "Library");
+	await downloadAlbum(page);
+	expect(
+		(await listStoredFiles(page)).filter((name) => name.endsWith(".m4a")),
+	).toHaveLength(2);
+	await context.setOffline(true);
+	await playTrack(page, "Ebb");
+});

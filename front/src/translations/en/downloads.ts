@@ -85,7 +85,7 @@ export const downloads = {
 	},
 	settings: {
 		wifiOnly: "Download on Wi-Fi only",
-		wifiOnlyDescription: "Downloads wait while you're on mobile data.",
+		wifiOnlyDescription: "Downloads wait while you're on cellular.",
 		install: "Install Cratewell",
 		installDescription: "Opens in its own window, even offline.",
 	},
