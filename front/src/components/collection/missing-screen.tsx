@@ -1,11 +1,10 @@
-import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
-import { EmptyState } from "~/primitives/empty-state";
+import { NotFoundState } from "../not-found-state";
 import { ROW_PADDING } from "../row";
 import { Screen, ScreenHeader } from "../screen";
 import { ListSkeleton } from "../skeleton";
@@ -22,15 +21,7 @@ export function MissingScreen({ isLoading = false }: { isLoading?: boolean }) {
 		>
 			<ScreenHeader hasBackButton />
 			{isMissing ? (
-				<EmptyState
-					icon="disc"
-					title={t("common.notFound.title")}
-					message={t("common.notFound.message")}
-					action={{
-						label: t("common.notFound.action"),
-						onPress: () => router.dismissTo("/"),
-					}}
-				/>
+				<NotFoundState />
 			) : (
 				<View style={styles.skeleton(gutter - ROW_PADDING)}>
 					<ListSkeleton />
