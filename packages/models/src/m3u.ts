@@ -30,7 +30,7 @@ export function formatM3u8(name: string, entries: readonly M3uEntry[]): string {
 	return `${lines.map(removeLineBreaks).join("\n")}\n`;
 }
 
-export interface M3uLine {
+interface M3uLine {
 	lineNumber: number;
 	/** A path or a URL, as the file spells it. */
 	text: string;
