@@ -1,7 +1,7 @@
 import { useIsFocused, usePathname } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { Modal, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
@@ -10,6 +10,7 @@ import { Text } from "../text";
 import { BottomSheetFrame } from "./bottom-sheet-frame";
 import { DialogFrame } from "./dialog-frame";
 import { closeSheet, sheetAtom } from "./sheet-store";
+import { SheetWindow } from "./sheet-window";
 import { ToastHost } from "./toast";
 
 const FLEX_STYLE = { flex: 1 };
@@ -34,15 +35,10 @@ function SheetHost() {
 		</Text>
 	);
 	return (
-		<Modal
-			// Browsers move the focus into a modal only when it mounts. iOS cannot swap two modals at once.
+		<SheetWindow
+			// Browsers move the focus into a modal only when it mounts.
 			key={Platform.OS === "web" ? sheet.id : undefined}
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			supportedOrientations={["portrait", "landscape"]}
-			aria-label={sheet.title}
-			onRequestClose={closeSheet}
+			title={sheet.title}
 		>
 			<GestureHandlerRootView>
 				<KeyboardAvoidingView behavior="padding" style={FLEX_STYLE}>
@@ -68,11 +64,11 @@ function SheetHost() {
 					</View>
 				</KeyboardAvoidingView>
 			</GestureHandlerRootView>
-		</Modal>
+		</SheetWindow>
 	);
 }
 
-/** Renders sheets and toasts. A modal route needs its own, because iOS presents only from the top screen. */
+/** Renders sheets and toasts. A screen above the tabs needs its own, or it would cover the toasts. */
 export function OverlayHost() {
 	if (!useIsFocused()) return null;
 	return (

@@ -1,5 +1,6 @@
 import { atom, getDefaultStore } from "jotai";
 import type { ReactNode } from "react";
+import { Keyboard, Platform } from "react-native";
 
 export interface Point {
 	x: number;
@@ -24,6 +25,8 @@ let lastSheetId = 0;
 /** Shows a bottom sheet on phones and a dialog on wide screens. Replaces an open one. */
 export function openSheet(sheet: Sheet): void {
 	closeSheet();
+	// Elsewhere the sheet's window takes the focus by itself.
+	if (Platform.OS === "ios") Keyboard.dismiss();
 	lastSheetId += 1;
 	getDefaultStore().set(sheetAtom, { ...sheet, id: lastSheetId });
 }
