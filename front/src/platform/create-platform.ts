@@ -16,11 +16,8 @@ const TOKEN_OPTIONS = {
 };
 
 export function createPlatform(serverUrl: string): Platform {
-	// Without this, netinfo polls a Google host.
-	NetInfo.configure({
-		reachabilityUrl: `${serverUrl}/api/health`,
-		useNativeReachability: false,
-	});
+	// netinfo would poll a Google host. Connectivity probes our own server instead.
+	NetInfo.configure({ reachabilityShouldRun: () => false });
 	return {
 		serverUrl,
 		deviceName: modelName ?? "Phone",

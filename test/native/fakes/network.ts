@@ -3,20 +3,20 @@ type Listener = (state: { type: ConnectionType; isConnected: boolean }) => void;
 
 const listeners = new Set<Listener>();
 let type: ConnectionType = "wifi";
-let isConfigured = false;
+let isPollingEnabled = true;
 
 function getState() {
 	return { type, isConnected: type !== "none" };
 }
 
 export const netInfoModule = {
-	configure() {
-		isConfigured = true;
+	configure({ reachabilityShouldRun = () => true }) {
+		isPollingEnabled = reachabilityShouldRun();
 		listeners.clear();
 	},
 	addEventListener(listener: Listener) {
-		if (!isConfigured)
-			throw new Error("netinfo polls a Google host unless configured");
+		if (isPollingEnabled)
+			throw new Error("netinfo polls a Google host by default");
 		listeners.add(listener);
 		queueMicrotask(() => listener(getState()));
 		return () => listeners.delete(listener);
@@ -30,6 +30,6 @@ export const network = {
 	},
 	reset() {
 		type = "wifi";
-		isConfigured = false;
+		isPollingEnabled = true;
 	},
 };
