@@ -24,6 +24,11 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 	...require("@gorhom/bottom-sheet/mock"),
 }));
 
+// Metro bundles the source. In the compiled copy, Babel cannot recognize the gestures' worklets.
+jest.mock("react-native-draggable-flatlist", () =>
+	require("react-native-draggable-flatlist/src"),
+);
+
 jest.mock("@react-native-community/netinfo", () => ({
 	__esModule: true,
 	default: require("../fakes/network").netInfoModule,
