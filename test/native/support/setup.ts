@@ -24,7 +24,11 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 	...require("@gorhom/bottom-sheet/mock"),
 }));
 
-// Metro bundles the source. In the compiled copy, Babel cannot recognize the gestures' worklets.
+// Metro bundles these packages' sources, whereas Jest would pick their compiled copies.
+jest.mock("react-native-carplay", () => require("react-native-carplay/src"));
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+	require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 jest.mock("react-native-draggable-flatlist", () =>
 	require("react-native-draggable-flatlist/src"),
 );
