@@ -59,6 +59,7 @@ const config: ExpoConfig = {
 	},
 	plugins: [
 		"expo-router",
+		require.resolve("./plugins/with-server-url-check.ts"),
 		[
 			"expo-font",
 			{

@@ -9,6 +9,8 @@ const { android, ios, name } = releaseConfig;
 const config: ExpoConfig = {
 	...releaseConfig,
 	name: `${name} Dev`,
+	// `npm run dev` overrides it with EXPO_PUBLIC_SERVER_URL.
+	extra: { serverUrl: "http://localhost:4000" },
 	ios: { ...ios, bundleIdentifier: `${ios?.bundleIdentifier}.dev` },
 	android: { ...android, package: `${android?.package}.dev` },
 };

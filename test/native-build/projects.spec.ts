@@ -27,6 +27,16 @@ test("the track player's patch is applied", async () => {
 	expect(exitCode).toBe(0);
 });
 
+test("a release build without the server's address is refused", async () => {
+	const introspection = runExpoTool(
+		releaseDirectory,
+		["expo", "config", "--type=introspect"],
+		{ APP_SERVER_URL: "" },
+	);
+
+	await expect(introspection).rejects.toThrow("APP_SERVER_URL is not set");
+});
+
 describe("the iOS project", () => {
 	const sourceDirectory = join(releaseDirectory, "ios/Cratewell");
 	const info = readPlist(sourceDirectory, "Info.plist");
