@@ -91,7 +91,7 @@ const config: ExpoConfig = {
 				microphonePermission: false,
 			},
 		],
-		// Plugins change files in reverse order, and this one extends the next one's scene manifest.
+		// These three run from last to first: clear the scenes, add the phone's, add the car's.
 		require.resolve("./plugins/with-car.ts"),
 		[
 			"expo-build-properties",
@@ -102,6 +102,7 @@ const config: ExpoConfig = {
 				},
 			},
 		],
+		require.resolve("./plugins/with-scene-manifest-reset.ts"),
 	],
 };
 

@@ -75,7 +75,7 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
 
 	test("uses no built-in that Hermes lacks", () => {
 		const offendingPaths = ownFiles
-			.filter(({ source }) => MISSING_IN_HERMES.test(source))
+			.filter(({ source }) => source.match(MISSING_IN_HERMES))
 			.map(({ path }) => path);
 
 		expect(offendingPaths).toEqual([]);

@@ -27,14 +27,26 @@ test("the track player's patch is applied", async () => {
 	expect(exitCode).toBe(0);
 });
 
-test("a release build without the server's address is refused", async () => {
-	const introspection = runExpoTool(
+function runPluginsAgain(serverUrl: string) {
+	return runExpoTool(
 		releaseDirectory,
-		["expo", "config", "--type=introspect"],
-		{ APP_SERVER_URL: "" },
+		["expo", "config", "--type=introspect", "--json"],
+		{ APP_SERVER_URL: serverUrl },
 	);
+}
 
-	await expect(introspection).rejects.toThrow("APP_SERVER_URL is not set");
+test("the plugins also run on projects that are already generated", async () => {
+	const { stdout } = await runPluginsAgain("https://music.example.org/");
+
+	expect(JSON.parse(stdout).extra.serverUrl).toBe(
+		"https://music.example.org",
+	);
+});
+
+test("a release build without the server's address is refused", async () => {
+	await expect(runPluginsAgain("")).rejects.toThrow(
+		"APP_SERVER_URL is not set",
+	);
 });
 
 describe("the iOS project", () => {
