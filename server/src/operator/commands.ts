@@ -4,6 +4,7 @@ import { SubscriptionService } from "../billing/subscription.service";
 import { CrashReportService } from "../diagnostics/crash-report.service";
 import { ModerationService } from "./moderation.service";
 import { OperatorError } from "./operator-error";
+import { RecoveryService } from "./recovery.service";
 import { TakedownService } from "./takedown.service";
 import { VerificationService } from "./verification.service";
 
@@ -55,6 +56,15 @@ export function createVerifyCommand(): OperatorCommand {
 		);
 		if (faultCount > 0)
 			throw new OperatorError("Verification found faults.");
+	};
+}
+
+export function createRecoverCommand(): OperatorCommand {
+	return async (app, printLine) => {
+		const fileCount = await app.get(RecoveryService).recoverOriginals();
+		printLine(
+			`Originals without a record: ${fileCount}. The server adds them to their libraries.`,
+		);
 	};
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { waitUntilProcessed } from "@cratewell/dev-server/upload-file";
 import { waitUntil } from "@cratewell/dev-server/wait-until";
 import type { Track } from "@cratewell/models/track";
 import { signUp, type TestAccount } from "@cratewell/test/support/accounts";
@@ -183,6 +184,26 @@ describe("verify", () => {
 			output: expect.stringContaining(expectedFault),
 			errorMessage: "Verification found faults.",
 		});
+	});
+});
+
+describe("recover", () => {
+	it("returns an original that the database does not know to its library", async () => {
+		await server.runQuery("DELETE FROM tracks; DELETE FROM uploads");
+		await runOperator("recover");
+		await waitUntilProcessed(account.api, track.id);
+		expect(await account.api.library.getTrack(track.id)).toMatchObject({
+			contentHash: track.contentHash,
+			fileName: `Recovered ${track.id}.wav`,
+		});
+	});
+
+	it("ignores the file of a track that was taken down", async () => {
+		await runOperator("takedown", track.id);
+		await server.app
+			.get(Storage)
+			.writeObject(track.fileKey, createNoiseFile());
+		expect((await runOperator("recover")).output).toContain("record: 0.");
 	});
 });
 

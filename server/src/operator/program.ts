@@ -6,6 +6,7 @@ import { z } from "zod";
 import {
 	createCrashesCommand,
 	createGrantCommand,
+	createRecoverCommand,
 	createSuspensionCommand,
 	createTakedownCommand,
 	createVerifyCommand,
@@ -82,6 +83,10 @@ export function createProgram(
 			"check files against their hashes, and usage against the rows",
 		)
 		.action(() => runCommand(createVerifyCommand()));
+	program
+		.command("recover")
+		.description("add the stored originals that a restored database lacks")
+		.action(() => runCommand(createRecoverCommand()));
 	program
 		.command("crashes")
 		.description("list the app's most frequent crash reports")

@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { and, count, eq, inArray, isNull, sum } from "drizzle-orm";
 import { Database } from "../database/database";
@@ -7,6 +6,7 @@ import { audioCopies } from "../database/schema/audio-copies";
 import { tracks } from "../database/schema/tracks";
 import { users } from "../database/schema/users";
 import { describeError } from "../exceptions/error-code";
+import { hashContent } from "../storage/hash-content";
 import { ObjectNotFoundError, Storage } from "../storage/storage";
 import { getImageKey } from "../storage/storage-keys";
 
@@ -105,18 +105,14 @@ export class VerificationService {
 		key: string,
 		expectedHash: string,
 	): Promise<string | null> {
-		const hash = createHash("sha256");
 		try {
-			for await (const chunk of await this.storage.readObject(key))
-				hash.update(chunk);
+			const hash = await hashContent(await this.storage.readObject(key));
+			return hash === expectedHash ? null : "does not match its hash";
 		} catch (error) {
 			return error instanceof ObjectNotFoundError
 				? "is missing"
 				: `is unreadable (${describeError(error)})`;
 		}
-		return hash.digest("hex") === expectedHash
-			? null
-			: "does not match its hash";
 	}
 
 	/** Covers originals, those in Recently deleted too, converted copies and cover images. */

@@ -4,8 +4,7 @@ import { and, count, eq, not, sql } from "drizzle-orm";
 import type { Transaction } from "../database/database";
 import { type UploadRow, uploads } from "../database/schema/uploads";
 import { JobService } from "../jobs/job.service";
-import { deletePrefixJob } from "../storage/delete-prefix.job";
-import { getTrackPrefix } from "../storage/storage-keys";
+import { deleteUploadPartsJob } from "../upload/delete-upload-parts.job";
 import type { LockedAccount } from "../user/account-lock.service";
 import { QuotaExceededException } from "../user/usage";
 import { UserService } from "../user/user.service";
@@ -108,7 +107,7 @@ export class QuotaService {
 		throw new QuotaExceededException();
 	}
 
-	/** Deletes the upload and its files, unless it is already complete. */
+	/** Deletes the upload and its parts, unless it is already complete. */
 	async releaseReservation(
 		transaction: Transaction,
 		{ id, userId }: Pick<UploadRow, "id" | "userId">,
@@ -117,8 +116,10 @@ export class QuotaService {
 			.delete(uploads)
 			.where(and(eq(uploads.id, id), eq(uploads.status, "uploading")));
 		if (rowCount)
-			await this.jobService.enqueueJob(transaction, deletePrefixJob, {
-				prefix: getTrackPrefix(userId, id),
-			});
+			await this.jobService.enqueueJob(
+				transaction,
+				deleteUploadPartsJob,
+				{ userId, uploadId: id },
+			);
 	}
 }

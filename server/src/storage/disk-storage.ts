@@ -44,6 +44,8 @@ export class DiskStorage implements Storage {
 		content: ObjectContent,
 	): Promise<void> {
 		const path = this.resolvePath(stagedKey);
+		// Recreating a root that was moved or unmounted would put acknowledged bytes on the wrong disk.
+		await this.checkAvailability();
 		await createDirectory(dirname(path));
 		try {
 			await writeSyncedFile(path, content);
@@ -68,10 +70,12 @@ export class DiskStorage implements Storage {
 		});
 	}
 
-	withLocalFile<Result>(
+	async withLocalFile<Result>(
 		key: string,
 		readFile: (path: string) => Promise<Result>,
 	): Promise<Result> {
+		// Without its root, every file would be reported as deleted.
+		await this.checkAvailability();
 		return readFile(this.resolvePath(key));
 	}
 

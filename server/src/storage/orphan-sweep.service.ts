@@ -1,24 +1,19 @@
 import { idSchema } from "@cratewell/models/fields";
 import { Injectable, type OnModuleInit } from "@nestjs/common";
 import { subDays } from "date-fns/subDays";
-import { and, eq, gt } from "drizzle-orm";
+import { gt } from "drizzle-orm";
 import { z } from "zod";
 import { Database } from "../database/database";
-import { artworks } from "../database/schema/artworks";
-import { tracks } from "../database/schema/tracks";
-import { uploadParts, uploads } from "../database/schema/uploads";
 import { users } from "../database/schema/users";
 import type { JobDefinition } from "../jobs/job";
 import { JobService } from "../jobs/job.service";
-import { isReservation } from "../quota/quota.service";
+import { type FileRecords, selectFileRecords } from "./file-records";
 import { Storage, type StoredObject } from "./storage";
 import { getAccountPrefix, parseObjectKey } from "./storage-keys";
 
 const ACCOUNTS_PER_JOB = 100;
 /** Longer than any delay between writing a file and committing its row. */
 const GRACE_DAYS = 1;
-/** Time to rescue the uploads that a restored database does not know. */
-const ORIGINAL_GRACE_DAYS = 30;
 
 const sweepAccountsJob: JobDefinition<{ afterUserId: string }> = {
 	name: "sweep_orphans_page",
@@ -28,16 +23,17 @@ const sweepAccountsJob: JobDefinition<{ afterUserId: string }> = {
 
 function isOrphan(
 	{ key, modifiedAt }: StoredObject,
-	references: Set<string>,
+	{ references, discardedIds }: FileRecords,
 	now: Date,
 ): boolean {
 	const parsedKey = parseObjectKey(key);
 	if (!parsedKey) return false;
-	const { recordId, isIntermediate, isOriginal } = parsedKey;
-	const graceDays = isOriginal ? ORIGINAL_GRACE_DAYS : GRACE_DAYS;
+	const { recordId, isIntermediate, isOriginalAudio } = parsedKey;
+	// A missing row proves nothing: the database may be a backup from before the upload.
+	if (isOriginalAudio && !discardedIds.has(recordId)) return false;
 	return (
 		!references.has(isIntermediate ? key : recordId) &&
-		modifiedAt < subDays(now, graceDays)
+		modifiedAt < subDays(now, GRACE_DAYS)
 	);
 }
 
@@ -80,11 +76,11 @@ export class OrphanSweepService implements OnModuleInit {
 			.orderBy(users.id)
 			.limit(ACCOUNTS_PER_JOB);
 		for (const { id } of accounts) {
-			const references = await this.selectReferences(id);
+			const records = await selectFileRecords(this.database.orm, id);
 			for await (const object of this.storage.listObjects(
 				getAccountPrefix(id),
 			)) {
-				if (isOrphan(object, references, now))
+				if (isOrphan(object, records, now))
 					await this.storage.deleteObjects([object.key]);
 			}
 		}
@@ -95,40 +91,5 @@ export class OrphanSweepService implements OnModuleInit {
 				sweepAccountsJob,
 				{ afterUserId: lastAccount.id },
 			);
-	}
-
-	/** Returns the ids of the records that own files, and the keys of recorded upload parts. */
-	private async selectReferences(userId: string): Promise<Set<string>> {
-		const { orm } = this.database;
-		const isUnfinishedUpload = and(
-			eq(uploads.userId, userId),
-			isReservation,
-		);
-		// One statement, so that an upload turning into a track is seen as one or the other.
-		const records = await orm
-			.select({ id: uploads.id })
-			.from(uploads)
-			.where(isUnfinishedUpload)
-			.unionAll(
-				orm
-					.select({ id: tracks.id })
-					.from(tracks)
-					.where(eq(tracks.userId, userId)),
-			)
-			.unionAll(
-				orm
-					.select({ id: artworks.key })
-					.from(artworks)
-					.where(eq(artworks.userId, userId)),
-			);
-		const parts = await orm
-			.select({ key: uploadParts.key })
-			.from(uploadParts)
-			.innerJoin(uploads, eq(uploads.id, uploadParts.uploadId))
-			.where(isUnfinishedUpload);
-		return new Set([
-			...records.map(({ id }) => id),
-			...parts.map(({ key }) => key),
-		]);
 	}
 }

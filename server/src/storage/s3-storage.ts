@@ -1,4 +1,7 @@
+import { createWriteStream } from "node:fs";
+import { join } from "node:path";
 import { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import {
 	AbortMultipartUploadCommand,
 	CopyObjectCommand,
@@ -16,7 +19,6 @@ import {
 import { Upload } from "@aws-sdk/lib-storage";
 import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
 import type { S3Settings } from "../settings/settings";
-import { deleteAbandonedCopies, withLocalCopy } from "./local-copies";
 import { createS3Client } from "./s3-client";
 import {
 	type DirectUrlOptions,
@@ -25,6 +27,7 @@ import {
 	type Storage,
 	type StoredObject,
 } from "./storage";
+import { withTemporaryDirectory } from "./temporary-directory";
 
 /** Each part in flight holds 5 MiB of memory. */
 const PARALLEL_PART_COUNT = 2;
@@ -48,7 +51,6 @@ export class S3Storage implements Storage {
 	}
 
 	async initialize(): Promise<void> {
-		await deleteAbandonedCopies();
 		try {
 			await this.checkAvailability();
 		} catch (error) {
@@ -109,7 +111,11 @@ export class S3Storage implements Storage {
 		key: string,
 		readFile: (path: string) => Promise<Result>,
 	): Promise<Result> {
-		return withLocalCopy(await this.readObject(key), readFile);
+		return withTemporaryDirectory(async (directory) => {
+			const path = join(directory, "object");
+			await pipeline(await this.readObject(key), createWriteStream(path));
+			return readFile(path);
+		});
 	}
 
 	createDirectUrl(key: string, options: DirectUrlOptions): Promise<string> {

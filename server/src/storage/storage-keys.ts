@@ -50,7 +50,7 @@ export function parseObjectKey(key: string) {
 		return null;
 	return {
 		recordId,
-		isOriginal: name === "original",
+		isOriginalAudio: directory === "tracks" && name === "original",
 		/** An upload part, or the temporary file of a write. */
 		isIntermediate: /\.(part|tmp)$/.test(name),
 	};

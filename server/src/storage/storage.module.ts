@@ -5,11 +5,13 @@ import { deletePrefixJob } from "./delete-prefix.job";
 import { openStorage } from "./open-storage";
 import { OrphanSweepService } from "./orphan-sweep.service";
 import { Storage } from "./storage";
+import { TemporaryDirectorySweepService } from "./temporary-directory-sweep.service";
 
 @Global()
 @Module({
 	providers: [
 		OrphanSweepService,
+		TemporaryDirectorySweepService,
 		{
 			provide: Storage,
 			inject: [SETTINGS],

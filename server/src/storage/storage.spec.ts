@@ -17,6 +17,7 @@ import {
 } from "@cratewell/test/support/storage";
 import { addDays } from "date-fns/addDays";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
+import { DiskStorage } from "./disk-storage";
 import { openStorage } from "./open-storage";
 import { createS3Client } from "./s3-client";
 import { ObjectNotFoundError } from "./storage";
@@ -169,4 +170,22 @@ describe.runIf(S3_VARIABLES)("S3 storage", () => {
 			expect(Uploads.some((upload) => upload.Key === key)).toBe(isKept);
 		},
 	);
+});
+
+describe("disk storage whose directory is gone", () => {
+	const storage = new DiskStorage(
+		join(tmpdir(), `cratewell-${randomUUID()}`),
+	);
+
+	it("rejects a write", async () => {
+		await expect(storage.writeObject("key", content)).rejects.toMatchObject(
+			{ code: "ENOENT" },
+		);
+	});
+
+	it("rejects a read", async () => {
+		await expect(
+			storage.withLocalFile("key", async (path) => path),
+		).rejects.toMatchObject({ code: "ENOENT" });
+	});
 });

@@ -1,7 +1,5 @@
-import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { mkdtemp, rm, stat } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { stat } from "node:fs/promises";
 import { join } from "node:path";
 import { LIMITS } from "@cratewell/models/limits";
 import { SMALL_COPY_BITRATE } from "@cratewell/models/small-copy";
@@ -9,7 +7,9 @@ import type { Track } from "@cratewell/models/track";
 import { Injectable } from "@nestjs/common";
 import type { AudioCopyRow } from "../database/schema/audio-copies";
 import { ApiException } from "../exceptions/api.exception";
+import { hashContent } from "../storage/hash-content";
 import { Storage } from "../storage/storage";
+import { withTemporaryDirectory } from "../storage/temporary-directory";
 import {
 	type FfmpegInput,
 	MIN_PLAYABLE_SAMPLE_RATE,
@@ -49,14 +49,11 @@ export class TranscodeService {
 	constructor(private readonly storage: Storage) {}
 
 	/** Converts the first audio stream of `input`, and stores the result under `fileKey`. */
-	async convertAudio(
+	convertAudio(
 		input: FfmpegInput & Pick<Track, "durationMs" | "sampleRate">,
 		{ copy, fileKey }: Pick<AudioCopyRow, "copy" | "fileKey">,
 		signal: AbortSignal,
 	): Promise<ConvertedAudio> {
-		// Not a pipe: both muxers seek back to complete their header.
-		const directory = await mkdtemp(join(tmpdir(), "cratewell-transcode-"));
-		const outputPath = join(directory, "output");
 		const needsResampling =
 			input.sampleRate !== null &&
 			input.sampleRate < MIN_PLAYABLE_SAMPLE_RATE;
@@ -67,9 +64,12 @@ export class TranscodeService {
 			...ENCODER_ARGUMENTS[copy],
 			needsResampling ? ["-ar", String(MIN_PLAYABLE_SAMPLE_RATE)] : [],
 			["-fs", String(MAX_COPY_BYTES)],
-			["-nostdin", `file:${outputPath}`],
+			["-nostdin"],
 		].flat();
-		try {
+		// Not a pipe: both muxers seek back to complete their header.
+		return withTemporaryDirectory(async (directory) => {
+			const outputPath = join(directory, "output");
+			outputArguments.push(`file:${outputPath}`);
 			await runFfmpeg("ffmpeg", input, outputArguments, {
 				timeout: Math.min(
 					BASE_TIMEOUT_MS + Math.round(input.durationMs / MIN_SPEED),
@@ -83,21 +83,12 @@ export class TranscodeService {
 					"file_too_large",
 					"This file would be over 4 GB once converted for playback.",
 				);
-			const hash = createHash("sha256");
-			for await (const chunk of createReadStream(outputPath))
-				hash.update(chunk);
+			const contentHash = await hashContent(createReadStream(outputPath));
 			await this.storage.writeObject(
 				fileKey,
 				createReadStream(outputPath),
 			);
-			return {
-				copy,
-				fileKey,
-				sizeBytes: size,
-				contentHash: hash.digest("hex"),
-			};
-		} finally {
-			await rm(directory, { recursive: true, force: true });
-		}
+			return { copy, fileKey, sizeBytes: size, contentHash };
+		});
 	}
 }

@@ -73,6 +73,20 @@ describe("upload cleanup", () => {
 			.toEqual([]);
 	});
 
+	it("keeps the original of an upload that finished after a restored backup", async () => {
+		const { account, id } = await startPartialUpload();
+		const key = getAudioKey(account.user.id, id, "original");
+		await writeObject(key);
+		await cleanUpAfterIdleHours(id, 25);
+		await expect
+			.poll(
+				() => server.runQuery("SELECT id FROM graphile_worker.jobs"),
+				{ timeout: 30_000 },
+			)
+			.toEqual([]);
+		expect(await listAccountKeys(account.user.id)).toContain(key);
+	});
+
 	it("deletes a finished upload's row after a week, and keeps its track", async () => {
 		const account = await signUp(server);
 		const { id } = await uploadContent(account, content);
@@ -129,18 +143,21 @@ describe("orphan sweep", () => {
 		expect(await listAccountKeys(account.user.id)).toContain(key);
 	});
 
-	it.each([
-		[29, 1],
-		[31, 0],
-	])(
-		"after %i days, keeps %i originals that have no row",
-		async (days, expectedCount) => {
-			const { user } = await signUp(server);
-			await writeObject(getAudioKey(user.id, randomUUID(), "original"));
-			await sweepAfterDays(days);
-			expect(await listAccountKeys(user.id)).toHaveLength(expectedCount);
-		},
-	);
+	it("keeps an original that has no row, however old it is", async () => {
+		const { user } = await signUp(server);
+		await writeObject(getAudioKey(user.id, randomUUID(), "original"));
+		await sweepAfterDays(1_000);
+		expect(await listAccountKeys(user.id)).toHaveLength(1);
+	});
+
+	it("deletes the original of a track that was deleted for good", async () => {
+		const account = await signUp(server);
+		const { id } = await uploadContent(account, content);
+		await account.http.delete(`/api/tracks/${id}`).expect(204);
+		await server.runQuery("DELETE FROM tracks WHERE id = $1", [id]);
+		await sweepAfterDays(2);
+		expect(await listAccountKeys(account.user.id)).toEqual([]);
+	});
 
 	it("keeps the files of an account that this database does not know", async () => {
 		const userId = randomUUID();

@@ -5,6 +5,9 @@ import { uploads } from "../database/schema/uploads";
 import { ingestJob } from "../ingest/ingest.job";
 import { JobService } from "../jobs/job.service";
 import { isReservation, QuotaService } from "../quota/quota.service";
+import { Storage } from "../storage/storage";
+import { getAudioKey, getTrackPrefix } from "../storage/storage-keys";
+import { deleteUploadPartsJob } from "./delete-upload-parts.job";
 
 const ABANDONED_AFTER_HOURS = 24;
 /** Longer than all the attempts of an ingest job. */
@@ -24,6 +27,7 @@ export class UploadCleanupService implements OnModuleInit {
 		private readonly database: Database,
 		private readonly jobService: JobService,
 		private readonly quotaService: QuotaService,
+		private readonly storage: Storage,
 	) {}
 
 	onModuleInit(): void {
@@ -31,6 +35,10 @@ export class UploadCleanupService implements OnModuleInit {
 			"clean_up_uploads",
 			"10 * * * *",
 			() => this.cleanUpUploads(),
+		);
+		this.jobService.registerHandler(
+			deleteUploadPartsJob,
+			({ userId, uploadId }) => this.deleteParts(userId, uploadId),
 		);
 	}
 
@@ -42,6 +50,15 @@ export class UploadCleanupService implements OnModuleInit {
 			.where(
 				and(not(isReservation), isIdleFor(FINISHED_RETENTION_HOURS)),
 			);
+	}
+
+	/** Keeps an original: a restored backup lists an upload as unfinished that has since become a track. */
+	private async deleteParts(userId: string, uploadId: string): Promise<void> {
+		const prefix = getTrackPrefix(userId, uploadId);
+		for await (const { key } of this.storage.listObjects(prefix)) {
+			if (key === getAudioKey(userId, uploadId, "original")) return;
+		}
+		await this.storage.deletePrefix(prefix);
 	}
 
 	private releaseAbandonedUploads(): Promise<void> {
