@@ -1,9 +1,12 @@
 import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { useClient } from "~/hooks/use-client";
 import { EmptyState } from "~/primitives/empty-state";
 
 export function NotFoundState() {
 	const { t } = useTranslation();
+	const isSignedIn = useAtomValue(useClient().session.accountAtom) !== null;
 	return (
 		<EmptyState
 			icon="disc"
@@ -11,7 +14,7 @@ export function NotFoundState() {
 			message={t("common.notFound.message")}
 			action={{
 				label: t("common.notFound.action"),
-				onPress: () => router.dismissTo("/"),
+				onPress: () => router.dismissTo(isSignedIn ? "/" : "/welcome"),
 			}}
 		/>
 	);
