@@ -135,6 +135,7 @@ CREATE TABLE "tombstones" (
 	"user_id" uuid NOT NULL,
 	"record_type" text NOT NULL,
 	"revision" bigint NOT NULL,
+	"content_hash" text,
 	CONSTRAINT "tombstones_id_user_id_record_type_pk" PRIMARY KEY("id","user_id","record_type")
 );
 --> statement-breakpoint
@@ -239,6 +240,7 @@ CREATE INDEX "playlist_entries_track_index" ON "playlist_entries" USING btree ("
 CREATE INDEX "playlists_revision_index" ON "playlists" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_checkpoints_revision_index" ON "sync_checkpoints" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "tombstones_hash_index" ON "tombstones" USING btree ("content_hash","user_id");--> statement-breakpoint
 CREATE INDEX "tombstones_revision_index" ON "tombstones" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "tracks_revision_index" ON "tracks" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "tracks_artwork_index" ON "tracks" USING btree ("artwork_key");--> statement-breakpoint

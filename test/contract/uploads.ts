@@ -29,6 +29,13 @@ function createRequest(sizeBytes: number, fileName = "set.mp3") {
 	return { ...buildUploadRequest(fileName, createNoiseFile(100)), sizeBytes };
 }
 
+async function signUpWithPurgedTrack(server: ServerHandle) {
+	const account = await signUpWithTrack(server);
+	await account.library.deleteTracks({ trackIds: [account.trackId] });
+	await account.library.purgeAllDeletedTracks();
+	return account;
+}
+
 export function describeUploads(server: ServerHandle): void {
 	describe("uploads", () => {
 		it("reads the tags of a file", async () => {
@@ -81,6 +88,24 @@ export function describeUploads(server: ServerHandle): void {
 				createUpload(account, account.content),
 				"already_in_library",
 			);
+		});
+
+		it("refuses an automatic upload of a file that was deleted and purged", async () => {
+			const { api, content } = await signUpWithPurgedTrack(server);
+			await expectError(
+				api.uploads.createUpload({
+					...buildUploadRequest("renamed.wav", content),
+					isAutomatic: true,
+				}),
+				"deleted_earlier",
+			);
+		});
+
+		it("accepts a purged file that the user picks again", async () => {
+			const account = await signUpWithPurgedTrack(server);
+			expect(await createUpload(account, account.content)).toMatchObject({
+				offset: 0,
+			});
 		});
 
 		it("reserves quota until the upload is cancelled", async () => {

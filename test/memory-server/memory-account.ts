@@ -50,6 +50,8 @@ export class MemoryAccount {
 		string,
 		StoredTrack & { deletedAt: string }
 	>();
+	/** The content hash of each deleted track, by track id. A purge keeps it. */
+	readonly deletedHashes = new Map<string, string>();
 	readonly playlists = new Map<string, StoredPlaylist>();
 	readonly artworks = new Map<string, StoredArtwork>();
 	readonly uploads = new Map<string, StoredUpload>();

@@ -1,7 +1,12 @@
 import { describe, expect, it, onTestFinished } from "vitest";
 import { signUp } from "../support/accounts";
 import { createStamp, fetchSyncPages } from "../support/library";
-import { createNoiseFile, createUpload } from "../support/uploads";
+import {
+	createNoiseFile,
+	createUpload,
+	openPut,
+	waitUntilOffset,
+} from "../support/uploads";
 import { startMemoryServerProcess } from "./memory-server-process";
 import { useMemoryServer } from "./use-memory-server";
 
@@ -73,6 +78,19 @@ describe("switches", () => {
 		await expect(
 			api.library.getChanges({ since: cursor }),
 		).rejects.toMatchObject({ code: "cursor_expired" });
+	});
+});
+
+it("resumes an upload after the bytes of a cut connection", async () => {
+	const account = await signUp(server);
+	const content = createNoiseFile();
+	const { id, uploadUrl } = await createUpload(account, content);
+	const put = openPut(uploadUrl, content.length);
+	put.write(content.subarray(0, 4_000), () => put.destroy());
+	await waitUntilOffset(account, id, 4_000);
+	expect(await createUpload(account, content)).toMatchObject({
+		id,
+		offset: 4_000,
 	});
 });
 

@@ -12,6 +12,7 @@ export const ERROR_STATUSES = {
 	not_found: 404,
 	request_timeout: 408,
 	already_in_library: 409,
+	deleted_earlier: 409,
 	wrong_offset: 409,
 	queue_required: 409,
 	cursor_expired: 410,

@@ -8,6 +8,7 @@ const acceptedInput = {
 	isSuspended: false,
 	hasAcceptedOwnership: true,
 	hasDuplicate: false,
+	undoesDeletion: false,
 	trackCount: LIMITS.tracksPerAccount - 1,
 	usedBytes: 1,
 	quotaBytes: LIMITS.audioFileBytes + 1,
@@ -19,6 +20,7 @@ const violationsInOrder = [
 	["unsupported_format", { fileName: "Song.ogg" }],
 	["file_too_large", { sizeBytes: LIMITS.audioFileBytes + 1 }],
 	["already_in_library", { hasDuplicate: true }],
+	["deleted_earlier", { undoesDeletion: true }],
 	["limit_exceeded", { trackCount: LIMITS.tracksPerAccount }],
 	["quota_exceeded", { usedBytes: 2 }],
 ];

@@ -9,6 +9,7 @@ export const REFUSAL_MESSAGES = {
 	unsupported_format: "Unsupported format",
 	file_too_large: "This file is over the 2 GB limit.",
 	already_in_library: "Already in library",
+	deleted_earlier: "You deleted this song earlier.",
 	limit_exceeded: "Your library has reached the limit of 100,000 tracks.",
 	quota_exceeded: "There isn't enough storage left on your plan.",
 } satisfies Partial<Record<ErrorCode, string>>;
@@ -18,6 +19,8 @@ export interface UploadAccountState {
 	hasAcceptedOwnership: boolean;
 	/** A ready track or a processing upload has the same content hash. */
 	hasDuplicate: boolean;
+	/** The upload is automatic, and a deleted track had the same content hash. */
+	undoesDeletion: boolean;
 	/** Includes the account's other unfinished uploads. */
 	trackCount: number;
 	/** Includes the bytes reserved by the account's other unfinished uploads. */
@@ -36,6 +39,7 @@ function findRefusalCode(
 	if (!hasAudioExtension(file.fileName)) return "unsupported_format";
 	if (file.sizeBytes > LIMITS.audioFileBytes) return "file_too_large";
 	if (account.hasDuplicate) return "already_in_library";
+	if (account.undoesDeletion) return "deleted_earlier";
 	if (account.trackCount >= LIMITS.tracksPerAccount) return "limit_exceeded";
 	// Last, so that Upgrade is offered only when it would let the file in.
 	if (!fitsQuota(account, file.sizeBytes)) return "quota_exceeded";

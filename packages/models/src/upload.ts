@@ -22,6 +22,8 @@ export const uploadRequestSchema = z.object({
 	sizeBytes: z.int().min(1, "The file is empty"),
 	contentHash: sha256Schema,
 	folder: createTextSchema(LIMITS.pathLength).nullish(),
+	/** True if the user did not pick the file. It is then refused if the account has deleted it. */
+	isAutomatic: z.boolean().optional(),
 });
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
 

@@ -16,14 +16,17 @@ function matchesTombstones(
 	);
 }
 
+/** Call it before the rows of tracks are deleted, because it copies their `contentHash`. */
 export async function insertTombstones(
 	{ transaction, account }: LockedAccount,
 	recordType: RecordType,
 	ids: readonly string[],
 ): Promise<void> {
 	await transaction.execute(sql`
-		INSERT INTO tombstones (id, user_id, record_type, revision)
-		SELECT unnest(${sql.param(ids)}::uuid[]), ${account.id}, ${recordType}, ${account.revision}`);
+		INSERT INTO tombstones (id, user_id, record_type, revision, content_hash)
+		SELECT record.id, ${account.id}, ${recordType}, ${account.revision}, tracks.content_hash
+		FROM unnest(${sql.param(ids)}::uuid[]) AS record (id)
+		LEFT JOIN tracks ON tracks.id = record.id AND tracks.user_id = ${account.id}`);
 }
 
 export async function deleteTombstones(
@@ -48,6 +51,20 @@ export async function findDeletedIds(
 		.from(tombstones)
 		.where(matchesTombstones(userId, recordType, ids));
 	return new Set(rows.map((row) => row.id));
+}
+
+export async function hasDeletedContent(
+	{ transaction, account }: LockedAccount,
+	contentHash: string,
+): Promise<boolean> {
+	const rowCount = await transaction.$count(
+		tombstones,
+		and(
+			eq(tombstones.contentHash, contentHash),
+			eq(tombstones.userId, account.id),
+		),
+	);
+	return rowCount > 0;
 }
 
 export async function hasTombstone(

@@ -15,6 +15,7 @@ import { uploads } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
 import { isReservation, QuotaService } from "../quota/quota.service";
 import { SignedUrlService } from "../signed-url/signed-url.service";
+import { hasDeletedContent } from "../sync/tombstones";
 import {
 	AccountLockService,
 	type LockedAccount,
@@ -129,6 +130,9 @@ export class UploadService {
 			hasDuplicate: sameContent.some(
 				({ status }) => status !== "uploading",
 			),
+			undoesDeletion:
+				request.isAutomatic === true &&
+				(await hasDeletedContent(locked, request.contentHash)),
 		});
 		if (refusal) throw new ApiException(refusal.code, refusal.message);
 

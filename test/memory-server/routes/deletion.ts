@@ -26,6 +26,7 @@ function deleteTrack(account: MemoryAccount, trackId: string): void {
 	const track = account.tracks.get(trackId);
 	if (!track) return;
 	account.tracks.delete(trackId);
+	account.deletedHashes.set(trackId, track.detail.contentHash);
 	account.deletedTracks.set(trackId, {
 		...track,
 		deletedAt: new Date().toISOString(),
@@ -53,6 +54,7 @@ function restoreTracks(
 		state.assertQuotaAvailable(account, uniqueTracks);
 	for (const track of uniqueTracks) {
 		account.deletedTracks.delete(track.detail.id);
+		account.deletedHashes.delete(track.detail.id);
 		account.tracks.set(track.detail.id, track);
 		recordMembershipChange(account, track.detail.id);
 	}

@@ -1,5 +1,6 @@
 import { hash, randomUUID } from "node:crypto";
-import { buffer } from "node:stream/consumers";
+import type { Readable } from "node:stream";
+import { finished } from "node:stream/promises";
 import {
 	type UploadRequest,
 	uploadRequestSchema,
@@ -44,6 +45,9 @@ function admitUpload(
 			[...account.tracks.values()].some(
 				({ detail }) => detail.contentHash === request.contentHash,
 			),
+		undoesDeletion:
+			request.isAutomatic === true &&
+			[...account.deletedHashes.values()].includes(request.contentHash),
 		trackCount: account.tracks.size + otherUploads.length,
 		usedBytes: otherUploads.reduce(
 			(total, upload) => total + upload.request.sizeBytes,
@@ -61,6 +65,14 @@ function admitUpload(
 			error: null,
 		}
 	);
+}
+
+/** Resolves to the bytes that arrived, also if the connection closed before the end of `body`. */
+async function readReceivedBytes(body: Readable): Promise<Buffer> {
+	const chunks: Buffer[] = [];
+	body.on("data", (chunk) => chunks.push(chunk));
+	await finished(body).catch(() => undefined);
+	return Buffer.concat(chunks);
 }
 
 async function completeUpload(
@@ -108,7 +120,7 @@ export function registerUploadRoutes(
 		"/uploads/:id/content",
 		{ config: { isPublic: true, streamsBody: true } },
 		async (request) => {
-			const body = await buffer(request.raw);
+			const body = await readReceivedBytes(request.raw);
 			const account = state.verifySignedUrl(request);
 			const upload = getUpload(account, parseIdParameter(request));
 			if (upload.status === "uploading") {

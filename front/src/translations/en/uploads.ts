@@ -105,7 +105,7 @@ export const uploads = {
 			"Several songs have this file name. Add it together with its song.",
 		deletedEarlier:
 			"You deleted this song. Choose the file to add it again.",
-		editedByUser: "The song keeps what you added earlier.",
+		editedByUser: "The song keeps your earlier edit.",
 		emptyFile: "This file is empty.",
 		fileTooLarge: "This file is over the 2 GB limit.",
 		imageTooLarge: "This image is over the 20 MB limit.",

@@ -19,6 +19,7 @@ import { SearchHistory } from "./search-history";
 import { Songs } from "./songs";
 import { TrackDetails } from "./track-details";
 import { TrackEditor } from "./track-editor";
+import { TrackFiles } from "./track-files";
 
 /**
  * The device's copy of one account's library. Reads never wait for the network, and include the
@@ -33,8 +34,6 @@ export class LibraryEngine {
 	/** True once this device has received the whole library. Until then an empty list may only be incomplete. */
 	readonly hasSyncedAtom: Atom<boolean>;
 	readonly getTrackAtom: (trackId: string) => Atom<Track | undefined>;
-	/** Every track, in no particular order. It changes with the whole library, so read it without subscribing. */
-	readonly tracksAtom: Atom<readonly Track[]>;
 	readonly songs: Songs;
 	readonly albums: Albums;
 	readonly artists: Artists;
@@ -42,6 +41,7 @@ export class LibraryEngine {
 	readonly mixes: Mixes;
 	readonly covers: Covers;
 	readonly details: TrackDetails;
+	readonly trackFiles: TrackFiles;
 	readonly search: Search;
 	readonly searchHistory: SearchHistory;
 	readonly editor: TrackEditor;
@@ -70,7 +70,6 @@ export class LibraryEngine {
 		this.getTrackAtom = memoizeByKey((trackId) =>
 			state.createAtom(() => this.getTrack(trackId)),
 		);
-		this.tracksAtom = state.createAtom(() => this.listTracks());
 		this.songs = new Songs(state);
 		this.albums = new Albums(state);
 		this.artists = new Artists(state, this.albums);
@@ -78,6 +77,7 @@ export class LibraryEngine {
 		this.mixes = new Mixes(state, sync);
 		this.covers = new Covers(state, this.albums);
 		this.details = new TrackDetails(state);
+		this.trackFiles = new TrackFiles(state);
 		this.search = new Search(state, this);
 		this.searchHistory = new SearchHistory(state, queue);
 		this.editor = new TrackEditor(state, queue);

@@ -60,11 +60,12 @@ describe("the watched directory", () => {
 		await app.waitForStates({ "Rips/renamed.wav": "skipped" });
 	});
 
-	it("does not bring back a track that another device uploaded and deleted", async () => {
+	it("does not bring back a track that another device uploaded and purged", async () => {
 		const account = await signUp(server);
 		const content = createNoiseFile();
 		const { id } = await uploadContent(account, content);
 		await account.api.library.deleteTracks({ trackIds: [id] });
+		await account.api.library.purgeAllDeletedTracks();
 		const app = await launchWatcher(
 			createLibraryDevice(server.url, account),
 			() => ({ "Rips/noise.wav": content }),

@@ -32,6 +32,8 @@ export function assertComplete({ status, body }: SendResponse): void {
 
 export function describeFailure(error: unknown): Partial<UploadJob> {
 	if (hasErrorCode(error, "quota_exceeded")) return { state: "overQuota" };
+	if (hasErrorCode(error, "deleted_earlier"))
+		return { state: "skipped", reason: "deletedEarlier" };
 	return error instanceof ApiError && error.code !== "unreachable"
 		? { state: "failed", reason: "serverRefusal", error: error.message }
 		: { state: "failed", reason: "interrupted" };

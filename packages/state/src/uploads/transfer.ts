@@ -29,13 +29,10 @@ export class Transfer {
 
 	/** Resolves to the job's next state, which means nothing if `signal` has aborted. */
 	async runTransfer(): Promise<Outcome> {
-		const { files, knownContent, platform, userId } = this.context;
+		const { files, library, platform, userId } = this.context;
 		const { sizeBytes } = this.job;
 		// A file of a size that no track has is not a duplicate, so it needs no hash to be refused.
-		if (
-			!this.hasRoom() &&
-			knownContent.listTracksOfSize(sizeBytes).length === 0
-		)
+		if (!this.hasRoom() && !library.trackFiles.mayHaveSize(sizeBytes))
 			return { state: "overQuota" };
 		const contentHash =
 			this.job.contentHash ??
@@ -45,7 +42,7 @@ export class Transfer {
 		if (!contentHash) return { state: "failed", reason: "unreadableFile" };
 		this.updateJob({ contentHash });
 
-		const track = knownContent.findTrack(this.job);
+		const track = library.trackFiles.findTrack(contentHash);
 		if (track)
 			return {
 				state: track.id === this.job.uploadId ? "done" : "duplicate",
@@ -98,15 +95,14 @@ export class Transfer {
 	}
 
 	private async attemptUpload(): Promise<Outcome> {
-		const { api, files, jobs, knownContent } = this.context;
+		const { api, files, jobs } = this.context;
 		const { id, fileName, folder, sizeBytes, contentHash = "" } = this.job;
-		if (this.job.isAutomatic && (await knownContent.wasDeleted(this.job)))
-			return { state: "skipped", reason: "deletedEarlier" };
 		const target = await api.uploads.createUpload({
 			fileName,
 			folder,
 			sizeBytes,
 			contentHash,
+			isAutomatic: this.job.isAutomatic,
 		});
 		const { offset } = target;
 		this.storedBytes = Math.max(this.storedBytes, offset);

@@ -1,7 +1,6 @@
 import type { LibraryEngine } from "../library/library-engine";
 import type { AccountContext } from "../session/account-context";
 import type { JobStore } from "./job-store";
-import type { KnownContent } from "./known-content";
 import { createQueuedChange, type UploadJob } from "./upload-job";
 import type { UploadPlatform } from "./upload-platform";
 
@@ -10,7 +9,6 @@ export interface UploadContext extends AccountContext {
 	library: LibraryEngine;
 	files: UploadPlatform;
 	jobs: JobStore;
-	knownContent: KnownContent;
 }
 
 /** Puts `job` in line to run in this instance, or asks for its file if this instance cannot read it. */

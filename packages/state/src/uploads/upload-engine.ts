@@ -6,7 +6,6 @@ import { DirectoryWatcher } from "./directory-watcher";
 import { enqueueFiles } from "./enqueue-files";
 import { adoptOrphanedJobs } from "./job-ownership";
 import { JobStore } from "./job-store";
-import { KnownContent } from "./known-content";
 import { ProcessingMonitor } from "./processing-monitor";
 import { QueuePublisher, type UploadQueue } from "./queue-publisher";
 import { watchQuota } from "./quota-watcher";
@@ -34,7 +33,6 @@ export class UploadEngine {
 	readonly watcher: DirectoryWatcher;
 	private readonly context: UploadContext;
 	private readonly pauseFlag: StoredValue<boolean>;
-
 	private readonly loadPromise: Promise<void>;
 
 	constructor(
@@ -43,8 +41,7 @@ export class UploadEngine {
 		files: UploadPlatform,
 	) {
 		const jobs = new JobStore(account);
-		const knownContent = new KnownContent(account, library);
-		const context = { ...account, library, files, jobs, knownContent };
+		const context = { ...account, library, files, jobs };
 		this.context = context;
 		this.pauseFlag = new StoredValue(account, "upload:isPaused", false);
 		this.isPausedAtom = this.pauseFlag.valueAtom;
@@ -123,7 +120,7 @@ export class UploadEngine {
 		previous: UploadJob | undefined,
 		next: UploadJob | null,
 	): void {
-		const { files, jobs, knownContent } = this.context;
+		const { files, jobs } = this.context;
 		if (
 			!previous?.localUri ||
 			isFinished(previous) ||
@@ -132,9 +129,5 @@ export class UploadEngine {
 			return;
 		if (next?.localUri !== previous.localUri || isFinished(next))
 			files.releaseFile(previous.localUri);
-		const isInLibrary =
-			next?.state === "done" || next?.state === "duplicate";
-		if (isInLibrary && next.contentHash)
-			knownContent.recordHash(next.contentHash);
 	}
 }

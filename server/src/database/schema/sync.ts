@@ -19,9 +19,12 @@ export const tombstones = pgTable(
 		userId: createOwnerColumn(),
 		recordType: text().$type<RecordType>().notNull(),
 		revision: createBigintColumn().notNull(),
+		/** Of a track's file, so that no automatic upload adds it again. Null for a playlist. */
+		contentHash: text(),
 	},
 	(table) => [
 		primaryKey({ columns: [table.id, table.userId, table.recordType] }),
+		index("tombstones_hash_index").on(table.contentHash, table.userId),
 		index("tombstones_revision_index").on(
 			table.userId,
 			table.revision,

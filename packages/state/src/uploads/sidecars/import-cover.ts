@@ -31,7 +31,7 @@ function listCoveredTracks(context: ImportContext, cover: UploadJob): Track[] {
 			.listTracks()
 			.filter((track) => isNearby(cover, track));
 	return audioJobs.flatMap(
-		(job) => context.knownContent.findTrack(job) ?? [],
+		(job) => context.library.trackFiles.findTrack(job.contentHash) ?? [],
 	);
 }
 

@@ -22,11 +22,10 @@ function getNamesakePath(sidecar: UploadJob): string {
 		: path;
 }
 
+type DetailFlag = keyof Pick<Track, "hasChapters" | "hasLyrics">;
+
 /** Embedded values give way to a sidecar. Values that were added after the upload do not. */
-function listUneditedIds(
-	match: Match,
-	flag: keyof Pick<Track, "hasChapters" | "hasLyrics">,
-): string[] {
+function listUneditedIds(match: Match, flag: DetailFlag): string[] {
 	return (Array.isArray(match) ? match : [])
 		.filter((track) => !track[flag] || track.detailVersion === 0)
 		.map(({ id }) => id);
@@ -40,15 +39,25 @@ function assertMatched(matches: Match[]): void {
 }
 
 async function applyImport(
-	{ library }: ImportContext,
+	{ connectivity, library, signal }: ImportContext,
+	flag: DetailFlag,
 	changes: TrackChange[],
 ): Promise<Partial<UploadJob>> {
-	if (changes.every(({ trackIds }) => trackIds.length === 0))
-		return { state: "skipped", reason: "editedByUser" };
+	const listTracks = () =>
+		changes
+			.flatMap(({ trackIds }) => trackIds)
+			.flatMap((id) => library.getTrack(id) ?? []);
 	await library.editor.applyChanges(
 		changes.map((change) => ({ ...change, isImport: true })),
 	);
-	return { state: "done" };
+	// Only the server knows whether an earlier edit removed this field, which beats the import.
+	if (listTracks().some((track) => track.detailVersion > 0)) {
+		await connectivity.waitUntilOnline(signal);
+		await library.syncNow();
+	}
+	return listTracks().some((track) => track[flag])
+		? { state: "done" }
+		: { state: "skipped", reason: "editedByUser" };
 }
 
 export const importLyrics: SidecarImport = async (context, job) => {
@@ -60,7 +69,7 @@ export const importLyrics: SidecarImport = async (context, job) => {
 		throw new SidecarError("lyricsTooLong");
 	if (!parseLyrics(lyrics).lyrics)
 		return { state: "skipped", reason: "noLyrics" };
-	return applyImport(context, [
+	return applyImport(context, "hasLyrics", [
 		{ trackIds: listUneditedIds(match, "hasLyrics"), fields: { lyrics } },
 	]);
 };
@@ -102,6 +111,7 @@ export const importCueSheet: SidecarImport = async (context, job) => {
 	assertMatched(matches);
 	return applyImport(
 		context,
+		"hasChapters",
 		targets.map(({ chapters, match }) => ({
 			trackIds: listUneditedIds(match, "hasChapters"),
 			fields: { chapters: fitChapters(chapters) },

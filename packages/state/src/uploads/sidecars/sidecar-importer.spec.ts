@@ -99,11 +99,11 @@ describe("an .lrc file", () => {
 	});
 
 	it.each([
-		["typed", "My own words", "skipped"],
-		["removed", null, "done"],
+		["typed", "My own words"],
+		["removed", null],
 	])(
 		"leaves lyrics that the user %s as they are",
-		async (_description, lyrics, state) => {
+		async (_description, lyrics) => {
 			const app = await launchApp();
 			const { id } = await uploadContent(app.account, createNoiseFile());
 			await app.account.api.library.editTrack(id, {
@@ -112,10 +112,21 @@ describe("an .lrc file", () => {
 			});
 			await app.library.syncNow();
 			await app.addFiles({ "noise.lrc": LRC });
-			await app.waitForStates({ "noise.lrc": state });
+			await app.waitForStates({ "noise.lrc": "skipped" });
 			expect((await app.fetchTrack(id)).lyrics).toBe(lyrics);
 		},
 	);
+
+	it("reaches a track whose chapters the user edited", async () => {
+		const app = await launchApp();
+		const { id } = await uploadContent(app.account, createNoiseFile());
+		await app.library.editor.editTracks([id], {
+			chapters: [{ title: "Opening", startMs: 0 }],
+		});
+		await app.library.syncNow();
+		await app.addFiles({ "noise.lrc": LRC });
+		await app.waitForStates({ "noise.lrc": "done" });
+	});
 });
 
 describe("a .cue file", () => {

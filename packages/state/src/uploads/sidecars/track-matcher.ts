@@ -71,6 +71,7 @@ export class TrackMatcher {
 
 	/** Returns the match of the first of `paths` that has one. Extensions may differ, as after a conversion. */
 	matchPaths(paths: string[], sidecar: UploadJob): Match {
+		const { trackFiles } = this.context.library;
 		for (const path of paths) {
 			const candidates = this.listBestCandidates(
 				parsePath(path),
@@ -82,7 +83,7 @@ export class TrackMatcher {
 			if (isAmbiguous(candidates)) return "ambiguous";
 			const tracks = candidates.flatMap((item) =>
 				isJob(item)
-					? (this.context.knownContent.findTrack(item) ?? [])
+					? (trackFiles.findTrack(item.contentHash) ?? [])
 					: item,
 			);
 			return tracks.length > 0 ? [...new Set(tracks)] : null;
