@@ -108,6 +108,23 @@ test("resumes at the same position and volume after a stream error", async () =>
 	});
 });
 
+test.each([0, 3])(
+	"retries the next track if it fails %i event loop turns after it starts",
+	async (turnCount) => {
+		const { player, store } = await startAlbum();
+		const preloadedTrack = nativePlayer.getState().queue[1];
+		await nativePlayer.advancePlayback(60);
+		for (let index = 0; index < turnCount; index += 1)
+			await new Promise(setImmediate);
+
+		await nativePlayer.failPlayback();
+
+		await waitForPlayingTitle("Second");
+		expect(nativePlayer.getPlayingTrack()).not.toBe(preloadedTrack);
+		expect(store.get(player.currentTrackAtom).title).toBe("Second");
+	},
+);
+
 test("shows an edited title on the lock screen", async () => {
 	const { client, player, store } = await startAlbum();
 	const { library } = store.get(client.session.accountAtom);

@@ -27,8 +27,13 @@ export function createAudioOutput(): AudioOutput {
 	TrackPlayer.addEventListener(Event.PlaybackState, ({ state }) =>
 		player.handleState(state),
 	);
-	TrackPlayer.addEventListener(Event.PlaybackActiveTrackChanged, () =>
-		enqueueTask(() => player.detectAdvance()),
+	TrackPlayer.addEventListener(
+		Event.PlaybackActiveTrackChanged,
+		({ track }) => {
+			// Enqueued first, to run before the calls with which the engine answers `ended`.
+			enqueueTask(() => player.completeAdvance());
+			player.handleActiveTrack(track);
+		},
 	);
 	TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, () =>
 		enqueueTask(() => player.detectSystemPause()),

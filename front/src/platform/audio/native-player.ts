@@ -2,6 +2,7 @@ import type { AudioSource } from "@cratewell/state/player/audio-output";
 import TrackPlayer, {
 	type PlaybackProgressUpdatedEvent,
 	State,
+	type Track,
 } from "react-native-track-player";
 import type { EmitOutputEvent } from "./output-events";
 
@@ -148,17 +149,25 @@ export class NativePlayer {
 			this.emitEvent({ type: "error", sourceId });
 	}
 
-	/** Emits `ended` if the native player has moved to the next source by itself. */
-	async detectAdvance(): Promise<void> {
-		const index = (await TrackPlayer.getActiveTrackIndex()) ?? 0;
-		if (!this.current || index === 0) return;
-		const { sourceId } = this.current;
-		const track = (await TrackPlayer.getTrack(index)) as NativeTrack;
+	/**
+	 * Emits `ended` if the native player has moved to the next source by itself. It makes no native
+	 * call, because an error of `track` can be the very next event.
+	 */
+	handleActiveTrack(track: Track | undefined): void {
+		const sourceId = this.current?.sourceId;
+		if (!sourceId || !track || track.sourceId === sourceId) return;
+		this.current = track as NativeTrack;
 		this.pendingSeek = null;
-		await this.setCurrent(track);
-		await removeTracksBefore(index);
-		const nextSourceId = track.sourceId;
+		const nextSourceId = this.current.sourceId;
 		this.emitEvent({ type: "ended", sourceId, nextSourceId });
+	}
+
+	/** Applies the gain of the source that the native player advanced to, and moves it to index 0. */
+	async completeAdvance(): Promise<void> {
+		const index = await TrackPlayer.getActiveTrackIndex();
+		if (!index) return;
+		await this.setVolume(this.volume);
+		await removeTracksBefore(index);
 	}
 
 	/** Unplugging, another app's audio and a call on iOS all pause the native player without a command. */
