@@ -1,7 +1,7 @@
 import type { Track } from "@cratewell/models/track";
 import { dequal } from "dequal/lite";
 import type { Atom } from "jotai/vanilla";
-import { findAutoAdvanceIndex } from "../queue/queue";
+import { findAutoAdvanceIndex, findNextIndex } from "../queue/queue";
 import { reportUnexpectedError } from "../sync/background-task";
 import type { AudioOutput } from "./audio-output";
 import type { PlayerState } from "./player-state";
@@ -170,9 +170,22 @@ export class SourceLoader {
 	private findNextTrack(): Track | undefined {
 		const { queue, store, isPlayable, dependencies } = this.state;
 		if (store.get(this.stopsAfterTrackAtom)) return undefined;
-		const index = findAutoAdvanceIndex(queue, isPlayable);
+		const index =
+			findAutoAdvanceIndex(queue, isPlayable) ??
+			this.findPreloadedIndex();
 		const entry = index === null ? undefined : queue.entries[index];
 		return entry && dependencies.library.getTrack(entry.trackId);
+	}
+
+	/** A stream that loses its signal keeps the preloaded one after it, whose buffer can outlast the outage. */
+	private findPreloadedIndex(): number | null {
+		const { current, next, state } = this;
+		if (current.handle?.source.isLocal || !next.handle) return null;
+		const index = findNextIndex(state.queue, state.isInLibrary);
+		const isPreloaded =
+			index !== null &&
+			state.queue.entries[index]?.trackId === next.trackId;
+		return isPreloaded ? index : null;
 	}
 
 	private prepareNext(): void {

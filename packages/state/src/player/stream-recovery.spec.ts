@@ -151,7 +151,37 @@ describe("losing signal", () => {
 		});
 	});
 
-	it("waits on the following track if a stream ends during the outage", async () => {
+	it("resumes after an outage of an hour when Play is pressed on the lock screen", async () => {
+		const { context, output, setOnline } = await launchIntoOutage();
+		vi.advanceTimersByTime(HOUR_MS);
+		vi.mocked(context.connectivity.probeServer).mockImplementation(
+			async () => setOnline(true),
+		);
+		output.emitEvent({ type: "remoteCommand", command: "play" });
+		await flushPromises();
+		expect(output).toMatchObject({ audibleTitle: "A", positionMs: 42_000 });
+	});
+
+	it("plays on into the preloaded stream", async () => {
+		const { output, listenFor, setOnline, getCurrentId } =
+			await launchPlayingPlayer({
+				durationMs: 5_000,
+			});
+		setOnline(false);
+		await listenFor(7);
+		expect(output).toMatchObject({ audibleTitle: "B", positionMs: 2_000 });
+		expect(getCurrentId()).toBe("B");
+	});
+
+	it("drops a preloaded stream that is removed from the queue", async () => {
+		const { player, store, output, setOnline } =
+			await launchPlayingPlayer();
+		setOnline(false);
+		player.removeEntry(store.get(player.queueAtom).entries[1]?.id ?? 0);
+		expect(output.next).toBeNull();
+	});
+
+	it("waits on the first track that was not preloaded", async () => {
 		const { output, listenFor, setOnline } = await launchPlayingPlayer({
 			durationMs: 5_000,
 		});
@@ -159,6 +189,6 @@ describe("losing signal", () => {
 		await listenFor(20);
 		setOnline(true);
 		await flushPromises();
-		expect(output).toMatchObject({ audibleTitle: "B", positionMs: 0 });
+		expect(output).toMatchObject({ audibleTitle: "C", positionMs: 0 });
 	});
 });

@@ -70,6 +70,14 @@ export class StreamRecovery {
 		else this.stopWithProblem({ kind: "unplayable" });
 	}
 
+	/** Probes the server at once if playback is waiting for it, and restarts the outage limit. */
+	retryConnection(): void {
+		const { store, loadStatusAtom, context } = this.state;
+		if (store.get(loadStatusAtom) !== "waitingForNetwork") return;
+		this.lastActiveAtMs = Date.now();
+		context.connectivity.probeServer();
+	}
+
 	private stopWithProblem(cause: ProblemCause): void {
 		const { store, problemAtom, track, isPlaying } = this.state;
 		if (!track || !isPlaying) return;

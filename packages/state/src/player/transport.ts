@@ -86,7 +86,12 @@ export class Transport {
 
 	play(): void {
 		const { state, loader } = this;
-		if (state.isPlaying || state.context.signal.aborted) return;
+		if (state.context.signal.aborted) return;
+		// The lock screen and the car offer Play during a wait for the network.
+		if (state.isPlaying) {
+			this.recovery.retryConnection();
+			return;
+		}
 		// Offline, a stream that is already loaded still plays what it has buffered.
 		if (
 			!loader.isLoaded &&
