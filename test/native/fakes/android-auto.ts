@@ -58,6 +58,8 @@ export const androidAuto = {
 		if (kind === "playable")
 			await nativePlayer.emitEvent("remote-play-id", { id });
 	},
+	/** Presses Play while the native queue is empty. */
+	requestResume: () => nativePlayer.emitEvent("android-playback-resume", {}),
 	requestByVoice: (query: string) =>
 		nativePlayer.emitEvent("remote-play-search", { query }),
 };

@@ -50,6 +50,17 @@ test("plays a voice request that arrives at a cold start", async () => {
 	await waitForPlayingTitle("Salt Flats");
 });
 
+test("resumes the last queue when Play arrives at a cold start", async () => {
+	const { account, trackIds } = await phone.launchSignedIn(TRACKS);
+	account.player.playTracks(trackIds, 1);
+	await waitForPlayingTitle("Salt Flats");
+	await phone.launchApp();
+
+	await androidAuto.requestResume();
+
+	await waitForPlayingTitle("Salt Flats");
+});
+
 test("erases the tree file on a sign-out away from the car", async () => {
 	await phone.launchSignedIn(TRACKS);
 	await connectCar();

@@ -2,6 +2,7 @@ import { createBrowseTreeAtom } from "@cratewell/state/car/browse-tree";
 import {
 	playBrowseItem,
 	playVoiceQuery,
+	resumeQueue,
 } from "@cratewell/state/car/car-playback";
 import type { Account, Client } from "@cratewell/state/client";
 import { unsubscribeOnAbort } from "@cratewell/state/store";
@@ -69,6 +70,10 @@ export function connectCar(clientPromise: Promise<Client | null>): void {
 				device.store.set(hasCarConnectedAtom, true),
 			);
 	});
+	// Play arrives as this event while the native queue is empty, as it is after a cold start.
+	TrackPlayer.addEventListener(Event.PlaybackResume, () =>
+		runWithAccount(resumeQueue),
+	);
 	TrackPlayer.addEventListener(Event.RemotePlayId, ({ id }) =>
 		runWithAccount((account) => playBrowseItem(account, id)),
 	);

@@ -53,6 +53,12 @@ export async function playBrowseItem(
 	}
 }
 
+/** Plays the queue of the previous launch, if there is one. */
+export async function resumeQueue(account: CarAccount): Promise<void> {
+	await waitUntilReady(account);
+	account.player.play();
+}
+
 /** Returns the matches that can play now: playlists, then artists, albums and tracks. */
 function findMatches(account: CarAccount, query: string): SearchMatch[] {
 	const { library, store } = account;
