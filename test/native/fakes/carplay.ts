@@ -18,6 +18,7 @@ function createInitialState() {
 		stack: [] as Template[],
 		tabIndex: 0,
 		finishSelection: () => {},
+		finishDelay: () => {},
 	};
 }
 
@@ -44,6 +45,10 @@ export const carPlayModule = {
 	addListener() {},
 	removeListeners() {},
 	checkForConnection() {},
+	waitForDelay: () =>
+		new Promise<void>((resolve) => {
+			state.finishDelay = resolve;
+		}),
 	createTemplate(id: string, config: Template) {
 		if (config.templates?.length > MAX_TAB_COUNT)
 			throw new Error(`A tab bar holds at most ${MAX_TAB_COUNT} tabs`);
@@ -81,6 +86,7 @@ export const carPlay = {
 		DeviceEventEmitter.emit("didConnect", {});
 	},
 	disconnect: () => DeviceEventEmitter.emit("didDisconnect"),
+	fireNativeTimer: () => state.finishDelay(),
 	listTabTitles: () => listTabs().map(({ tabTitle }) => tabTitle),
 	listRowTitles: () =>
 		(getVisibleTemplate()?.sections ?? [])

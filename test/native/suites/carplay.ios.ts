@@ -47,3 +47,18 @@ test("reaches an album that is nested deeper than CarPlay's five templates", asy
 
 	await waitForPlayingTitle("Song 30");
 });
+
+test("reconnects to the server while JavaScript timers are stopped", async () => {
+	const { client, store } = await phone.launchSignedIn();
+	const { isOnlineAtom } = client.device.connectivity;
+	const probeServer = jest.spyOn(client.device.connectivity, "probeServer");
+	carPlay.connect();
+	await waitFor(() => expect(carPlay.listRowTitles()).toHaveLength(1));
+	// Unlike a failed request, this schedules no probe on a JavaScript timer.
+	store.set(isOnlineAtom, false);
+
+	carPlay.fireNativeTimer();
+
+	await waitFor(() => expect(store.get(isOnlineAtom)).toBe(true));
+	expect(probeServer).toHaveBeenCalled();
+});

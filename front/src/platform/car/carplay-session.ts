@@ -16,6 +16,7 @@ import {
 import { reportError } from "~/diagnostics/report-error";
 import { createCarLabels } from "./car-labels";
 import { CarPlayList } from "./carplay-list";
+import { probeWhileOffline } from "./carplay-probe";
 
 /** CarPlay throws above five stacked templates, and Now Playing needs the fifth. */
 const MAX_LIST_DEPTH = 4;
@@ -84,6 +85,7 @@ export class CarPlaySession {
 			),
 		);
 		updateLists();
+		probeWhileOffline(device, signal).catch(reportError);
 	}
 
 	private findOrCreateList(
