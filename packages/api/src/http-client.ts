@@ -27,7 +27,8 @@ export interface HttpClientOptions {
 	getToken(): Promise<string | null>;
 	onUnauthorized?(rejectedToken: string): void;
 	onReachabilityChange?(isReachable: boolean): void;
-	onServerTime?(epochMs: number): void;
+	/** `elapsedMs` is the time since the request began. */
+	onServerTime?(epochMs: number, elapsedMs: number): void;
 }
 
 /** Sends requests with one set of credentials. A failed request rejects with an ApiError. */
@@ -74,6 +75,7 @@ export class HttpClient {
 	private async fetchResponse(
 		config: AxiosRequestConfig,
 	): Promise<AxiosResponse<unknown>> {
+		const startMs = Date.now();
 		// The axios error is dropped because it holds the Authorization header.
 		const response = await instance
 			.request<unknown>(config)
@@ -87,7 +89,7 @@ export class HttpClient {
 				`No API response to ${config.method} ${config.url}`,
 			);
 		}
-		this.options.onServerTime?.(serverTime);
+		this.options.onServerTime?.(serverTime, Date.now() - startMs);
 		return response;
 	}
 }

@@ -59,6 +59,7 @@ export function createDeviceApi(
 		serverUrl: device.platform.serverUrl,
 		onReachabilityChange: (isReachable) =>
 			device.connectivity.setReachability(isReachable),
-		onServerTime: (epochMs) => device.clock.recordServerTime(epochMs),
+		onServerTime: (epochMs, elapsedMs) =>
+			device.clock.recordServerTime(epochMs, elapsedMs),
 	});
 }

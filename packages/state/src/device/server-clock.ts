@@ -21,7 +21,11 @@ export class ServerClock {
 		this.offsetMs = store.get(this.storedOffsetAtom);
 	}
 
-	recordServerTime(epochMs: number): void {
+	/** `epochMs` is from a response to a request that began `elapsedMs` ago. */
+	recordServerTime(epochMs: number, elapsedMs: number): void {
+		// A suspended app handles a response hours late, so only a contradiction changes the offset.
+		const ageMs = this.getTimeMs() - epochMs;
+		if (ageMs >= 0 && ageMs <= elapsedMs) return;
 		this.offsetMs = epochMs - Date.now();
 		if (
 			Math.abs(this.offsetMs - this.store.get(this.storedOffsetAtom)) <=
