@@ -46,7 +46,7 @@ export function createAccountContext(
 	device: DeviceContext,
 	user: User,
 	signal: AbortSignal,
-	onSessionExpired: () => void,
+	onSessionExpired: (storedToken: string | null) => void,
 ): AccountContext {
 	const tokenPrefix = formatStoredToken(user.id, "");
 	let token: string | undefined;
@@ -63,7 +63,7 @@ export function createAccountContext(
 			});
 		if (storedToken?.startsWith(tokenPrefix))
 			return storedToken.slice(tokenPrefix.length);
-		if (storedToken === null) onSessionExpired();
+		if (storedToken === null) onSessionExpired(null);
 		throw new ApiError(
 			"unauthorized",
 			`No token is stored for user ${user.id}`,
@@ -84,7 +84,8 @@ export function createAccountContext(
 		userAtom: atom(user),
 		api: createDeviceApi(device, {
 			getToken,
-			onUnauthorized: onSessionExpired,
+			onUnauthorized: (rejectedToken) =>
+				onSessionExpired(formatStoredToken(user.id, rejectedToken)),
 		}),
 		storage: dropWritesAfterAbort(
 			openAccountStorage(device.platform, user.id),

@@ -32,6 +32,17 @@ async function expireSession(context) {
 	});
 }
 
+/** Delays the messages of `app`, as a frozen receiver does. Returns a function that delivers them. */
+function holdMessages(app) {
+	const { instances } = app.device.platform;
+	const { broadcastMessage } = instances;
+	const messages = [];
+	instances.broadcastMessage = (...message) => messages.push(message);
+	return () => {
+		for (const message of messages) broadcastMessage(...message);
+	};
+}
+
 describe("SessionEngine", () => {
 	it("opens the stored account while the server is unreachable", async () => {
 		const { device, app, context } = await startSignedInApp();
@@ -115,5 +126,34 @@ describe("SessionEngine", () => {
 		const secondTab = await startApp(device);
 		await app.session.signOut();
 		await expect.poll(secondTab.getAccount).toBeNull();
+	});
+
+	it("erases what a second tab wrote before it learned of the sign-out", async () => {
+		const { device, app, context } = await startSignedInApp();
+		const secondTab = await startApp(device);
+		const deliverMessages = holdMessages(app);
+		await app.session.signOut();
+		await secondTab.getAccount().storage.writeEntries([["cursor", "late"]]);
+		deliverMessages();
+		await expect
+			.poll(() => device.listStoredKeys().join())
+			.not.toContain(context.userId);
+	});
+
+	it("keeps a new session when a second tab gets a 401 for the old token", async () => {
+		const { device, app, email, context } = await startSignedInApp();
+		const secondTab = await startApp(device);
+		const { api } = secondTab.getAccount();
+		await api.account.getUser();
+		holdMessages(app);
+		await app.session.signOut();
+		await signInSession(app, server, email);
+		await expect(api.account.getUser()).rejects.toThrow();
+		const nextLaunch = await startApp(device);
+		expect(
+			await nextLaunch.getAccount().api.account.getUser(),
+		).toMatchObject({
+			id: context.userId,
+		});
 	});
 });

@@ -34,6 +34,8 @@ export class SessionEngine<Account> {
 	private readonly lifecycle: AccountLifecycle<Account>;
 	private readonly anonymousApi: Api;
 	private active?: { context: AccountContext; controller: AbortController };
+	/** Stays set after the account has closed. */
+	private lastOpenedUserId?: string;
 	private isDeletingAccount = false;
 
 	constructor(device: DeviceContext, lifecycle: AccountLifecycle<Account>) {
@@ -48,7 +50,7 @@ export class SessionEngine<Account> {
 	async restoreSession(): Promise<void> {
 		const { platform, deviceStorage, signal, reportError } = this.device;
 		const unsubscribe = platform.instances.onMessage(SESSION_TOPIC, () =>
-			this.openStoredAccount().catch(reportError),
+			this.handleSessionChange().catch(reportError),
 		);
 		unsubscribeOnAbort(signal, () => {
 			unsubscribe();
@@ -67,7 +69,7 @@ export class SessionEngine<Account> {
 	}
 
 	async verifyCode(email: string, code: string): Promise<void> {
-		const { deviceId, deviceStorage, platform, store } = this.device;
+		const { deviceId, deviceStorage, platform } = this.device;
 		const { token, user } = await this.anonymousApi.auth.verifyCode({
 			email,
 			code,
@@ -84,7 +86,6 @@ export class SessionEngine<Account> {
 			[KNOWN_ACCOUNT_PREFIX + user.id, user.email],
 			[ACTIVE_USER_ID_KEY, user.id],
 		]);
-		store.set(this.expiredEmailAtom, null);
 		this.openAccount(user);
 		platform.instances.broadcastMessage(SESSION_TOPIC, null);
 	}
@@ -112,9 +113,40 @@ export class SessionEngine<Account> {
 	}
 
 	private async removeAccount(userId: string): Promise<void> {
-		await this.endSession([[PENDING_ERASURE_PREFIX + userId, userId]]);
+		await this.endSession([
+			[PENDING_ERASURE_PREFIX + userId, userId],
+			[KNOWN_ACCOUNT_PREFIX + userId, undefined],
+		]);
 		this.device.store.set(this.expiredEmailAtom, null);
 		await this.eraseAccount(userId);
+	}
+
+	/** Follows a sign-in or sign-out of another instance. */
+	private async handleSessionChange(): Promise<void> {
+		const { deviceStorage, store } = this.device;
+		const userId = this.lastOpenedUserId;
+		this.active?.controller.abort();
+		await this.openStoredAccount();
+		if (
+			!userId ||
+			(await deviceStorage.readValue(KNOWN_ACCOUNT_PREFIX + userId))
+		)
+			return;
+		store.set(this.expiredEmailAtom, null);
+		// This instance may have written to the account's store after the other one erased it.
+		await this.eraseAccount(userId);
+	}
+
+	private async expireSession(
+		user: User,
+		expiredToken: string | null,
+	): Promise<void> {
+		const { platform, store } = this.device;
+		store.set(this.expiredEmailAtom, user.email);
+		this.closeAccount();
+		const storedToken = await platform.tokenStore.readToken();
+		// Otherwise another instance has signed out or in, and its message is on the way.
+		if (storedToken === expiredToken) await this.endSession();
 	}
 
 	private async openStoredAccount(): Promise<void> {
@@ -140,10 +172,9 @@ export class SessionEngine<Account> {
 			this.device,
 			user,
 			controller.signal,
-			() => {
+			(expiredToken) => {
 				if (controller.signal.aborted || this.isDeletingAccount) return;
-				store.set(this.expiredEmailAtom, user.email);
-				this.endSession().catch(reportError);
+				this.expireSession(user, expiredToken).catch(reportError);
 			},
 		);
 		const saveUser = () =>
@@ -155,6 +186,8 @@ export class SessionEngine<Account> {
 			store.sub(context.userAtom, saveUser),
 		);
 		this.active = { context, controller };
+		this.lastOpenedUserId = user.id;
+		store.set(this.expiredEmailAtom, null);
 		store.set(this.accountAtom, this.lifecycle.startAccount(context));
 	}
 
