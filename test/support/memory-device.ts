@@ -39,6 +39,7 @@ export function createMemoryDevice(serverUrl: string) {
 	const stores = new Map<string, Map<string, string>>();
 	const events = new EventEmitter().setMaxListeners(0);
 	const { runExclusive } = createProcessCoordinator();
+	let { runPreemptible } = createProcessCoordinator();
 	let networkStatus: NetworkStatus = { isConnected: true, isCellular: false };
 
 	function subscribeToEvent(
@@ -61,6 +62,10 @@ export function createMemoryDevice(serverUrl: string) {
 			events.emit("network", status);
 		},
 		enterForeground: () => events.emit("foreground"),
+		/** Lets the instances that launch from now on ignore the preemptible locks of earlier ones. */
+		preemptLocks() {
+			({ runPreemptible } = createProcessCoordinator());
+		},
 		createPlatform(): Platform {
 			const instanceId = randomUUID();
 			return {
@@ -78,6 +83,7 @@ export function createMemoryDevice(serverUrl: string) {
 				},
 				instances: {
 					runExclusive,
+					runPreemptible,
 					broadcastMessage(topic, message) {
 						const copy = structuredClone(message);
 						queueMicrotask(() =>

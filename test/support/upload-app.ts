@@ -52,6 +52,7 @@ export function createMemoryFiles() {
 		}));
 	}
 	const platform: UploadPlatform = {
+		maxTransferCount: 3,
 		readBytes,
 		hasFile: (localUri) => retained.has(localUri),
 		releaseFile: (localUri) => retained.delete(localUri),

@@ -1,6 +1,7 @@
-import type { InstanceCoordinator, Platform } from "@cratewell/state/platform";
+import type { Platform } from "@cratewell/state/platform";
 import { onForeground } from "./foreground";
 import { openKeyValueStore } from "./key-value-store";
+import { createTabCoordinator } from "./tab-coordinator";
 
 declare global {
 	interface Navigator {
@@ -32,22 +33,6 @@ function findUserAgentName(names: Record<string, string>): string | undefined {
 	return Object.entries(names).find(([marker]) =>
 		navigator.userAgent.includes(marker),
 	)?.[1];
-}
-
-function createTabCoordinator(): InstanceCoordinator {
-	const channel = new BroadcastChannel("cratewell");
-	return {
-		runExclusive: async (name, task) => navigator.locks.request(name, task),
-		broadcastMessage: (topic, message) =>
-			channel.postMessage({ topic, message }),
-		onMessage(topic, listener) {
-			function handleMessage({ data }: MessageEvent) {
-				if (data.topic === topic) listener(data.message);
-			}
-			channel.addEventListener("message", handleMessage);
-			return () => channel.removeEventListener("message", handleMessage);
-		},
-	};
 }
 
 export function createPlatform(serverUrl: string): Platform {

@@ -34,6 +34,11 @@ export interface InstanceCoordinator {
 		name: string,
 		task: () => Promise<Result>,
 	): Promise<Result>;
+	/**
+	 * Like `runExclusive`, for a task that waits for the network. Another instance takes the lock if the
+	 * system freezes this one, so `task` must be safe to resume after the other's has run.
+	 */
+	runPreemptible: InstanceCoordinator["runExclusive"];
 	/** Sends to the other instances only. */
 	broadcastMessage(topic: string, message: unknown): void;
 	onMessage<Message>(

@@ -38,8 +38,12 @@ export async function fetchToFile(
 			.pipeThrough(counter)
 			.pipeTo(writable, { preventAbort: true })
 			.catch(async (error: unknown) => {
+				// Another tab may have continued the file while this one was frozen.
+				const isOutdated = (await file.getFile()).size > byteCount;
 				// Written bytes reach the file only on close, which fails if the error came from a write.
-				await writable.close().catch(() => undefined);
+				await (isOutdated ? writable.abort() : writable.close()).catch(
+					() => undefined,
+				);
 				throw error;
 			});
 	} finally {

@@ -5,6 +5,7 @@ import type {
 } from "@cratewell/state/uploads/upload-platform";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
 import { convertToBlobUtilPath, hashFile } from "../hashing/hash-file";
 import {
@@ -55,6 +56,9 @@ async function sendFile(request: SendRequest): Promise<SendResponse> {
 }
 
 export const uploadPlatform: UploadPlatform = {
+	// iOS finishes the tasks that it was given before it suspended the app. The limit remains because each
+	// resumed task needs a copy of its remaining bytes, and downloads queue in the same session.
+	maxTransferCount: Platform.OS === "ios" ? 20 : 3,
 	hasFile,
 	hashFile: async (localUri) => hashFile(getFile(localUri).uri),
 	readBytes: async (localUri) => getFile(localUri).bytes(),

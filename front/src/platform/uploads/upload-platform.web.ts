@@ -52,6 +52,8 @@ function sendFile(request: SendRequest): Promise<SendResponse> {
 }
 
 export const uploadPlatform: UploadPlatform = {
+	// A browser opens six connections to a host. Playback, sync and covers need the other three.
+	maxTransferCount: 3,
 	hasFile: (localUri) => retainedFiles.has(localUri),
 	hashFile: async (localUri, signal) => hashBlob(getFile(localUri), signal),
 	readBytes: async (localUri) =>

@@ -48,7 +48,7 @@ export class DownloadIndex {
 	/** Runs `task` while no instance writes or deletes the files of `ownerId`. Skips it once the session has ended. */
 	runLocked(ownerId: string, task: () => Promise<void>): Promise<void> {
 		const { platform, signal } = this.context;
-		return platform.instances.runExclusive(
+		return platform.instances.runPreemptible(
 			`download:${ownerId}`,
 			async () => {
 				if (!signal.aborted) await task();

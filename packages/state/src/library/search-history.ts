@@ -93,7 +93,7 @@ export class SearchHistory {
 	pullHistory(): Promise<void> {
 		const { api, platform, userId } = this.state.context;
 		// The lock keeps an earlier response from overwriting a later one.
-		return platform.instances.runExclusive(
+		return platform.instances.runPreemptible(
 			`search-history:${userId}`,
 			async () => {
 				const events = await api.library.getSearchHistory();

@@ -104,7 +104,7 @@ export class TrackDetails {
 		trackId: string,
 		task: () => Promise<void>,
 	): Promise<void> {
-		return this.state.context.platform.instances.runExclusive(
+		return this.state.context.platform.instances.runPreemptible(
 			DETAIL_PREFIX + trackId,
 			task,
 		);

@@ -48,7 +48,7 @@ export class BackgroundTask {
 	 * not started yet. Needs no timer, and never rejects.
 	 */
 	requestRun(): Promise<boolean> {
-		this.queuedRun ??= this.context.platform.instances.runExclusive(
+		this.queuedRun ??= this.context.platform.instances.runPreemptible(
 			this.lockName,
 			() => {
 				this.queuedRun = undefined;

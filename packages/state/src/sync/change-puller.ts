@@ -34,13 +34,11 @@ export class ChangePuller {
 		);
 	}
 
-	/** Waits until no other instance polls, then polls until the session ends. */
+	/** Polls in turn with the other instances until the session ends. */
 	startPolling(): void {
-		const { platform, signal, userId, reportError } = this.context;
+		const { signal, reportError } = this.context;
 		unsubscribeOnAbort(signal, () => this.abortPoll());
-		platform.instances
-			.runExclusive(`library-poll:${userId}`, () => this.pollForChanges())
-			.catch(reportError);
+		this.pollForChanges().catch(reportError);
 	}
 
 	/** Ends the open long poll, if any. The next one uses a new connection. */
@@ -84,7 +82,7 @@ export class ChangePuller {
 	}
 
 	private async pollForChanges(): Promise<void> {
-		const { store, signal } = this.context;
+		const { platform, store, signal, userId } = this.context;
 		while (!signal.aborted) {
 			// An instance that closed between sending and pulling leaves sent entries behind.
 			const hasSentEntries = this.localCopy.outbox.entries.some(
@@ -93,8 +91,13 @@ export class ChangePuller {
 			if (hasSentEntries || !store.get(this.isCurrentAtom))
 				this.task.requestRun();
 			await waitForAtom(store, this.isCurrentAtom, signal);
-			if (!signal.aborted)
-				await waitForDelay(await this.pollOnce(), signal);
+			await platform.instances.runPreemptible(
+				`library-poll:${userId}`,
+				async () => {
+					if (!signal.aborted)
+						await waitForDelay(await this.pollOnce(), signal);
+				},
+			);
 		}
 	}
 

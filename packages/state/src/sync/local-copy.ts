@@ -23,7 +23,6 @@ export class LocalCopy {
 	isLoaded = false;
 	private readonly context: AccountContext;
 	private readonly onChange: () => void;
-
 	private readonly deletionListeners = new Set<
 		(trackIds: string[]) => void
 	>();
@@ -79,9 +78,13 @@ export class LocalCopy {
 		});
 	}
 
-	async updateOutboxEntry(entry: OutboxEntry): Promise<void> {
-		await this.runLocked(() => this.outbox.updateEntry(entry));
-		this.publishNotice({});
+	/** Resolves to false, storing nothing, if another instance has sent `entry` in the meantime. */
+	async commitSendResult(entry: OutboxEntry): Promise<boolean> {
+		const isCommitted = await this.runLocked(() =>
+			this.outbox.updatePendingEntry(entry),
+		);
+		if (isCommitted) this.publishNotice({});
+		return isCommitted;
 	}
 
 	async deleteOutboxEntries(entries: readonly OutboxEntry[]): Promise<void> {

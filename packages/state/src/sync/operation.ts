@@ -1,5 +1,6 @@
 import type { PlaylistEntry } from "@cratewell/models/playlist";
 import type { TrackFields } from "@cratewell/models/track";
+import { listEditedFields } from "@cratewell/models/track-edit";
 
 /** A change made on this device. Applying or sending one twice has the same effect as once. */
 export type Operation =
@@ -37,4 +38,17 @@ export type Operation =
 
 export function isSearchOperation({ kind }: Operation): boolean {
 	return kind === "recordSearch" || kind === "clearSearches";
+}
+
+/** Two operations that share a key must reach the server in the order that they were made. */
+export function listOrderingKeys(operation: Operation): string[] {
+	if ("playlistId" in operation) return [operation.playlistId];
+	if (isSearchOperation(operation)) return ["searches"];
+	if (operation.kind === "replaceArtwork")
+		return operation.trackIds.map((id) => `${id}/artworkKey`);
+	if (operation.kind === "editTracks")
+		return listEditedFields(operation.fields).flatMap((field) =>
+			operation.trackIds.map((id) => `${id}/${field}`),
+		);
+	return [];
 }

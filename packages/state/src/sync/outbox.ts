@@ -75,13 +75,17 @@ export class Outbox {
 		}
 	}
 
-	async updateEntry(entry: OutboxEntry): Promise<void> {
-		await this.context.storage.writeEntries([
-			[ENTRY_PREFIX + entry.id, entry],
-		]);
+	/** Resolves to false, changing nothing, if the stored entry is no longer pending. */
+	async updatePendingEntry(entry: OutboxEntry): Promise<boolean> {
+		const { storage } = this.context;
+		const key = ENTRY_PREFIX + entry.id;
+		const storedEntry = await storage.readValue<OutboxEntry>(key);
+		if (storedEntry?.status !== "pending") return false;
+		await storage.writeEntries([[key, entry]]);
 		this.entries = this.entries.map((other) =>
 			other.id === entry.id ? entry : other,
 		);
+		return true;
 	}
 
 	async deleteEntries(entries: readonly OutboxEntry[]): Promise<void> {

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from "node:events";
 import { ApiError } from "@cratewell/api/api-error";
 import { signUp } from "@cratewell/test/support/accounts";
 import {
@@ -162,6 +163,34 @@ describe("sending", () => {
 		},
 	);
 
+	it("sends later edits while one keeps getting a 500", async () => {
+		const { library, device, account, trackId } = await launchApp();
+		failRequests(device, "recordPlay", "internal_error");
+		await library.editor.recordPlay(trackId);
+		await library.editor.editTracks([trackId], { year: 1999 });
+		expect(await library.flushOutbox()).toBe(1);
+		expect((await account.api.library.getTrack(trackId)).year).toBe(1999);
+	});
+
+	it("shows the later of two edits of a field while the first gets a 500", async () => {
+		const { library, device, trackIds, trackId } = await launchApp();
+		failRequests(device, "editTracks", "internal_error");
+		await library.editor.editTracks(trackIds, { year: 1999 });
+		await library.editor.editTracks([trackId], { year: 2000 });
+		await library.syncNow();
+		expect(library.getTrack(trackId).year).toBe(2000);
+	});
+
+	it("keeps the entries of a playlist whose creation gets a 500", async () => {
+		const { library, device, trackIds } = await launchApp();
+		failRequests(device, "savePlaylist", "internal_error");
+		const id = await library.playlists.createPlaylist("Rips", trackIds);
+		await library.syncNow();
+		device.handleRequest = ({ forward }) => forward();
+		expect(await library.syncNow()).toBe(true);
+		expect(library.playlists.getPlaylist(id).trackIds).toEqual(trackIds);
+	});
+
 	it("sends other edits while an image keeps failing", async () => {
 		const { library, device, account, trackId } = await launchApp();
 		failRequests(device, "replaceArtwork", "storage_full");
@@ -203,6 +232,31 @@ describe("two tabs", () => {
 		expect(
 			libraries.map((library) => library.getTrack(app.trackId).playCount),
 		).toEqual([10, 10]);
+	});
+
+	it("sends nothing more from a tab that was preempted during a request", async () => {
+		const { library, device, account, trackId } = await launchApp();
+		device.isOffline = true;
+		await library.editor.recordPlay(trackId);
+		await library.editor.deleteTracks([trackId]);
+		const events = new EventEmitter();
+		device.handleRequest = ({ name, forward }) =>
+			name === "recordPlay" && device.listRequests(name).length === 1
+				? once(events, "resume").then(forward)
+				: forward();
+		device.isOffline = false;
+		const frozenFlush = library.flushOutbox();
+		await waitForAssertion(() =>
+			expect(device.listRequests("recordPlay")).toHaveLength(1),
+		);
+
+		device.memoryDevice.preemptLocks();
+		await (await launchLibrary(device)).library.syncNow();
+		await account.api.library.restoreDeletedTracks({ trackIds: [trackId] });
+		events.emit("resume");
+		await frozenFlush;
+
+		expect(await account.api.library.getDeletedTracks()).toEqual([]);
 	});
 
 	it("holds one long poll between them", async () => {

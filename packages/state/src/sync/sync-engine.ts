@@ -1,10 +1,11 @@
-import { ApiError } from "@cratewell/api/api-error";
+import { ApiError, hasErrorCode } from "@cratewell/api/api-error";
 import type { TrackDetail } from "@cratewell/models/track";
 import type { AccountContext } from "../session/account-context";
 import { unsubscribeOnAbort } from "../store";
 import { BackgroundTask } from "./background-task";
 import { ChangePuller } from "./change-puller";
 import type { LocalCopy } from "./local-copy";
+import { listOrderingKeys } from "./operation";
 import type { OutboxEntry } from "./outbox";
 import { sendOperation } from "./send-operation";
 
@@ -91,9 +92,36 @@ export class SyncEngine {
 		const orderedEntries = entries
 			.filter((entry) => !isImage(entry))
 			.concat(entries.filter(isImage));
-		for (const entry of orderedEntries)
-			await this.localCopy.updateOutboxEntry(await this.sendEntry(entry));
+		const serverError = await this.sendEntries(orderedEntries);
 		if (entries.length > 0) this.puller.task.requestRun();
+		if (serverError) throw serverError;
+	}
+
+	/**
+	 * An `internal_error` may be specific to one entry, so it blocks only the entries that must follow
+	 * that one. Resolves to the first such error, if any.
+	 */
+	private async sendEntries(entries: OutboxEntry[]): Promise<unknown> {
+		const blockedKeys = new Set<string>();
+		let serverError: unknown;
+		function handleFailure(error: unknown): null {
+			if (!hasErrorCode(error, "internal_error")) throw error;
+			serverError ??= error;
+			return null;
+		}
+		for (const entry of entries) {
+			const keys = listOrderingKeys(entry.operation);
+			const result = keys.some((key) => blockedKeys.has(key))
+				? null
+				: await this.sendEntry(entry).catch(handleFailure);
+			if (!result) {
+				for (const key of keys) blockedKeys.add(key);
+				continue;
+			}
+			// If another instance took over while this one was frozen, it has sent the rest too.
+			if (!(await this.localCopy.commitSendResult(result))) break;
+		}
+		return serverError;
 	}
 
 	/** Resolves to `entry` with its new status. Rejects if it must be sent again. */

@@ -5,14 +5,11 @@ import { Transfer } from "./transfer";
 import type { UploadContext } from "./upload-context";
 import { isFinished, type UploadJob } from "./upload-job";
 
-/** A browser opens six connections to a host. Playback, sync and covers need the other three. */
-const TRANSFER_SLOTS = [0, 1, 2];
-
 /** Runs this instance's pending jobs, a few at a time. */
 export class TransferPool {
 	private readonly context: UploadContext;
 	private readonly isPausedAtom: Atom<boolean>;
-	private readonly idleSlots = [...TRANSFER_SLOTS];
+	private readonly idleSlots: number[];
 	private readonly controllersByJobId = new Map<string, AbortController>();
 	/** The jobs that a pause stopped, which go first afterwards. */
 	private readonly pausedJobIds = new Set<string>();
@@ -20,6 +17,7 @@ export class TransferPool {
 	constructor(context: UploadContext, isPausedAtom: Atom<boolean>) {
 		this.context = context;
 		this.isPausedAtom = isPausedAtom;
+		this.idleSlots = [...Array(context.files.maxTransferCount).keys()];
 	}
 
 	startTransfers(): void {
@@ -80,7 +78,7 @@ export class TransferPool {
 		await waitForAtom(store, library.hasSyncedAtom, this.context.signal);
 		// The lock makes all tabs share the slots, as they share the connections.
 		while (this.findNextJob())
-			await platform.instances.runExclusive(`upload-slot:${slot}`, () =>
+			await platform.instances.runPreemptible(`upload-slot:${slot}`, () =>
 				this.runNextJob(),
 			);
 		this.idleSlots.push(slot);

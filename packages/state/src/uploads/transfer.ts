@@ -49,7 +49,7 @@ export class Transfer {
 			};
 		if (!this.hasRoom()) return { state: "overQuota" };
 		// The server gives two copies of a file the same upload, so they take turns.
-		return platform.instances.runExclusive(
+		return platform.instances.runPreemptible(
 			`upload-content:${userId}:${contentHash}`,
 			() => this.sendWithRetries(),
 		);

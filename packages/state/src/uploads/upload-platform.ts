@@ -48,6 +48,8 @@ export interface DirectoryRegistry {
 
 /** Reads and sends the user's files. A `localUri` has a meaning only to the platform. */
 export interface UploadPlatform {
+	/** The most `sendFile` calls that may run at once. */
+	maxTransferCount: number;
 	/** False for a file that only an earlier launch or another tab could read. */
 	hasFile(localUri: string): boolean;
 	/** Resolves to the SHA-256 in lower-case hex, computed off the UI thread. */
