@@ -52,6 +52,7 @@ describe("readAudioFile", () => {
 			{ lyrics: "Singing\nalong", lyricTimings: [100, 1000] },
 		],
 		["apev2-cover.mp3", { artist: "Ada One; Bo Two" }],
+		["track-300.m4a", { trackNo: 300, discNo: 256 }],
 		["aiff-name-utf8.aiff", { title: "Forêt" }],
 	])("reads the tags of %s", async (fileName, fields) => {
 		expect(await readFixture(fileName)).toMatchObject({ fields });

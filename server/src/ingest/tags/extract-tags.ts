@@ -18,6 +18,7 @@ import {
 	type Id3Tag,
 	normalizeId3Tag,
 } from "./id3-tag";
+import { readMp4Positions } from "./mp4-positions";
 
 export interface RawTag {
 	id: string;
@@ -108,9 +109,12 @@ export async function extractTags(
 	const { vorbis, iTunes, APEv2, exif: riffInfo, ID3v1 } = native;
 	// The `date` box of a voice memo is the file's creation time, not a tag.
 	const mp4Tags = iTunes?.filter(({ id }) => id !== "date");
+	const mp4Positions =
+		iTunes && (await readMp4Positions(reader, container.startOffset));
 	return {
 		tagBlocks: [
 			vorbis,
+			mp4Positions,
 			mp4Tags,
 			...id3Blocks,
 			APEv2,
