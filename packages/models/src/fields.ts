@@ -23,7 +23,10 @@ export const idSchema = z.guid().toLowerCase();
 export const countSchema = z.int().min(0).max(MAX_INT32);
 export const byteCountSchema = z.int().min(0);
 export const timestampSchema = z.iso
-	.datetime({ offset: true })
+	.datetime({
+		offset: true,
+		error: "Expected an ISO 8601 time such as 2030-01-31T12:00:00Z",
+	})
 	.refine((text) => Date.parse(text) >= 0, "Use a time from 1970 on");
 export const sha256Schema = z
 	.string()

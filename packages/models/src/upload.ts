@@ -21,7 +21,10 @@ export const uploadRequestSchema = z.object({
 	fileName: requiredNameSchema,
 	sizeBytes: z.int().min(1, "The file is empty"),
 	contentHash: sha256Schema,
-	folder: createTextSchema(LIMITS.pathLength).nullish(),
+	folder: createTextSchema(LIMITS.pathLength)
+		.nullable()
+		.overwrite((folder) => folder || null)
+		.optional(),
 	/** True if the user did not pick the file. It is then refused if the account has deleted it. */
 	isAutomatic: z.boolean().optional(),
 });

@@ -11,3 +11,9 @@ export class InvalidCodeException extends ApiException {
 		super("invalid_code", "That code is wrong or has expired.");
 	}
 }
+
+export class TooManyAttemptsException extends ApiException {
+	constructor() {
+		super("rate_limited", "Too many wrong codes. Ask for a new one.");
+	}
+}

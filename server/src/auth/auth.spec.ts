@@ -44,7 +44,7 @@ describe("sign-in codes", () => {
 		const { email, code } = await receiveCode();
 		for (let attempt = 0; attempt < 5; attempt++)
 			await verifyCode(email, "wrong").expect(400);
-		expect((await verifyCode(email, code)).body.code).toBe("invalid_code");
+		await verifyCode(email, code).expect(429, /rate_limited/);
 	});
 
 	it("rejects an expired code", async () => {

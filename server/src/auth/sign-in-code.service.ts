@@ -10,7 +10,10 @@ import { JobService } from "../jobs/job.service";
 import { MailService } from "../mail/mail.service";
 import { RateLimitService } from "../rate-limit/rate-limit.service";
 import { SigningService } from "../signing/signing.service";
-import { InvalidCodeException } from "./auth.exceptions";
+import {
+	InvalidCodeException,
+	TooManyAttemptsException,
+} from "./auth.exceptions";
 import { buildSignInMail } from "./sign-in-mail";
 
 const HASH_PURPOSE = "sign-in-code";
@@ -85,11 +88,13 @@ export class SignInCodeService implements OnModuleInit {
 			.where(
 				and(
 					eq(signInCodes.email, email),
-					lt(signInCodes.attemptCount, SIGN_IN_CODE.maxAttempts),
+
 					gt(signInCodes.expiresAt, new Date()),
 				),
 			)
 			.returning();
+		if (row && row.attemptCount > SIGN_IN_CODE.maxAttempts)
+			throw new TooManyAttemptsException();
 		if (
 			!row ||
 			!this.signingService.isValidSignature(

@@ -6,16 +6,17 @@ const STREAM_CONTENT_TYPE = "application/octet-stream";
 export function registerBodyParsers(fastify: FastifyInstance): void {
 	const parseJson = fastify.getDefaultJsonParser("error", "error");
 	fastify.removeAllContentTypeParsers();
+	// By default, fetch labels a JSON body as text, and curl as a form.
 	fastify.addContentTypeParser<string>(
-		"application/json",
+		"*",
 		{ parseAs: "string" },
 		(request, body, done) => {
-			// Many HTTP clients send this content type on requests that have no body.
+			// Many HTTP clients send a content type on requests that have no body.
 			if (body === "") done(null, undefined);
 			else parseJson(request, body, done);
 		},
 	);
-	fastify.addContentTypeParser("*", (_request, _body, done) =>
+	fastify.addContentTypeParser(STREAM_CONTENT_TYPE, (_request, _body, done) =>
 		done(null, undefined),
 	);
 

@@ -94,3 +94,16 @@ describe("API responses", () => {
 			.expect(400, /invalid_request/);
 	});
 });
+
+describe("a JSON body", () => {
+	it.each(["text/plain", "application/x-www-form-urlencoded"])(
+		"is read when it is labelled %s",
+		async (contentType) => {
+			await request(server.url)
+				.post("/api/auth/signin")
+				.type(contentType)
+				.send('{"email":"label@example.com"}')
+				.expect(202);
+		},
+	);
+});

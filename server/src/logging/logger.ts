@@ -26,9 +26,9 @@ export function createLogger(settings: Settings): Logger {
 	return pino({
 		level: settings.LOG_LEVEL,
 		hooks: {
-			// Some of Fastify's own warnings quote the request's URL.
+			// Some of Fastify's own warnings quote the request's URL, whose query holds signatures and grants.
 			streamWrite: (line) =>
-				line.replace(/signature=[\w-]+/gi, "signature=REDACTED"),
+				line.replace(/(\/api\/[^\s"?]*\?)[^\s"\\]+/g, "$1REDACTED"),
 		},
 		serializers: {
 			err: serializeError,

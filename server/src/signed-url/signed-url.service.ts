@@ -47,7 +47,7 @@ export class SignedUrlService {
 			requestUrl,
 			this.settings.PUBLIC_URL,
 		);
-		const signature = searchParams.get("signature") ?? "";
+		const signature = searchParams.getAll("signature").join();
 		searchParams.delete("signature");
 		const isValid = this.signingService.isValidSignature(
 			SIGNATURE_PURPOSE,

@@ -41,10 +41,9 @@ export function registerAccountRoutes(
 		);
 		const issued = codesByEmail.get(email);
 		if (issued) issued.attemptCount += 1;
-		if (
-			issued?.code !== code ||
-			issued.attemptCount > SIGN_IN_CODE.maxAttempts
-		)
+		if (issued && issued.attemptCount > SIGN_IN_CODE.maxAttempts)
+			throwError("rate_limited");
+		if (issued?.code !== code)
 			throwError("invalid_code", "That code is wrong or has expired.");
 		codesByEmail.delete(email);
 		const account = state.findOrCreateAccount(email);
