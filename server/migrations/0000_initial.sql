@@ -52,6 +52,11 @@ CREATE TABLE "crash_reports" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deferred_artworks" (
+	"track_id" uuid PRIMARY KEY NOT NULL,
+	"artwork_key" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mixes" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -121,6 +126,13 @@ CREATE TABLE "subscriptions" (
 	"tier" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "subscriptions_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "clamped_edits" (
+	"user_id" uuid NOT NULL,
+	"edit_hash" text NOT NULL,
+	"stamp" bigint NOT NULL,
+	CONSTRAINT "clamped_edits_user_id_edit_hash_pk" PRIMARY KEY("user_id","edit_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "sync_checkpoints" (
@@ -219,6 +231,8 @@ ALTER TABLE "artworks" ADD CONSTRAINT "artworks_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "audio_copies" ADD CONSTRAINT "audio_copies_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crash_reports" ADD CONSTRAINT "crash_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deferred_artworks" ADD CONSTRAINT "deferred_artworks_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deferred_artworks" ADD CONSTRAINT "deferred_artworks_artwork_key_artworks_key_fk" FOREIGN KEY ("artwork_key") REFERENCES "public"."artworks"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mixes" ADD CONSTRAINT "mixes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playback_states" ADD CONSTRAINT "playback_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plays" ADD CONSTRAINT "plays_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -227,6 +241,7 @@ ALTER TABLE "playlist_entries" ADD CONSTRAINT "playlist_entries_track_id_tracks_
 ALTER TABLE "playlists" ADD CONSTRAINT "playlists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_histories" ADD CONSTRAINT "search_histories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clamped_edits" ADD CONSTRAINT "clamped_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_checkpoints" ADD CONSTRAINT "sync_checkpoints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -236,6 +251,7 @@ ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY (
 CREATE UNIQUE INDEX "artworks_hash_index" ON "artworks" USING btree ("user_id","content_hash");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "crash_reports_user_index" ON "crash_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "deferred_artworks_key_index" ON "deferred_artworks" USING btree ("artwork_key");--> statement-breakpoint
 CREATE INDEX "playlist_entries_track_index" ON "playlist_entries" USING btree ("track_id");--> statement-breakpoint
 CREATE INDEX "playlists_revision_index" ON "playlists" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint

@@ -93,6 +93,8 @@ export function describeIsolation(server: ServerHandle): void {
 					put: [createEntry(other.trackId, "a0")],
 					remove: [],
 				}),
+			"put a track in its own playlist": () =>
+				createPlaylist(other, [owner.trackId]),
 			"delete a playlist": () =>
 				other.library.deletePlaylist(owner.playlistId),
 			"sign out a device": async () => {
@@ -136,10 +138,12 @@ export function describeIsolation(server: ServerHandle): void {
 			await other.library.clearSearchHistory(editedAt);
 		});
 
-		it("cannot put a track in its own playlist", async () => {
-			expect(
-				(await createPlaylist(other, [owner.trackId])).entries,
-			).toEqual([]);
+		it("cannot put a track in its own playlist beside its own", async () => {
+			const { trackIds } = await createPlaylist(other, [
+				owner.trackId,
+				other.trackId,
+			]);
+			expect(trackIds).toEqual([other.trackId]);
 		});
 
 		it("cannot continue from a cursor", async () => {

@@ -113,6 +113,18 @@ export function describePlaylists(server: ServerHandle): void {
 			]);
 		});
 
+		it("keeps a removal when an addition from the future is retried", async () => {
+			const { trackId, editEntries } = await signUpWithPlaylist();
+			const entry = createEntry(trackId, "a0");
+			const addition = { editedAt: "2999-01-01T00:00:00Z", put: [entry] };
+			await editEntries(1, addition);
+			await editEntries(2, {
+				editedAt: new Date().toISOString(),
+				remove: [entry.id],
+			});
+			expect((await editEntries(1, addition)).entries).toEqual([]);
+		});
+
 		it("changes nothing when an edit is repeated", async () => {
 			const { library, trackId, editEntries } =
 				await signUpWithPlaylist();

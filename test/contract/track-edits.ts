@@ -53,6 +53,21 @@ export function describeTrackEdits(server: ServerHandle): void {
 			expect(track.title).toBe("Present");
 		});
 
+		it("keeps a later edit when an edit from the future is retried", async () => {
+			const { library, trackId } = await signUpWithTrack(server);
+			const futureEdit = {
+				editedAt: "2999-01-01T00:00:00Z",
+				title: "Future",
+			};
+			await library.editTrack(trackId, futureEdit);
+			await library.editTrack(trackId, {
+				editedAt: new Date().toISOString(),
+				title: "Present",
+			});
+			const track = await library.editTrack(trackId, futureEdit);
+			expect(track.title).toBe("Present");
+		});
+
 		it("changes nothing when an edit is repeated", async () => {
 			const { library, trackId } = await signUpWithTrack(server);
 			const edit = {

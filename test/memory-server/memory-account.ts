@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Artwork } from "@cratewell/models/artwork";
 import type { Subscription } from "@cratewell/models/billing";
+import { clampStamp } from "@cratewell/models/last-write-wins";
 import type { Mix, MixKind } from "@cratewell/models/mix";
 import { PLAN_QUOTA_BYTES, planSchema } from "@cratewell/models/plan";
 import type { PlaybackState } from "@cratewell/models/playback";
@@ -69,6 +70,7 @@ export class MemoryAccount {
 	revision = 0;
 	ownershipAcceptedAt: string | null = null;
 	searchHistory = EMPTY_SEARCH_HISTORY;
+	private readonly stampsByEdit = new Map<string, number>();
 
 	constructor(
 		readonly email: string,
@@ -84,6 +86,18 @@ export class MemoryAccount {
 		this.incrementRevision();
 		this.changes.delete(id);
 		this.changes.set(id, { recordType, id, revision: this.revision });
+	}
+
+	/** A repeated edit keeps the stamp of its first arrival. */
+	resolveEditStamp(
+		recordIds: readonly string[],
+		edit: { editedAt: string },
+	): number {
+		const editKey = JSON.stringify([recordIds, edit]);
+		const stamp =
+			this.stampsByEdit.get(editKey) ?? clampStamp(edit.editedAt);
+		this.stampsByEdit.set(editKey, stamp);
+		return stamp;
 	}
 
 	getTrack(trackId: string): StoredTrack {

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from "@nestjs/common";
 import { and, eq, not, notExists, sql } from "drizzle-orm";
 import { Database } from "../database/database";
 import { artworks } from "../database/schema/artworks";
+import { deferredArtworks } from "../database/schema/deferred-artworks";
 import { tracks } from "../database/schema/tracks";
 import { JobService } from "../jobs/job.service";
 import { deletePrefixJob } from "../storage/delete-prefix.job";
@@ -29,6 +30,10 @@ export class ArtworkCleanupService implements OnModuleInit {
 				.select({ id: tracks.id })
 				.from(tracks)
 				.where(eq(tracks.artworkKey, artworks.key));
+			const waitingTracks = transaction
+				.select({ id: deferredArtworks.trackId })
+				.from(deferredArtworks)
+				.where(eq(deferredArtworks.artworkKey, artworks.key));
 			const deletedRows = await transaction
 				.delete(artworks)
 				.where(
@@ -36,6 +41,7 @@ export class ArtworkCleanupService implements OnModuleInit {
 						not(artworks.isCounted),
 						sql`${artworks.lastUsedAt} < now() - interval '1 hour'`,
 						notExists(referringTracks),
+						notExists(waitingTracks),
 					),
 				)
 				.returning({ key: artworks.key, userId: artworks.userId });

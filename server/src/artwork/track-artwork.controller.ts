@@ -18,7 +18,13 @@ import {
 } from "./artwork.exceptions";
 import { TrackArtworkService } from "./track-artwork.service";
 
-const editQuerySchema = z.object({ editedAt: timestampSchema });
+const editQuerySchema = z.object({
+	// An unescaped "+" before the zone offset arrives as a space.
+	editedAt: z
+		.string()
+		.overwrite((text) => text.replace(" ", "+"))
+		.pipe(timestampSchema),
+});
 type EditQuery = z.infer<typeof editQuerySchema>;
 
 async function readImageBody(body: IncomingMessage): Promise<Buffer> {

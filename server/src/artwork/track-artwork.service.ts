@@ -1,21 +1,18 @@
 import type { ArtworkEditResult } from "@cratewell/models/track";
 import { Injectable } from "@nestjs/common";
 import { Database } from "../database/database";
-import { QuotaService } from "../quota/quota.service";
-import { assertLiveTrack, getTrackDetail } from "../track/track-detail";
-import { editTracks } from "../track/track-edit";
-import { AccountLockService } from "../user/account-lock.service";
-import { UserService } from "../user/user.service";
+import { AccountStatusService } from "../signed-url/account-status.service";
+import { TrackService } from "../track/track.service";
+import { assertLiveTrack } from "../track/track-detail";
 import { ArtworkService } from "./artwork.service";
 
 @Injectable()
 export class TrackArtworkService {
 	constructor(
-		private readonly accountLockService: AccountLockService,
+		private readonly accountStatusService: AccountStatusService,
 		private readonly artworkService: ArtworkService,
 		private readonly database: Database,
-		private readonly quotaService: QuotaService,
-		private readonly userService: UserService,
+		private readonly trackService: TrackService,
 	) {}
 
 	async replaceArtwork(
@@ -24,25 +21,16 @@ export class TrackArtworkService {
 		image: Buffer,
 		editedAt: string,
 	): Promise<ArtworkEditResult> {
+		await this.accountStatusService.assertAccountActive(userId);
 		await assertLiveTrack(this.database.orm, userId, trackId);
 		const artworkKey = await this.artworkService.findOrCreateArtwork(
 			userId,
 			image,
 		);
-		return this.accountLockService.writeRevision(userId, async (locked) => {
-			const { transaction, account } = locked;
-			await editTracks(locked, [trackId], { artworkKey, editedAt });
-			const { usedBytes } = await this.userService.getUser(
-				userId,
-				transaction,
-			);
-			if (usedBytes > account.usedBytes)
-				await this.quotaService.assertQuotaAvailable(locked, 0);
-			const track = await getTrackDetail(transaction, userId, trackId);
-			return {
-				...track,
-				isArtworkApplied: track.artworkKey === artworkKey,
-			};
+		const track = await this.trackService.editTrack(userId, trackId, {
+			artworkKey,
+			editedAt,
 		});
+		return { ...track, isArtworkApplied: track.artworkKey === artworkKey };
 	}
 }

@@ -7,9 +7,11 @@ import type { PaidPlan } from "@cratewell/models/plan";
 import type { User } from "@cratewell/models/user";
 import { Inject, Injectable } from "@nestjs/common";
 import { desc, eq } from "drizzle-orm";
+import { deferredArtworkJob } from "../artwork/deferred-artwork.job";
 import { Database } from "../database/database";
 import { subscriptions } from "../database/schema/subscriptions";
 import { ApiException } from "../exceptions/api.exception";
+import { JobService } from "../jobs/job.service";
 import { AccountLockService } from "../user/account-lock.service";
 import { UserService } from "../user/user.service";
 import { RECEIPT_VERIFIERS, type ReceiptVerifier } from "./receipt-verifier";
@@ -21,6 +23,7 @@ export class SubscriptionService {
 		private readonly verifiers: readonly ReceiptVerifier[],
 		private readonly accountLockService: AccountLockService,
 		private readonly database: Database,
+		private readonly jobService: JobService,
 		private readonly userService: UserService,
 	) {}
 
@@ -95,6 +98,11 @@ export class SubscriptionService {
 						"invalid_receipt",
 						"This purchase belongs to another Cratewell account.",
 					);
+				await this.jobService.enqueueJob(
+					transaction,
+					deferredArtworkJob,
+					{ userId },
+				);
 				return this.userService.getUser(userId, transaction);
 			},
 		);

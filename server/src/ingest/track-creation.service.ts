@@ -4,6 +4,7 @@ import { Injectable } from "@nestjs/common";
 import { updateArtworkUsage } from "../artwork/artwork-usage";
 import { Database } from "../database/database";
 import { audioCopies } from "../database/schema/audio-copies";
+import { deferredArtworks } from "../database/schema/deferred-artworks";
 import type { UploadRow } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
 import { QuotaService } from "../quota/quota.service";
@@ -36,7 +37,7 @@ export class TrackCreationService {
 		this.insertQuery = buildInsertTrackQuery(database.orm);
 	}
 
-	/** The upload reserved room for its audio only, so a cover that does not fit the quota is left out. */
+	/** The upload reserved room for its audio only, so a cover that does not fit the quota is deferred. */
 	async createTrack(
 		upload: UploadRow,
 		processed: ProcessedUpload,
@@ -45,7 +46,11 @@ export class TrackCreationService {
 			await this.commitTrack(upload, processed);
 		} catch (error) {
 			if (!(error instanceof QuotaExceededException)) throw error;
-			await this.commitTrack(upload, { ...processed, artworkKey: null });
+			await this.commitTrack(
+				upload,
+				{ ...processed, artworkKey: null },
+				processed.artworkKey,
+			);
 		}
 	}
 
@@ -53,6 +58,7 @@ export class TrackCreationService {
 	private commitTrack(
 		{ id, userId, fileName, folder, sizeBytes, contentHash }: UploadRow,
 		{ fields, artworkKey, playableCopy }: ProcessedUpload,
+		deferredArtworkKey: string | null = null,
 	): Promise<void> {
 		return this.accountLockService.writeRevision(userId, async (locked) => {
 			const { transaction, account } = locked;
@@ -82,6 +88,10 @@ export class TrackCreationService {
 				await transaction
 					.insert(audioCopies)
 					.values({ ...playableCopy, trackId: id });
+			if (deferredArtworkKey)
+				await transaction
+					.insert(deferredArtworks)
+					.values({ trackId: id, artworkKey: deferredArtworkKey });
 			if (result.isCoverCounted) return;
 			const coverBytes = await updateArtworkUsage(locked, [artworkKey]);
 			if (coverBytes > 0)

@@ -139,6 +139,17 @@ describe("suspend", () => {
 		).rejects.toMatchObject({ code: "account_suspended" });
 	});
 
+	it("stops the upload of a cover", async () => {
+		await runOperator("suspend", account.user.email);
+		await expect(
+			account.api.library.replaceArtwork(
+				track.id,
+				new ArrayBuffer(1),
+				createStamp(1),
+			),
+		).rejects.toMatchObject({ code: "account_suspended" });
+	});
+
 	it("is undone by reinstate", async () => {
 		await runOperator("suspend", account.user.email);
 		await runOperator("reinstate", account.user.email);

@@ -5,6 +5,8 @@ import {
 import { and, eq, sql } from "drizzle-orm";
 import { playlistEntries, playlists } from "../database/schema/playlists";
 import { matchesAnyId } from "../database/sql-expressions";
+import { RecordNotFoundException } from "../exceptions/api.exception";
+import { findDeletedIds } from "../sync/tombstones";
 import { findLiveTrackIds } from "../track/track-detail";
 import type { LockedAccount } from "../user/account-lock.service";
 import { FROM_VISIBLE_ENTRIES } from "./playlist-json";
@@ -14,18 +16,32 @@ export const VISIBLE_ENTRY_COUNT = sql`(SELECT count(*) ${FROM_VISIBLE_ENTRIES})
 
 /**
  * Stores each write that is its entry's last, and returns their count. A write whose track is not
- * in the library is dropped, so that the rest of an offline edit still applies.
+ * in the library is dropped, so that the rest of an offline edit still applies. An edit that
+ * consists of tracks that the account never had is a 404.
  */
 export async function writeEntries(
 	{ transaction, account }: LockedAccount,
 	playlistId: string,
 	writes: readonly EntryWrite[],
 ): Promise<number> {
+	const trackIds = writes.flatMap((write) => write.trackId ?? []);
 	const liveTrackIds = await findLiveTrackIds(
 		transaction,
 		account.id,
-		writes.flatMap((write) => write.trackId ?? []),
+		trackIds,
 	);
+	const applicableWrites = writes.filter(
+		({ trackId }) => trackId === null || liveTrackIds.has(trackId),
+	);
+	if (writes.length > 0 && applicableWrites.length === 0) {
+		const deletedIds = await findDeletedIds(
+			transaction,
+			account.id,
+			"track",
+			trackIds,
+		);
+		if (deletedIds.size === 0) throw new RecordNotFoundException("Track");
+	}
 	const storedEntries = await transaction
 		.select()
 		.from(playlistEntries)
@@ -39,9 +55,7 @@ export async function writeEntries(
 			),
 		);
 	const winners = selectWinningEntryWrites(
-		writes.filter(
-			({ trackId }) => trackId === null || liveTrackIds.has(trackId),
-		),
+		applicableWrites,
 		new Map(storedEntries.map((entry) => [entry.id, entry])),
 	);
 	await transaction.execute(sql`

@@ -1,4 +1,4 @@
-import { clampStamp, isWinningWrite } from "@cratewell/models/last-write-wins";
+import { isWinningWrite } from "@cratewell/models/last-write-wins";
 import { LIMITS } from "@cratewell/models/limits";
 import type {
 	PlaylistEdit,
@@ -9,6 +9,7 @@ import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { playlists } from "../database/schema/playlists";
+import { resolveEditStamp } from "../sync/edit-stamps";
 import { hasTombstone, insertTombstones } from "../sync/tombstones";
 import {
 	AccountLockService,
@@ -94,10 +95,11 @@ export class PlaylistService {
 	savePlaylist(
 		userId: string,
 		playlistId: string,
-		{ name, editedAt }: PlaylistEdit,
+		edit: PlaylistEdit,
 	): Promise<string> {
+		const { name } = edit;
 		return this.accountLockService.writeRevision(userId, async (locked) => {
-			const stamp = clampStamp(editedAt);
+			const stamp = await resolveEditStamp(locked, [playlistId], edit);
 			const stored = await findPlaylist(locked, playlistId);
 			if (!stored) {
 				await createPlaylist(locked, playlistId, stamp, name);
@@ -123,7 +125,7 @@ export class PlaylistService {
 		edit: PlaylistEntriesEdit,
 	): Promise<string> {
 		return this.accountLockService.writeRevision(userId, async (locked) => {
-			const stamp = clampStamp(edit.editedAt);
+			const stamp = await resolveEditStamp(locked, [playlistId], edit);
 			const stored = await findPlaylist(locked, playlistId);
 			if (!stored) throw new PlaylistNotFoundException();
 			const writeCount = await writeEntries(

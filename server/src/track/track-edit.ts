@@ -1,5 +1,4 @@
 import { getAlbumKey } from "@cratewell/models/album-key";
-import { clampStamp } from "@cratewell/models/last-write-wins";
 import type { TrackEdit } from "@cratewell/models/track";
 import {
 	convertToTrackValues,
@@ -16,6 +15,7 @@ import { updateArtworkUsage } from "../artwork/artwork-usage";
 import { artworks } from "../database/schema/artworks";
 import { tracks } from "../database/schema/tracks";
 import { RecordNotFoundException } from "../exceptions/api.exception";
+import { resolveEditStamp } from "../sync/edit-stamps";
 import type { LockedAccount } from "../user/account-lock.service";
 import { matchesLiveTracks } from "./track-detail";
 
@@ -97,14 +97,14 @@ async function writeUpdate(
 
 /**
  * Applies each field of `edit` to the tracks on which it is the last write. Ignores deleted and
- * unknown ids. Call it inside `AccountLockService.writeRevision`.
+ * unknown ids. Call it inside `AccountLockService.writeRevision`. Returns the change of `usedBytes`.
  */
 export async function editTracks(
 	locked: LockedAccount,
 	trackIds: readonly string[],
 	edit: TrackEdit,
-): Promise<void> {
-	const stamp = clampStamp(edit.editedAt);
+): Promise<number> {
+	const stamp = await resolveEditStamp(locked, trackIds, edit);
 	const values = convertToTrackValues(edit);
 	if (values.artworkKey)
 		await assertArtworkOwnership(locked, values.artworkKey);
@@ -127,9 +127,9 @@ export async function editTracks(
 	for (const update of updatesByFields.values())
 		await writeUpdate(locked, update, stamp);
 
-	if (values.artworkKey !== undefined)
-		await updateArtworkUsage(locked, [
-			values.artworkKey,
-			...rows.map((row) => row.values.artworkKey),
-		]);
+	if (values.artworkKey === undefined) return 0;
+	return updateArtworkUsage(locked, [
+		values.artworkKey,
+		...rows.map((row) => row.values.artworkKey),
+	]);
 }

@@ -14,6 +14,6 @@ import { TrackRestoreService } from "./track-restore.service";
 		TrackRestoreService,
 		TrackService,
 	],
-	exports: [TrackDeletionService],
+	exports: [TrackDeletionService, TrackService],
 })
 export class TrackModule {}

@@ -1,4 +1,4 @@
-import { clampStamp, isWinningWrite } from "@cratewell/models/last-write-wins";
+import { isWinningWrite } from "@cratewell/models/last-write-wins";
 import {
 	type Playlist,
 	playlistEditSchema,
@@ -58,8 +58,9 @@ export function registerPlaylistRoutes(
 	api.put("/playlists/:id", (request) => {
 		const { account } = state.getSession(request);
 		const id = parseIdParameter(request);
-		const { name, editedAt } = parseInput(playlistEditSchema, request.body);
-		const stamp = clampStamp(editedAt);
+		const edit = parseInput(playlistEditSchema, request.body);
+		const { name } = edit;
+		const stamp = account.resolveEditStamp([id], edit);
 		const isIdTaken =
 			account.changes.has(id) ||
 			state
@@ -98,9 +99,14 @@ export function registerPlaylistRoutes(
 		const { account } = state.getSession(request);
 		const edit = parseInput(playlistEntriesEditSchema, request.body);
 		const playlist = getPlaylist(account, parseIdParameter(request));
-		const stamp = clampStamp(edit.editedAt);
+		const stamp = account.resolveEditStamp([playlist.id], edit);
+		const writes = listEntryWrites(edit, stamp);
+		const hasOnlyUnknownTracks = writes.every(
+			({ trackId }) => trackId && !account.changes.has(trackId),
+		);
+		if (writes.length > 0 && hasOnlyUnknownTracks) throwError("not_found");
 		const winners = selectWinningEntryWrites(
-			listEntryWrites(edit, stamp).filter(
+			writes.filter(
 				({ trackId }) =>
 					trackId === null || account.tracks.has(trackId),
 			),

@@ -1,4 +1,3 @@
-import { clampStamp } from "@cratewell/models/last-write-wins";
 import { type TrackEdit, trackEditSchema } from "@cratewell/models/track";
 import { trackBatchEditSchema } from "@cratewell/models/track-batch";
 import {
@@ -18,7 +17,7 @@ export function editTracks(
 	trackIds: readonly string[],
 	edit: TrackEdit,
 ): void {
-	const stamp = clampStamp(edit.editedAt);
+	const stamp = account.resolveEditStamp(trackIds, edit);
 	const values = convertToTrackValues(edit);
 	if (values.artworkKey && !account.artworks.has(values.artworkKey))
 		throwError("not_found");

@@ -52,3 +52,16 @@ export const syncCheckpoints = pgTable(
 		),
 	],
 );
+
+/** The stamp that an edit from the future was given when it first arrived. */
+export const clampedEdits = pgTable(
+	"clamped_edits",
+	{
+		userId: createOwnerColumn(),
+		/** SHA-256 of the edit and the ids of its records. */
+		editHash: text().notNull(),
+		/** Epoch milliseconds. */
+		stamp: createBigintColumn().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.userId, table.editHash] })],
+);
