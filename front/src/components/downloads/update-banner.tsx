@@ -13,7 +13,7 @@ export function UpdateBanner() {
 	const { player, uploads } = useAccount();
 	const [update, setUpdate] = useAtom(pendingUpdateAtom);
 	const isPlaying = useAtomValue(player.isPlayingAtom);
-	const isUploading = Boolean(useAtomValue(uploads.queueAtom)?.activeCount);
+	const isUploading = useAtomValue(uploads.isActiveAtom);
 	if (!update || isPlaying || isUploading) return null;
 
 	async function applyUpdate() {

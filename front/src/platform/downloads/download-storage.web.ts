@@ -7,6 +7,8 @@ import { fetchToFile } from "./fetch-to-file";
 
 /** A private window of Firefox has no file system, and says so with a SecurityError. */
 const MISSING_ENTRY_ERRORS = ["NotFoundError", "SecurityError"];
+/** A frozen tab never releases its lock. An erasure that times out is retried at the next launch. */
+const ERASURE_LOCK_TIMEOUT_MS = 10_000;
 
 function ignoreMissingEntry(error: unknown): null {
 	if (
@@ -84,9 +86,10 @@ export const downloadStorage: DownloadStorage = {
 	openDirectory,
 	async eraseAccountFiles(userId) {
 		const name = getDirectoryName(userId);
+		const signal = AbortSignal.timeout(ERASURE_LOCK_TIMEOUT_MS);
 		// A file cannot be deleted until the aborted transfers of every tab have closed it.
 		await navigator.locks
-			.request(name, async () => {
+			.request(name, { signal }, async () => {
 				const root = await navigator.storage.getDirectory();
 				await root.removeEntry(name, { recursive: true });
 			})

@@ -1,12 +1,11 @@
 import { normalizeName } from "@cratewell/models/album-key";
-
 import { requiredNameSchema } from "@cratewell/models/fields";
 import {
 	SEARCH_HISTORY_LENGTH,
 	type SearchEvent,
 } from "@cratewell/models/search-history";
 import { type Atom, atom } from "jotai/vanilla";
-import { reportUnexpectedError } from "../sync/background-task";
+import { BackgroundTask, reportUnexpectedError } from "../sync/background-task";
 import { isSearchOperation } from "../sync/operation";
 import type { OutboxEntry } from "../sync/outbox";
 import { StoredValue } from "../sync/stored-value";
@@ -54,11 +53,17 @@ export class SearchHistory {
 		const cursorAtom = state.createAtom(
 			() => state.localCopy.replica.head.cursor,
 		);
+		// Uploads move the cursor several times a second, and those refreshes must share requests.
+		const refreshTask = new BackgroundTask(
+			state.context,
+			"search-history-refresh",
+			() => this.refreshHistory(),
+		);
 		const observerAtom = atom(null);
 		observerAtom.onMount = () => {
-			this.refreshHistory();
+			refreshTask.requestRun();
 			return state.context.store.sub(cursorAtom, () =>
-				this.refreshHistory(),
+				refreshTask.requestRun(),
 			);
 		};
 		this.queriesAtom = atom((get) => {
