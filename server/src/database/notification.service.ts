@@ -6,7 +6,7 @@ import {
 	type OnModuleDestroy,
 	type OnModuleInit,
 } from "@nestjs/common";
-import { type SQL, sql } from "drizzle-orm";
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { Client } from "pg";
 import { SETTINGS, type Settings } from "../settings/settings";
 
@@ -14,7 +14,7 @@ const CHANNEL = "account_changed";
 const RECONNECT_DELAY_MS = 500;
 
 /** An SQL expression that notifies every server process when its transaction commits. */
-export function buildAccountNotification(userId: string): SQL {
+export function buildAccountNotification(userId: string | SQLWrapper): SQL {
 	return sql`pg_notify(${CHANNEL}, ${userId})`;
 }
 

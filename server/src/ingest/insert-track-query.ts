@@ -1,6 +1,9 @@
-import { and, eq, type Query, type SQL, sql } from "drizzle-orm";
-import type { QueryResult } from "pg";
-import type { QueryExecutor, Transaction } from "../database/database";
+import { and, eq, sql } from "drizzle-orm";
+import type { Transaction } from "../database/database";
+import {
+	createPlaceholders,
+	definePreparedQuery,
+} from "../database/prepared-query";
 import { artworks } from "../database/schema/artworks";
 import { type TrackRow, tracks } from "../database/schema/tracks";
 import { uploads } from "../database/schema/uploads";
@@ -48,10 +51,8 @@ interface InsertResult {
 }
 
 /** One statement that ends the upload, inserts its track and adds the audio to the account's usage. */
-export function buildInsertTrackQuery(orm: QueryExecutor): Query {
-	const values = Object.fromEntries(
-		INSERTED_COLUMNS.map((name) => [name, sql`${sql.placeholder(name)}`]),
-	) as Record<InsertedColumn, SQL>;
+const getInsertQuery = definePreparedQuery((orm) => {
+	const values = createPlaceholders(INSERTED_COLUMNS);
 	const endedUpload = orm.$with("ended_upload").as(
 		orm
 			.update(uploads)
@@ -86,31 +87,20 @@ export function buildInsertTrackQuery(orm: QueryExecutor): Query {
 		})
 		.where(eq(users.id, values.userId))
 		.returning({
-			isInserted:
-				sql`EXISTS (SELECT FROM ${endedUpload}, ${insertedTrack})`.as(
-					"isInserted",
-				),
-			isCoverCounted: sql`${cover}`.as("isCoverCounted"),
+			isInserted: sql<boolean>`EXISTS (SELECT FROM ${endedUpload}, ${insertedTrack})`,
+			isCoverCounted: sql<boolean | null>`${cover}`,
 		})
-		.toSQL();
-}
+		.prepare("insert_track");
+});
 
-/** Runs `query` as a prepared statement. Drizzle's `prepare` would bind it to one connection. */
-export async function executeInsertTrackQuery(
+export async function insertTrack(
 	transaction: Transaction,
-	query: Query,
 	track: Pick<TrackRow, InsertedColumn>,
 ): Promise<InsertResult | undefined> {
-	const { rows } = await transaction._.session
-		.prepareQuery<{
-			execute: QueryResult<InsertResult>;
-			all: unknown;
-			values: unknown;
-		}>(query, undefined, "insert_track", false)
+	const [result] = await getInsertQuery(transaction).execute({
+		...track,
 		// pg would send an array as a PostgreSQL array, not as JSON.
-		.execute({
-			...track,
-			chapters: track.chapters && JSON.stringify(track.chapters),
-		});
-	return rows[0];
+		chapters: track.chapters && JSON.stringify(track.chapters),
+	});
+	return result;
 }

@@ -2,7 +2,6 @@ import { getAlbumKey } from "@cratewell/models/album-key";
 import { REFUSAL_MESSAGES } from "@cratewell/models/upload-refusal";
 import { Injectable } from "@nestjs/common";
 import { updateArtworkUsage } from "../artwork/artwork-usage";
-import { Database } from "../database/database";
 import { audioCopies } from "../database/schema/audio-copies";
 import { deferredArtworks } from "../database/schema/deferred-artworks";
 import type { UploadRow } from "../database/schema/uploads";
@@ -12,10 +11,7 @@ import { getAudioKey } from "../storage/storage-keys";
 import type { ConvertedAudio } from "../transcode/transcode.service";
 import { AccountLockService } from "../user/account-lock.service";
 import { QuotaExceededException } from "../user/usage";
-import {
-	buildInsertTrackQuery,
-	executeInsertTrackQuery,
-} from "./insert-track-query";
+import { insertTrack } from "./insert-track-query";
 import type { AudioFile } from "./read-audio-file";
 
 export interface ProcessedUpload {
@@ -26,16 +22,10 @@ export interface ProcessedUpload {
 
 @Injectable()
 export class TrackCreationService {
-	/** Built once, because an account's uploads wait for each other on its lock. */
-	private readonly insertQuery;
-
 	constructor(
-		database: Database,
 		private readonly accountLockService: AccountLockService,
 		private readonly quotaService: QuotaService,
-	) {
-		this.insertQuery = buildInsertTrackQuery(database.orm);
-	}
+	) {}
 
 	/** The upload reserved room for its audio only, so a cover that does not fit the quota is deferred. */
 	async createTrack(
@@ -62,23 +52,19 @@ export class TrackCreationService {
 	): Promise<void> {
 		return this.accountLockService.writeRevision(userId, async (locked) => {
 			const { transaction, account } = locked;
-			const result = await executeInsertTrackQuery(
-				transaction,
-				this.insertQuery,
-				{
-					...fields,
-					id,
-					userId,
-					fileName,
-					folder,
-					sizeBytes,
-					contentHash,
-					artworkKey,
-					albumKey: getAlbumKey(fields),
-					fileKey: getAudioKey(userId, id, "original"),
-					revision: account.revision,
-				},
-			);
+			const result = await insertTrack(transaction, {
+				...fields,
+				id,
+				userId,
+				fileName,
+				folder,
+				sizeBytes,
+				contentHash,
+				artworkKey,
+				albumKey: getAlbumKey(fields),
+				fileKey: getAudioKey(userId, id, "original"),
+				revision: account.revision,
+			});
 			if (!result?.isInserted)
 				throw new ApiException(
 					"already_in_library",

@@ -1,7 +1,8 @@
 import { fitsQuota } from "@cratewell/models/plan";
 import { Injectable } from "@nestjs/common";
-import { and, count, eq, not, sql } from "drizzle-orm";
+import { and, count, eq, sql } from "drizzle-orm";
 import type { Transaction } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import { type UploadRow, uploads } from "../database/schema/uploads";
 import { JobService } from "../jobs/job.service";
 import { deleteUploadPartsJob } from "../upload/delete-upload-parts.job";
@@ -15,9 +16,25 @@ const isIdleReservation = sql`${uploads.status} = 'uploading' AND ${uploads.last
 
 type FileIdentity = Pick<UploadRow, "contentHash" | "sizeBytes">;
 
-function isUnfinishedUploadOf({ contentHash, sizeBytes }: FileIdentity) {
-	return sql`(${uploads.status}, ${uploads.contentHash}, ${uploads.sizeBytes}) = ('uploading', ${contentHash}, ${sizeBytes})`;
-}
+const getReservationQuery = definePreparedQuery((executor) =>
+	executor
+		.select({
+			isIdle: sql<boolean>`${isIdleReservation}`,
+			sizeBytes: sql`sum(${uploads.sizeBytes})`.mapWith(Number),
+			uploadCount: count(),
+		})
+		.from(uploads)
+		.where(
+			and(
+				eq(uploads.userId, sql.placeholder("userId")),
+				isReservation,
+				sql`(${uploads.status}, ${uploads.contentHash}, ${uploads.sizeBytes})
+					IS DISTINCT FROM ('uploading', ${sql.placeholder("resumedHash")}, ${sql.placeholder("resumedSizeBytes")})`,
+			),
+		)
+		.groupBy(sql`1`)
+		.prepare("sum_reservations"),
+);
 
 interface ReservedUsage {
 	quotaBytes: number;
@@ -51,24 +68,13 @@ export class QuotaService {
 		{ transaction, account }: LockedAccount,
 		resumedFile?: FileIdentity,
 	): Promise<ReservedUsage> {
-		const reservationQuery = transaction
-			.select({
-				isIdle: sql<boolean>`${isIdleReservation}`,
-				sizeBytes: sql`sum(${uploads.sizeBytes})`.mapWith(Number),
-				uploadCount: count(),
-			})
-			.from(uploads)
-			.where(
-				and(
-					eq(uploads.userId, account.id),
-					isReservation,
-					resumedFile && not(isUnfinishedUploadOf(resumedFile)),
-				),
-			)
-			.groupBy(sql`1`);
 		const [user, groups] = await Promise.all([
 			this.userService.getUser(account.id, transaction),
-			reservationQuery,
+			getReservationQuery(transaction).execute({
+				userId: account.id,
+				resumedHash: resumedFile?.contentHash,
+				resumedSizeBytes: resumedFile?.sizeBytes,
+			}),
 		]);
 		const usage = {
 			quotaBytes: user.quotaBytes,

@@ -1,8 +1,9 @@
 import { Injectable } from "@nestjs/common";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { Database } from "../database/database";
 import { NotificationService } from "../database/notification.service";
+import { definePreparedQuery } from "../database/prepared-query";
 import { users } from "../database/schema/users";
 import {
 	AccountSuspendedException,
@@ -10,6 +11,14 @@ import {
 } from "./signed-url.exceptions";
 
 type AccountStatus = "active" | "suspended" | "deleted";
+
+const getStatusQuery = definePreparedQuery((executor) =>
+	executor
+		.select({ suspendedAt: users.suspendedAt })
+		.from(users)
+		.where(eq(users.id, sql.placeholder("userId")))
+		.prepare("find_account_status"),
+);
 
 /**
  * Spares signed-URL routes a query per request. A transaction that suspends,
@@ -58,10 +67,9 @@ export class AccountStatusService {
 	}
 
 	private async selectStatus(userId: string): Promise<AccountStatus> {
-		const [user] = await this.database.orm
-			.select({ suspendedAt: users.suspendedAt })
-			.from(users)
-			.where(eq(users.id, userId));
+		const [user] = await getStatusQuery(this.database.orm).execute({
+			userId,
+		});
 		if (!user) return "deleted";
 		return user.suspendedAt ? "suspended" : "active";
 	}

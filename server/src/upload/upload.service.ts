@@ -10,6 +10,10 @@ import { Injectable } from "@nestjs/common";
 import { addHours } from "date-fns/addHours";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { Database } from "../database/database";
+import {
+	createPlaceholders,
+	definePreparedQuery,
+} from "../database/prepared-query";
 import { tracks } from "../database/schema/tracks";
 import { uploads } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
@@ -21,15 +25,13 @@ import {
 	type LockedAccount,
 } from "../user/account-lock.service";
 import { UploadNotFoundException } from "./upload.exceptions";
+import { UploadStateService } from "./upload-state.service";
 
 const UPLOAD_URL_LIFETIME_HOURS = 24;
 
 /** Selects the account's unfinished uploads and ready tracks that have `contentHash`. */
-function selectSameContent(
-	{ transaction, account }: LockedAccount,
-	contentHash: string,
-) {
-	return transaction
+const getSameContentQuery = definePreparedQuery((executor) =>
+	executor
 		.select({
 			id: uploads.id,
 			status: uploads.status,
@@ -39,13 +41,13 @@ function selectSameContent(
 		.from(uploads)
 		.where(
 			and(
-				eq(uploads.userId, account.id),
-				eq(uploads.contentHash, contentHash),
+				eq(uploads.userId, sql.placeholder("userId")),
+				eq(uploads.contentHash, sql.placeholder("contentHash")),
 				isReservation,
 			),
 		)
 		.unionAll(
-			transaction
+			executor
 				.select({
 					id: tracks.id,
 					status: sql<TrackStatus>`'ready'`,
@@ -55,13 +57,30 @@ function selectSameContent(
 				.from(tracks)
 				.where(
 					and(
-						eq(tracks.userId, account.id),
-						eq(tracks.contentHash, contentHash),
+						eq(tracks.userId, sql.placeholder("userId")),
+						eq(tracks.contentHash, sql.placeholder("contentHash")),
 						isNull(tracks.deletedAt),
 					),
 				),
-		);
-}
+		)
+		.prepare("find_same_content"),
+);
+
+const getInsertQuery = definePreparedQuery((executor) =>
+	executor
+		.insert(uploads)
+		.values(
+			createPlaceholders([
+				"id",
+				"userId",
+				"fileName",
+				"folder",
+				"sizeBytes",
+				"contentHash",
+			]),
+		)
+		.prepare("insert_upload"),
+);
 
 @Injectable()
 export class UploadService {
@@ -70,6 +89,7 @@ export class UploadService {
 		private readonly database: Database,
 		private readonly quotaService: QuotaService,
 		private readonly signedUrlService: SignedUrlService,
+		private readonly uploadStateService: UploadStateService,
 	) {}
 
 	async createUpload(
@@ -89,17 +109,10 @@ export class UploadService {
 	}
 
 	async getUpload(userId: string, uploadId: string): Promise<Upload> {
-		const [upload] = await this.database.orm
-			.select({
-				id: uploads.id,
-				offset: uploads.receivedBytes,
-				status: uploads.status,
-				error: uploads.error,
-			})
-			.from(uploads)
-			.where(and(eq(uploads.id, uploadId), eq(uploads.userId, userId)));
-		if (!upload) throw new UploadNotFoundException();
-		return upload;
+		const upload = await this.uploadStateService.findUpload(uploadId);
+		if (upload?.userId !== userId) throw new UploadNotFoundException();
+		const { id, receivedBytes, status, error } = upload;
+		return { id, offset: receivedBytes, status, error };
 	}
 
 	/** An upload whose bytes are complete is left to become a track. */
@@ -116,7 +129,10 @@ export class UploadService {
 	): Promise<Pick<UploadTarget, "id" | "offset">> {
 		const { transaction, account } = locked;
 		const [sameContent, usage] = await Promise.all([
-			selectSameContent(locked, request.contentHash),
+			getSameContentQuery(transaction).execute({
+				userId: account.id,
+				contentHash: request.contentHash,
+			}),
 			this.quotaService.getUsage(locked, request),
 		]);
 		const resumedUpload = sameContent.find(
@@ -143,9 +159,12 @@ export class UploadService {
 				.set({ lastActiveAt: sql`now()` })
 				.where(eq(uploads.id, upload.id));
 		else
-			await transaction
-				.insert(uploads)
-				.values({ ...request, id: upload.id, userId: account.id });
+			await getInsertQuery(transaction).execute({
+				folder: null,
+				...request,
+				id: upload.id,
+				userId: account.id,
+			});
 		await this.quotaService.releaseIdleReservations(
 			locked,
 			usage,

@@ -3,6 +3,7 @@ import { eq, getTableColumns, sql } from "drizzle-orm";
 import { SignInRequiredException } from "../auth/auth.exceptions";
 import { Database, type Transaction } from "../database/database";
 import { buildAccountNotification } from "../database/notification.service";
+import { definePreparedQuery } from "../database/prepared-query";
 import { type UserRow, users } from "../database/schema/users";
 
 export interface LockedAccount {
@@ -10,6 +11,27 @@ export interface LockedAccount {
 	/** The user's row as it was when the lock was taken. */
 	account: UserRow;
 }
+
+const getLockQuery = definePreparedQuery((executor) =>
+	executor
+		.select()
+		.from(users)
+		.where(eq(users.id, sql.placeholder("userId")))
+		.for("no key update")
+		.prepare("lock_account"),
+);
+
+const getRevisionQuery = definePreparedQuery((executor) =>
+	executor
+		.update(users)
+		.set({ revision: sql`${users.revision} + 1` })
+		.where(eq(users.id, sql.placeholder("userId")))
+		.returning({
+			...getTableColumns(users),
+			notification: buildAccountNotification(sql`${users.id}::text`),
+		})
+		.prepare("increment_revision"),
+);
 
 /**
  * Serializes the writes of one account on its `users` row. Both methods throw
@@ -25,11 +47,9 @@ export class AccountLockService {
 		work: (locked: LockedAccount) => Promise<Result>,
 	): Promise<Result> {
 		return this.database.orm.transaction(async (transaction) => {
-			const [account] = await transaction
-				.select()
-				.from(users)
-				.where(eq(users.id, userId))
-				.for("no key update");
+			const [account] = await getLockQuery(transaction).execute({
+				userId,
+			});
 			if (!account) throw new SignInRequiredException();
 			return work({ transaction, account });
 		});
@@ -44,14 +64,9 @@ export class AccountLockService {
 		work: (locked: LockedAccount) => Promise<Result>,
 	): Promise<Result> {
 		return this.database.orm.transaction(async (transaction) => {
-			const [account] = await transaction
-				.update(users)
-				.set({ revision: sql`${users.revision} + 1` })
-				.where(eq(users.id, userId))
-				.returning({
-					...getTableColumns(users),
-					notification: buildAccountNotification(userId),
-				});
+			const [account] = await getRevisionQuery(transaction).execute({
+				userId,
+			});
 			if (!account) throw new SignInRequiredException();
 			return work({ transaction, account });
 		});

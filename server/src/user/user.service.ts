@@ -1,48 +1,55 @@
 import { PLAN_QUOTA_BYTES, type Plan } from "@cratewell/models/plan";
 import type { User } from "@cratewell/models/user";
 import { Injectable } from "@nestjs/common";
-import { and, eq, gt, type SQL } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import { SignInRequiredException } from "../auth/auth.exceptions";
 import { Database, type QueryExecutor } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import { subscriptions } from "../database/schema/subscriptions";
 import { users } from "../database/schema/users";
+
+const getUserQuery = definePreparedQuery((executor) =>
+	executor
+		.select({ user: users, tier: subscriptions.tier })
+		.from(users)
+		.leftJoin(
+			subscriptions,
+			and(
+				eq(subscriptions.userId, users.id),
+				gt(subscriptions.expiresAt, sql.placeholder("now")),
+			),
+		)
+		.where(eq(users.id, sql.placeholder("userId")))
+		.prepare("find_user"),
+);
 
 @Injectable()
 export class UserService {
 	constructor(private readonly database: Database) {}
 
-	/** Inside a transaction, pass it as `executor`. */
-	getUser(
+	async findOrCreateUser(email: string): Promise<User> {
+		const { orm } = this.database;
+		await orm.insert(users).values({ email }).onConflictDoNothing();
+		const [user] = await orm
+			.select({ id: users.id })
+			.from(users)
+			.where(eq(users.email, email));
+		if (!user) throw new SignInRequiredException();
+		return this.getUser(user.id);
+	}
+
+	/**
+	 * The plan is derived on each read, so a subscription lapses without a job.
+	 * Inside a transaction, pass it as `executor`.
+	 */
+	async getUser(
 		userId: string,
 		executor: QueryExecutor = this.database.orm,
 	): Promise<User> {
-		return this.selectUser(executor, eq(users.id, userId));
-	}
-
-	async findOrCreateUser(email: string): Promise<User> {
-		await this.database.orm
-			.insert(users)
-			.values({ email })
-			.onConflictDoNothing();
-		return this.selectUser(this.database.orm, eq(users.email, email));
-	}
-
-	/** The plan is derived on each read, so a subscription lapses without a job. */
-	private async selectUser(
-		executor: QueryExecutor,
-		condition: SQL,
-	): Promise<User> {
-		const rows = await executor
-			.select({ user: users, tier: subscriptions.tier })
-			.from(users)
-			.leftJoin(
-				subscriptions,
-				and(
-					eq(subscriptions.userId, users.id),
-					gt(subscriptions.expiresAt, new Date()),
-				),
-			)
-			.where(condition);
+		const rows = await getUserQuery(executor).execute({
+			userId,
+			now: new Date(),
+		});
 		const user = rows[0]?.user;
 		if (!user) throw new SignInRequiredException();
 		let plan: Plan = "free";
