@@ -2,6 +2,7 @@ import { hash, randomUUID } from "node:crypto";
 import { artworkSizeSchema } from "@cratewell/models/artwork";
 import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
+import pLimit from "p-limit";
 import { SignInRequiredException } from "../auth/auth.exceptions";
 import { Database } from "../database/database";
 import { artworks } from "../database/schema/artworks";
@@ -12,11 +13,14 @@ import { AccountLockService } from "../user/account-lock.service";
 import { UnreadableImageException } from "./artwork.exceptions";
 
 const RENDER_TIMEOUT_MS = 45_000;
+/** Each rendering holds a connection for its lock, and needs a free one for its row. */
+const MAX_RENDER_COUNT = 2;
 
 @Injectable()
 export class ArtworkService {
 	/** By account and content hash, so that tracks arriving together share one rendering. */
 	private readonly pendingKeys = new Map<string, Promise<string>>();
+	private readonly limitRenders = pLimit(MAX_RENDER_COUNT);
 	private readonly findQuery;
 
 	constructor(
@@ -46,7 +50,8 @@ export class ArtworkService {
 			this.findArtwork(userId, contentHash)
 				.then(
 					(key) =>
-						key ?? this.createArtwork(userId, contentHash, image),
+						key ??
+						this.createArtworkOnce(userId, contentHash, image),
 				)
 				.finally(() => this.pendingKeys.delete(pendingId));
 		this.pendingKeys.set(pendingId, pendingKey);
@@ -66,6 +71,25 @@ export class ArtworkService {
 			.where(eq(artworks.key, artwork.key))
 			.returning({ key: artworks.key });
 		return renewedArtwork?.key;
+	}
+
+	/** An album's tracks reach several processes at once. One renders the cover, and the others wait for it. */
+	private createArtworkOnce(
+		userId: string,
+		contentHash: string,
+		image: Buffer,
+	): Promise<string> {
+		return this.limitRenders(() =>
+			this.database.orm.transaction(async (transaction) => {
+				await transaction.execute(
+					sql`SELECT pg_advisory_xact_lock(hashtext(${userId}), hashtext(${contentHash}))`,
+				);
+				return (
+					(await this.findArtwork(userId, contentHash)) ??
+					this.createArtwork(userId, contentHash, image)
+				);
+			}),
+		);
 	}
 
 	private async createArtwork(

@@ -17,6 +17,8 @@ const SIZE_PIXELS: Record<ArtworkSize, number> = {
 const SAMPLE_PIXELS = 32;
 const COLOR_COUNT = 5;
 
+// A cover is too small to repay a pool of threads.
+sharp.concurrency(1);
 // Each image is read once, and SVG and the other document formats are not covers.
 sharp.cache(false);
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -58,8 +60,8 @@ function resizeImage(image: Sharp, size: ArtworkSize): Sharp {
 }
 
 /** A cover with fewer than five colours repeats them. */
-async function extractColors(sample: Sharp): Promise<string[]> {
-	const palette = await getPalette(await sample.png().toBuffer(), {
+async function extractColors(sample: Buffer): Promise<string[]> {
+	const palette = await getPalette(sample, {
 		colorCount: COLOR_COUNT,
 		quality: 1,
 		ignoreWhite: false,
@@ -73,8 +75,8 @@ async function extractColors(sample: Sharp): Promise<string[]> {
 		.slice(0, COLOR_COUNT);
 }
 
-async function createBlurhash(sample: Sharp): Promise<string> {
-	const pixels = await sample.ensureAlpha().raw().toBuffer();
+async function createBlurhash(sample: Buffer): Promise<string> {
+	const pixels = await sharp(sample).ensureAlpha().raw().toBuffer();
 	return encodeBlurhash(
 		new Uint8ClampedArray(pixels),
 		SAMPLE_PIXELS,
@@ -82,6 +84,18 @@ async function createBlurhash(sample: Sharp): Promise<string> {
 		4,
 		4,
 	);
+}
+
+/** Derives the blurhash and the colours from one small sample of `image`. */
+async function describeImage(image: Sharp) {
+	const sample = await image
+		.resize(SAMPLE_PIXELS, SAMPLE_PIXELS, { fit: "fill" })
+		.png()
+		.toBuffer();
+	return {
+		blurhash: await createBlurhash(sample),
+		colors: await extractColors(sample),
+	};
 }
 
 /** Decodes `image` once, and derives the WebP sizes, the blurhash and the colours. */
@@ -104,21 +118,11 @@ export async function renderArtwork(
 	};
 	const encodeSize = (size: ArtworkSize) =>
 		resizeImage(sharp(data, { raw }), size).webp({ effort: 0 }).toBuffer();
-	const sample = sharp(data, { raw }).resize(SAMPLE_PIXELS, SAMPLE_PIXELS, {
-		fit: "fill",
-	});
-	const [small, medium, large, blurhash, colors] = await Promise.all([
+	const [small, medium, large, description] = await Promise.all([
 		encodeSize("small"),
 		encodeSize("medium"),
 		encodeSize("large"),
-		createBlurhash(sample.clone()),
-		extractColors(sample.clone()),
+		describeImage(sharp(data, { raw })),
 	]);
-	return {
-		images: { small, medium, large },
-		blurhash,
-		colors,
-		width,
-		height,
-	};
+	return { ...description, images: { small, medium, large }, width, height };
 }

@@ -1,4 +1,3 @@
-import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 import { errorBodySchema } from "@cratewell/models/errors";
 import type { OnApplicationShutdown } from "@nestjs/common";
@@ -6,8 +5,8 @@ import workerpool from "workerpool";
 import { ApiException } from "../exceptions/api.exception";
 import type { ParserTasks } from "./parser.worker";
 
-// At least two, so that one stuck file does not hold up the others.
-const MAX_PROCESS_COUNT = availableParallelism() > 2 ? 3 : 2;
+/** One stuck file does not hold up the others, and each server process has a pool of its own. */
+const MAX_PROCESS_COUNT = 2;
 const MAX_HEAP_MB = 160;
 
 /** The input exceeded a parser's time limit or memory limit, or crashed it. */
