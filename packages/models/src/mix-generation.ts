@@ -6,7 +6,7 @@ import type { Track } from "./track";
 
 const ARTIST_SHUFFLE_LENGTH = 100;
 
-type MixTrack = ListedTrack & Pick<Track, "artist">;
+export type MixTrack = ListedTrack & Pick<Track, "artist">;
 
 /** Takes one random track from each artist in turn, so a large discography cannot fill the mix. */
 function shuffleAcrossArtists(tracks: readonly MixTrack[]): string[] {

@@ -3,85 +3,116 @@ import { type Mix, mixKindSchema } from "@cratewell/models/mix";
 import {
 	describeMixSource,
 	generateMixTrackIds,
+	type MixTrack,
 } from "@cratewell/models/mix-generation";
 import { Injectable } from "@nestjs/common";
-import { and, eq, isNull } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { Database, type QueryExecutor } from "../database/database";
 import { type MixRow, mixes } from "../database/schema/mixes";
-import { tracks } from "../database/schema/tracks";
 import { TRACK_FIELDS } from "../track/track-detail";
-import {
-	AccountLockService,
-	type LockedAccount,
-} from "../user/account-lock.service";
+import { AccountLockService } from "../user/account-lock.service";
 
 const MIX_KINDS = mixKindSchema.options;
 
-/** Regenerates the mixes whose source has changed, and returns all of them. */
-async function refreshMixes(
-	{ transaction, account }: LockedAccount,
-	storedMixes: MixRow[],
+function selectMixes(
+	executor: QueryExecutor,
+	userId: string,
 ): Promise<MixRow[]> {
-	const { id, artist, isFavorite, playCount, lastPlayedAt, addedAt } =
-		TRACK_FIELDS;
-	const library = await transaction
-		.select({ id, artist, isFavorite, playCount, lastPlayedAt, addedAt })
-		.from(tracks)
-		.where(and(eq(tracks.userId, account.id), isNull(tracks.deletedAt)));
-	for (const kind of MIX_KINDS) {
-		const sourceHash = hash("sha256", describeMixSource(kind, library));
-		const stored = storedMixes.find((mix) => mix.kind === kind);
-		if (stored?.sourceHash === sourceHash) continue;
-		const row = {
-			userId: account.id,
-			kind,
-			trackIds: generateMixTrackIds(kind, library),
-			sourceHash,
-			checkedRevision: account.revision,
-			generatedAt: new Date(),
-		};
-		await transaction
-			.insert(mixes)
-			.values(row)
-			.onConflictDoUpdate({
-				target: [mixes.userId, mixes.kind],
-				set: row,
-			});
-	}
-	return transaction
-		.update(mixes)
-		.set({ checkedRevision: account.revision })
-		.where(eq(mixes.userId, account.id))
-		.returning();
+	return executor.select().from(mixes).where(eq(mixes.userId, userId));
+}
+
+function isCheckedAt(storedMixes: MixRow[], revision: number): boolean {
+	return storedMixes.some((mix) => mix.checkedRevision >= revision);
+}
+
+/** Plain SQL, because Drizzle's mapping of rows is too slow for a whole library. */
+async function selectLibrary(executor: QueryExecutor, userId: string) {
+	const { rows } = await executor.execute<MixTrack>(sql`
+		SELECT id, artist, is_favorite AS "isFavorite", play_count AS "playCount",
+			${TRACK_FIELDS.lastPlayedAt} AS "lastPlayedAt", ${TRACK_FIELDS.addedAt} AS "addedAt"
+		FROM tracks
+		WHERE user_id = ${userId} AND deleted_at IS NULL`);
+	return rows;
+}
+
+function generateMixes(library: MixTrack[]) {
+	return MIX_KINDS.map((kind) => ({
+		kind,
+		trackIds: generateMixTrackIds(kind, library),
+		sourceHash: hash("sha256", describeMixSource(kind, library)),
+		generatedAt: new Date(),
+	}));
 }
 
 @Injectable()
 export class MixService {
-	constructor(private readonly accountLockService: AccountLockService) {}
+	constructor(
+		private readonly accountLockService: AccountLockService,
+		private readonly database: Database,
+	) {}
 
-	/** The lock gives devices that ask at the same time the same order. */
-	getMixes(userId: string): Promise<Mix[]> {
-		return this.accountLockService.lockAccount(userId, async (locked) => {
-			const storedMixes = await locked.transaction
-				.select()
-				.from(mixes)
-				.where(eq(mixes.userId, userId));
-			const isCurrent =
-				storedMixes[0]?.checkedRevision === locked.account.revision;
-			const rows = isCurrent
-				? storedMixes
-				: await refreshMixes(locked, storedMixes);
-			return rows
-				.sort(
-					(left, right) =>
-						MIX_KINDS.indexOf(left.kind) -
-						MIX_KINDS.indexOf(right.kind),
-				)
-				.map(({ id, kind, trackIds, generatedAt }) => ({
-					id,
-					kind,
-					trackIds,
-					generatedAt: generatedAt.toISOString(),
-				}));
-		});
+	async getMixes(userId: string): Promise<Mix[]> {
+		const { revision, storedMixes } =
+			await this.accountLockService.lockAccount(
+				userId,
+				async ({ transaction, account }) => ({
+					revision: account.revision,
+					storedMixes: await selectMixes(transaction, userId),
+				}),
+			);
+		const rows = isCheckedAt(storedMixes, revision)
+			? storedMixes
+			: await this.refreshMixes(userId, revision);
+		return rows
+			.sort(
+				(left, right) =>
+					MIX_KINDS.indexOf(left.kind) -
+					MIX_KINDS.indexOf(right.kind),
+			)
+			.map(({ id, kind, trackIds, generatedAt }) => ({
+				id,
+				kind,
+				trackIds,
+				generatedAt: generatedAt.toISOString(),
+			}));
+	}
+
+	/**
+	 * Replaces the mixes whose source has changed, and returns all of them. Only the write takes the
+	 * lock, which gives devices that ask at the same time the same order.
+	 */
+	private async refreshMixes(
+		userId: string,
+		checkedRevision: number,
+	): Promise<MixRow[]> {
+		const newMixes = generateMixes(
+			await selectLibrary(this.database.orm, userId),
+		);
+		return this.accountLockService.lockAccount(
+			userId,
+			async ({ transaction }) => {
+				const storedMixes = await selectMixes(transaction, userId);
+				if (isCheckedAt(storedMixes, checkedRevision))
+					return storedMixes;
+				for (const mix of newMixes) {
+					const stored = storedMixes.find(
+						({ kind }) => kind === mix.kind,
+					);
+					if (stored?.sourceHash === mix.sourceHash) continue;
+					await transaction
+						.insert(mixes)
+						.values({ ...mix, userId, checkedRevision })
+						.onConflictDoUpdate({
+							target: [mixes.userId, mixes.kind],
+							set: mix,
+						});
+				}
+				return transaction
+					.update(mixes)
+					.set({ checkedRevision })
+					.where(eq(mixes.userId, userId))
+					.returning();
+			},
+		);
 	}
 }

@@ -4,6 +4,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { SignInRequiredException } from "../auth/auth.exceptions";
 import type { Session } from "../auth/session.service";
 import { Database, type QueryExecutor } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import { sessions } from "../database/schema/auth";
 import { syncCheckpoints } from "../database/schema/sync";
 import { users } from "../database/schema/users";
@@ -20,13 +21,8 @@ import {
 	type SyncCursor,
 } from "./sync-cursor";
 
-/** Reads the revisions of the account and of `cursor`. Throws if the session or the cursor is no longer valid. */
-async function readRevisions(
-	executor: QueryExecutor,
-	session: Session,
-	cursor?: SyncCursor,
-) {
-	const [row] = await executor
+const getRevisionsQuery = definePreparedQuery((executor) =>
+	executor
 		.select({
 			revision: users.revision,
 			cursorRevision: syncCheckpoints.revision,
@@ -35,14 +31,25 @@ async function readRevisions(
 		.innerJoin(users, eq(users.id, sessions.userId))
 		.leftJoin(
 			syncCheckpoints,
-			cursor
-				? and(
-						eq(syncCheckpoints.id, cursor.checkpointId),
-						eq(syncCheckpoints.userId, users.id),
-					)
-				: sql`false`,
+			and(
+				eq(syncCheckpoints.id, sql.placeholder("checkpointId")),
+				eq(syncCheckpoints.userId, users.id),
+			),
 		)
-		.where(eq(sessions.id, session.id));
+		.where(eq(sessions.id, sql.placeholder("sessionId")))
+		.prepare("read_revisions"),
+);
+
+/** Reads the revisions of the account and of `cursor`. Throws if the session or the cursor is no longer valid. */
+async function readRevisions(
+	executor: QueryExecutor,
+	session: Session,
+	cursor?: SyncCursor,
+) {
+	const [row] = await getRevisionsQuery(executor).execute({
+		sessionId: session.id,
+		checkpointId: cursor?.checkpointId,
+	});
 	if (!row) throw new SignInRequiredException();
 	if (cursor && row.cursorRevision === null)
 		throw new CursorExpiredException();
