@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import plist from "@expo/plist";
 import { execa } from "execa";
@@ -20,9 +20,11 @@ function readPlist(...pathSegments: string[]) {
 	return plist.parse(readText(...pathSegments));
 }
 
-test("the track player's patch is applied", async () => {
+const patchFileNames = readdirSync(join(REPOSITORY_ROOT, "patches"));
+
+test.each(patchFileNames)("%s is applied", async (fileName) => {
 	const { exitCode } = await execa({ cwd: REPOSITORY_ROOT, reject: false })`
-		git apply --reverse --check patches/react-native-track-player+5.0.0-alpha0.patch`;
+		git apply --reverse --check patches/${fileName}`;
 
 	expect(exitCode).toBe(0);
 });
