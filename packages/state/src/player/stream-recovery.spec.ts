@@ -84,7 +84,7 @@ describe("stream errors", () => {
 		}
 	});
 
-	it("stops with a reason when the retry fails at the same place", async () => {
+	it("stops with a reason when the retry fails at the same position", async () => {
 		const { player, store, output, listenFor } =
 			await launchPlayingPlayer();
 		output.failCurrentSource();
