@@ -167,7 +167,7 @@ test("each track gets its own gain, whether or not it is joined", async ({
 	const gainsDb = [-6, -8, -20];
 	await page.goto("/account");
 	await page
-		.getByRole("radiogroup", { name: "Volume levelling" })
+		.getByRole("radiogroup", { name: "Volume leveling" })
 		.getByRole("radio", { name: "Track" })
 		.click();
 	await getMainNavigation(page)

@@ -156,7 +156,7 @@ test("volume levelling applies the track's or the album's ReplayGain", async ({
 	await getMainNavigation(page)
 		.getByRole("link", { name: "Account" })
 		.click();
-	const modes = page.getByRole("radiogroup", { name: "Volume levelling" });
+	const modes = page.getByRole("radiogroup", { name: "Volume leveling" });
 
 	for (const [name, volume] of [
 		["Track", 0.5],

@@ -7,6 +7,7 @@ import { PlaylistPicker } from "~/components/playlist/playlist-picker";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 import { openSheet } from "~/primitives/overlay/sheet-store";
 import { showToast } from "~/primitives/overlay/toast";
+import { shortenTitle } from "~/translations/format";
 import { type Action, runCommand } from "./action";
 
 export function openNewPlaylistSheet({ library }: Account): void {
@@ -99,7 +100,9 @@ export function createDeletePlaylistAction(
 		isDestructive: true,
 		async run() {
 			const isConfirmed = await requestConfirmation({
-				title: t("library.playlists.deleteTitle", { name }),
+				title: t("library.playlists.deleteTitle", {
+					name: shortenTitle(name),
+				}),
 				message: t("library.playlists.deleteMessage"),
 				confirmLabel: label,
 				isDestructive: true,

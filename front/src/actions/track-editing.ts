@@ -4,6 +4,7 @@ import { t } from "i18next";
 import { atom } from "jotai";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 import { showToast } from "~/primitives/overlay/toast";
+import { shortenTitle } from "~/translations/format";
 import type { Action } from "./action";
 
 /** The tracks that /tracks/edit edits. Thousands of ids would not fit in a URL. */
@@ -23,16 +24,6 @@ export function createEditAction(
 			router.push("/tracks/edit");
 		},
 	};
-}
-
-const MAX_QUOTED_LENGTH = 60;
-
-/** Keeps a long title from pushing the rest of the question off the screen. */
-function shortenTitle(title = ""): string {
-	const characters = [...title];
-	return characters.length > MAX_QUOTED_LENGTH
-		? `${characters.slice(0, MAX_QUOTED_LENGTH).join("")}…`
-		: title;
 }
 
 /** `run` asks first, and resolves to false if the user declines. */

@@ -1,10 +1,21 @@
-import { memo, useId, useState } from "react";
+import { useAtomValue } from "jotai";
+import {
+	createContext,
+	memo,
+	type PropsWithChildren,
+	use,
+	useId,
+	useState,
+} from "react";
 import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import Svg, { Defs, G, RadialGradient, Rect, Stop } from "react-native-svg";
 import { StyleSheet } from "react-native-unistyles";
+import { useAccount } from "~/hooks/use-client";
+import { useCoverColors } from "~/hooks/use-cover-colors";
 import { useColors, useThemeName } from "~/theme/appearance";
 import { adaptArtworkColor, BACKDROP_OPACITY } from "~/theme/artwork-colors";
+import { BRAND_COLORS } from "~/theme/brand-colors";
 import { DURATIONS_MS } from "~/theme/tokens";
 
 /** In paint order. The most dominant colour is painted last, behind the screen's header. */
@@ -73,9 +84,25 @@ const GradientLayer = memo(function GradientLayer({
 	);
 });
 
+const FallbackColorsContext = createContext<readonly string[] | undefined>(
+	undefined,
+);
+
+/** Gives the current track's colours to every backdrop inside that has none of its own. */
+export function PlayingColorsProvider({ children }: PropsWithChildren) {
+	const track = useAtomValue(useAccount().player.currentTrackAtom);
+	return (
+		<FallbackColorsContext value={useCoverColors(track?.id)}>
+			{children}
+		</FallbackColorsContext>
+	);
+}
+
 /** The opaque page background, tinted by an artwork's colours. It cross-fades when they change. */
-export function Backdrop({ colors = [] }: { colors?: readonly string[] }) {
-	const palette = colors.join(",");
+export function Backdrop({ colors }: { colors?: readonly string[] }) {
+	const fallbackColors =
+		use(FallbackColorsContext) ?? Object.values(BRAND_COLORS);
+	const palette = (colors ?? fallbackColors).join(",");
 	const [palettes, setPalettes] = useState([palette]);
 	if (palettes.at(-1) !== palette)
 		setPalettes([...palettes.slice(-1), palette]);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useLayout } from "~/hooks/use-layout";
 import { Chip } from "~/primitives/chip";
 import { Glass } from "~/primitives/glass";
 import { IconButton } from "~/primitives/icon-button";
@@ -15,6 +16,8 @@ interface BannerProps {
 	message?: string;
 	action?: { label: string; onPress(): void };
 	onDismiss?(): void;
+	/** Fills its parent, for a notice that is part of a page. */
+	isInline?: boolean;
 }
 
 /** The card of every notice that floats above the player. */
@@ -24,15 +27,22 @@ export function Banner({
 	message,
 	action,
 	onDismiss,
+	isInline,
 }: BannerProps) {
 	const { t } = useTranslation();
+	const { isWide, isCompact } = useLayout();
+	const isCrowded = isCompact && action && onDismiss;
 	return (
-		<Glass role="status" style={styles.card(Boolean(onDismiss))}>
-			{leading}
+		<Glass
+			role="status"
+			style={[
+				styles.card(Boolean(onDismiss)),
+				isWide && !isInline && styles.corner,
+			]}
+		>
+			{!isCrowded && leading}
 			<View style={styles.text}>
-				<Text variant="label" numberOfLines={3}>
-					{title}
-				</Text>
+				<Text variant="label">{title}</Text>
 				{message ? (
 					<Text variant="caption" color="secondary">
 						{message}
@@ -64,5 +74,10 @@ const styles = StyleSheet.create((theme) => ({
 		borderWidth: 1,
 		borderColor: theme.colors.divider,
 	}),
+	corner: {
+		alignSelf: "flex-end",
+		width: SIZES.form,
+		boxShadow: "0 2px 14px rgba(0, 0, 0, 0.18)",
+	},
 	text: { flex: 1, paddingHorizontal: 12, paddingVertical: 8 },
 }));

@@ -18,6 +18,10 @@ interface CoverProps {
 }
 
 const MAX_MEDIUM_WIDTH = 200;
+const TYPICAL_TILE_WIDTH = 160;
+const INITIALS_SCALE = 0.32;
+/** Keeps two Arabic initials from joining into a word. */
+const ZERO_WIDTH_NON_JOINER = "\u200c";
 
 function selectArtworkSize(width = MAX_MEDIUM_WIDTH): ArtworkSize {
 	if (width <= SIZES.rowArtwork) return "small";
@@ -28,7 +32,7 @@ function getInitials(name: string): string {
 	const letters = name
 		.split(/\s+/)
 		.flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-	return letters.slice(0, 2).join("").toUpperCase();
+	return letters.slice(0, 2).join(ZERO_WIDTH_NON_JOINER).toUpperCase();
 }
 
 export const Cover = memo(function Cover({
@@ -70,7 +74,7 @@ export const Cover = memo(function Cover({
 			frame={frame}
 			initials={getInitials(name)}
 			colors={generateArtworkColors(name)}
-			variant={artworkSize === "small" ? "item" : "display"}
+			fontSize={Math.round((size ?? TYPICAL_TILE_WIDTH) * INITIALS_SCALE)}
 		/>
 	);
 });

@@ -5,6 +5,7 @@ import { useAtomValue } from "jotai";
 import { runCommand } from "~/actions/action";
 import { useAccount } from "~/hooks/use-client";
 import { Icon } from "~/primitives/icon";
+import { shortenTitle } from "~/translations/format";
 import { Banner } from "./banner";
 
 function describeRefusal(library: LibraryEngine, operation: Operation): string {
@@ -15,7 +16,7 @@ function describeRefusal(library: LibraryEngine, operation: Operation): string {
 	const track =
 		trackIds.length === 1 ? library.getTrack(trackIds[0] ?? "") : undefined;
 	const subject = track
-		? t("editing.refusal.song", { title: track.title })
+		? t("editing.refusal.song", { title: shortenTitle(track.title) })
 		: t("common.songCount", { count: trackIds.length });
 	return t(`editing.refusal.${kind}`, { subject });
 }

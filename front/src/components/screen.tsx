@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { DockHeightContext, useLayout } from "~/hooks/use-layout";
 import { setDocumentTitle } from "~/platform/document-title";
+import { useFocusRestoration } from "~/platform/focus-restoration";
 import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
 import { Backdrop } from "./backdrop";
@@ -25,7 +26,7 @@ export function navigateBack(): void {
 interface ScreenProps {
 	/** The window title. */
 	title: string;
-	/** A stable array, such as an Artwork's `colors`. */
+	/** A stable array, such as an Artwork's `colors`. Defaults to those of the current track. */
 	backdropColors?: readonly string[];
 }
 
@@ -49,7 +50,7 @@ export function Screen({
 	}, [isFocused, backdropColors, setBackdropColors, title, t]);
 
 	return (
-		<View style={styles.screen}>
+		<View {...useFocusRestoration(isFocused)} style={styles.screen}>
 			{!isBesideSidebar && <Backdrop colors={backdropColors} />}
 			<View
 				style={styles.safeArea(top, isBesideSidebar ? 0 : left, right)}
@@ -73,9 +74,9 @@ export function ScreenHeader({
 	children,
 }: ScreenHeaderProps) {
 	const { t } = useTranslation();
-	const { gutter, isWide } = useLayout();
+	const { gutter, headerHeight } = useLayout();
 	return (
-		<View style={styles.header(gutter, isWide && !hasBackButton)}>
+		<View style={styles.header(gutter, headerHeight)}>
 			{hasBackButton && (
 				<IconButton
 					icon="back"
@@ -108,8 +109,8 @@ const styles = StyleSheet.create({
 		paddingLeft: number,
 		paddingRight: number,
 	) => ({ flex: 1, paddingTop, paddingLeft, paddingRight }),
-	header: (gutter: number, isTall: boolean) => ({
-		minHeight: isTall ? 100 : 64,
+	header: (gutter: number, minHeight: number) => ({
+		minHeight,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 4,

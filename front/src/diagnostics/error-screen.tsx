@@ -36,7 +36,7 @@ export function ErrorScreen({ onRetry }: { onRetry?(): void }) {
 						action={
 							onRetry
 								? {
-										label: t("account.tryAgain"),
+										label: t("common.tryAgain"),
 										onPress: onRetry,
 									}
 								: restartAction

@@ -5,6 +5,7 @@ import { BREAKPOINTS, SIZES } from "~/theme/tokens";
 
 /** Below this height, as on a phone in landscape, the sidebar does not fit. */
 const MIN_WIDE_HEIGHT = 480;
+const MIN_REGULAR_WIDTH = 370;
 
 /** Height of the bars that float over the bottom of a screen. Null outside the shell. */
 export const DockHeightContext = createContext<number | null>(null);
@@ -16,10 +17,13 @@ export function useLayout() {
 	return {
 		/** True where the shell has a sidebar and sheets become dialogs. */
 		isWide,
+		/** True on the smallest phones, where rows of controls fit only in smaller type. */
+		isCompact: width < MIN_REGULAR_WIDTH,
 		contentWidth:
 			width - insets.left - insets.right - (isWide ? SIZES.sidebar : 0),
 		/** Space between a screen's edge and its content. */
 		gutter: isWide ? 32 : 16,
+		headerHeight: isWide ? 100 : 64,
 	};
 }
 

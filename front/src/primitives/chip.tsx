@@ -9,16 +9,27 @@ import { Touchable, type TouchableProps } from "./touchable";
 interface ChipProps extends Omit<TouchableProps, "children" | "style"> {
 	icon?: IconName;
 	isSelected?: boolean;
+	isCompact?: boolean;
 }
 
 /** A compact pill inside a full-size touch target. */
-export function Chip({ icon, isSelected, ...props }: ChipProps) {
+export function Chip({ icon, isSelected, isCompact, ...props }: ChipProps) {
 	const color = isSelected ? "onButton" : "text";
 	return (
 		<Touchable {...props} feedback="dim" style={styles.target}>
-			<View style={[styles.pill, isSelected && styles.selected]}>
+			<View
+				style={[
+					styles.pill,
+					isCompact && styles.compact,
+					isSelected && styles.selected,
+				]}
+			>
 				{icon && <Icon name={icon} size={16} color={color} />}
-				<Text color={color} numberOfLines={1}>
+				<Text
+					variant={isCompact ? "caption" : "label"}
+					color={color}
+					numberOfLines={1}
+				>
 					{props.label}
 				</Text>
 			</View>
@@ -44,6 +55,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderWidth: 1,
 		borderColor: theme.colors.outline,
 	},
+	compact: { paddingHorizontal: 9, paddingVertical: 8 },
 	selected: {
 		backgroundColor: theme.colors.button,
 		borderColor: theme.colors.button,

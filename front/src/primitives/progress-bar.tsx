@@ -26,6 +26,9 @@ export function ProgressBar({
 	const backgroundColor = useColors()[color];
 	const fillStyle = useAnimatedStyle(() => ({
 		height,
+		// Any progress at all shows as a dot.
+		minWidth: percent > 0 ? height : 0,
+		borderRadius: RADII.pill,
 		backgroundColor,
 		width: withTiming(`${percent}%`, {
 			duration: DURATIONS_MS.progress,

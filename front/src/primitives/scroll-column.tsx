@@ -2,13 +2,12 @@ import type { PropsWithChildren } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useBottomInset, useLayout } from "~/hooks/use-layout";
-import { SIZES } from "~/theme/tokens";
 import { KeyboardAwareScrollView } from "./keyboard";
 
 /** Leaves room under a focused field for its error and the submit button. */
 const KEYBOARD_CLEARANCE = 96;
 
-/** The scrolling body of a form or settings screen. It stays clear of the keyboard and the bottom bars. */
+/** The scrolling body of a screen without a list. It stays clear of the keyboard and the bottom bars. */
 export function ScrollColumn({
 	style,
 	children,
@@ -19,6 +18,7 @@ export function ScrollColumn({
 		<KeyboardAwareScrollView
 			bottomOffset={KEYBOARD_CLEARANCE}
 			keyboardShouldPersistTaps="handled"
+			style={styles.scroller(paddingBottom)}
 			contentContainerStyle={{
 				flexGrow: 1,
 				paddingHorizontal: gutter,
@@ -31,5 +31,9 @@ export function ScrollColumn({
 }
 
 const styles = StyleSheet.create({
-	column: { flexGrow: 1, width: "100%", maxWidth: SIZES.column, gap: 16 },
+	// Keeps a control that takes the keyboard focus clear of the bottom bars.
+	scroller: (scrollPaddingBottom: number) => ({
+		_web: { scrollPaddingBottom },
+	}),
+	column: { flexGrow: 1, gap: 16 },
 });

@@ -2,6 +2,8 @@ import type { ReactElement, Ref } from "react";
 
 export interface VirtualListHandle {
 	scrollToIndex(index: number): void;
+	/** Gives the keyboard focus to the first row that shows. Browsers only. */
+	focusVisibleRow?(): void;
 }
 
 export interface VirtualListProps<Item> {

@@ -9,6 +9,7 @@ import {
 } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 import { useBottomInset } from "~/hooks/use-layout";
+import { focusFirstVisibleRow, handleListKey } from "./list-navigation";
 import type { VirtualListProps } from "./virtual-list-props";
 
 const OVERSCAN_PIXELS = 400;
@@ -47,6 +48,7 @@ export function VirtualList<Item>({
 	ref,
 }: VirtualListProps<Item>) {
 	const scrollerRef = useRef<HTMLDivElement>(null);
+	const rowContainerRef = useRef<HTMLDivElement>(null);
 	const [headerHeight, setHeaderHeight] = useState(0);
 	const paddingBottom = useBottomInset();
 	const [hasScrolled, setHasScrolled] = useState(false);
@@ -78,6 +80,10 @@ export function VirtualList<Item>({
 	useImperativeHandle(ref, () => ({
 		scrollToIndex: (index) =>
 			virtualizer.scrollToIndex(index, { align: "start" }),
+		focusVisibleRow() {
+			if (rowContainerRef.current)
+				focusFirstVisibleRow(rowContainerRef.current);
+		},
 	}));
 
 	function measureHeader({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -100,7 +106,10 @@ export function VirtualList<Item>({
 			}}
 		>
 			<View onLayout={measureHeader}>{header}</View>
+			{/* biome-ignore lint/a11y/noStaticElementInteractions: it handles the keys that bubble from its rows' controls. */}
 			<div
+				ref={rowContainerRef}
+				onKeyDown={handleListKey}
 				style={{
 					position: "relative",
 					flexShrink: 0,

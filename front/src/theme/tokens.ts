@@ -15,6 +15,8 @@ export const SIZES = {
 	tabBar: 72,
 	form: 440,
 	column: 760,
+	/** The content width from which a screen's cards form two columns. */
+	twoColumns: 880,
 } as const;
 
 export const DURATIONS_MS = {

@@ -6,6 +6,7 @@ import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
 import { t } from "i18next";
 
 const BYTE_UNITS = ["B", "kB", "MB", "GB", "TB"];
+const MAX_QUOTED_LENGTH = 36;
 
 function splitDuration(durationMs: number) {
 	return {
@@ -54,6 +55,14 @@ export function formatFacts(
 	...facts: (string | number | null | undefined | false)[]
 ): string {
 	return facts.filter(Boolean).join(" · ");
+}
+
+/** Keeps a long title from pushing the rest of its sentence off the screen. */
+export function shortenTitle(title = ""): string {
+	const characters = [...title];
+	return characters.length > MAX_QUOTED_LENGTH
+		? `${characters.slice(0, MAX_QUOTED_LENGTH).join("").trimEnd()}…`
+		: title;
 }
 
 /** A sentence for users. Only the server's own messages are passed on. */

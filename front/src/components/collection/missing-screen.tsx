@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
+import { ScrollColumn } from "~/primitives/scroll-column";
 import { NotFoundState } from "../not-found-state";
 import { ROW_PADDING } from "../row";
 import { Screen, ScreenHeader } from "../screen";
@@ -21,7 +22,9 @@ export function MissingScreen({ isLoading = false }: { isLoading?: boolean }) {
 		>
 			<ScreenHeader hasBackButton />
 			{isMissing ? (
-				<NotFoundState />
+				<ScrollColumn>
+					<NotFoundState />
+				</ScrollColumn>
 			) : (
 				<View style={styles.skeleton(gutter - ROW_PADDING)}>
 					<ListSkeleton />

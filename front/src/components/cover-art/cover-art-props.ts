@@ -20,5 +20,5 @@ export interface CoverInitialsProps {
 	frame: CoverFrame;
 	initials: string;
 	colors: readonly [string, string];
-	variant: "item" | "display";
+	fontSize: number;
 }

@@ -9,7 +9,7 @@ export function CoverInitials({
 	frame,
 	initials,
 	colors,
-	variant,
+	fontSize,
 }: CoverInitialsProps) {
 	return (
 		<LinearGradient
@@ -20,9 +20,9 @@ export function CoverInitials({
 			style={{ ...frame, alignItems: "center", justifyContent: "center" }}
 		>
 			<Text
-				variant={variant}
+				variant="item"
 				maxFontSizeMultiplier={1}
-				style={styles.initials}
+				style={styles.initials(fontSize)}
 			>
 				{initials}
 			</Text>
@@ -30,4 +30,10 @@ export function CoverInitials({
 	);
 }
 
-const styles = StyleSheet.create({ initials: { color: "#ffffff" } });
+const styles = StyleSheet.create({
+	initials: (fontSize: number) => ({
+		color: "#ffffff",
+		fontSize,
+		lineHeight: fontSize * 1.4,
+	}),
+});

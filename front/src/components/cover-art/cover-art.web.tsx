@@ -29,9 +29,8 @@ export function CoverInitials({
 	frame,
 	initials,
 	colors,
-	variant,
+	fontSize,
 }: CoverInitialsProps) {
-	const { fontSize, fontWeight } = TYPE_SCALE[variant];
 	return (
 		<div
 			aria-hidden
@@ -44,7 +43,7 @@ export function CoverInitials({
 				color: "#ffffff",
 				fontFamily: FONT_FAMILY,
 				fontSize,
-				fontWeight,
+				fontWeight: TYPE_SCALE.item.fontWeight,
 			}}
 		>
 			{initials}

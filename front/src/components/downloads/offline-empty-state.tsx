@@ -12,7 +12,7 @@ export function OfflineEmptyState() {
 			title={t("downloads.offline.emptyTitle")}
 			message={t("downloads.offline.emptyMessage")}
 			action={{
-				label: t("downloads.tryAgain"),
+				label: t("common.tryAgain"),
 				variant: "outlined",
 				onPress: () => connectivity.probeServer(),
 			}}

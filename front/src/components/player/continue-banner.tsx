@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "~/hooks/use-client";
-import { formatClockTime } from "~/translations/format";
+import { formatClockTime, shortenTitle } from "~/translations/format";
 import { Banner } from "../banner";
 import { TrackCover } from "../items/track-cover";
 import { NOW_PLAYING_PATH } from "./player-routes";
@@ -13,13 +13,17 @@ export function ContinueBanner() {
 	const offer = useAtomValue(continuity.offerAtom);
 	if (!offer) return null;
 	const { track, positionMs, deviceName } = offer;
+	const isAtStart = positionMs < 1_000;
 	return (
 		<Banner
 			leading={<TrackCover trackId={track.id} size={40} />}
-			title={t("player.continue.title", {
-				title: track.title,
-				position: formatClockTime(positionMs),
-			})}
+			title={t(
+				`player.continue.${isAtStart ? "titleAtStart" : "title"}`,
+				{
+					title: shortenTitle(track.title),
+					position: formatClockTime(positionMs),
+				},
+			)}
 			message={t("player.continue.message", { deviceName })}
 			action={{
 				label: t("player.continue.action"),

@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "~/hooks/use-client";
 import { Icon } from "~/primitives/icon";
-import { formatClockTime } from "~/translations/format";
+import { formatClockTime, shortenTitle } from "~/translations/format";
 import { Banner } from "../banner";
 
 /** Says why the current track stopped, or offers to resume a long recording. */
@@ -16,7 +16,9 @@ export function PlaybackBanner({ track }: { track: Track }) {
 		return (
 			<Banner
 				leading={<Icon name="warning" color="error" />}
-				title={t("player.problem.title", { title: track.title })}
+				title={t("player.problem.title", {
+					title: shortenTitle(track.title),
+				})}
 				message={
 					problem.kind === "refused"
 						? problem.message

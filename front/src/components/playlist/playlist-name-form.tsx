@@ -1,14 +1,19 @@
 import { playlistEditSchema } from "@cratewell/models/playlist";
+import type { Account } from "@cratewell/state/client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useAccount } from "~/hooks/use-client";
 import { SheetBody } from "~/primitives/overlay/sheet-body";
 import { closeSheet } from "~/primitives/overlay/sheet-store";
 import { FormField } from "~/primitives/text-field";
 import { formatError } from "~/translations/format";
 
 const nameFormSchema = playlistEditSchema.pick({ name: true });
+
+/** The name that was being typed when its sheet was swiped or tapped away. Reopening the sheet brings it back. */
+const drafts = new WeakMap<Account, { initialName: string; name: string }>();
 
 interface PlaylistNameFormProps {
 	initialName?: string;
@@ -24,22 +29,41 @@ export function PlaylistNameForm({
 	onSubmit,
 }: PlaylistNameFormProps) {
 	const { t } = useTranslation();
-	const { control, handleSubmit, setError, setFocus, formState } = useForm({
-		resolver: zodResolver(nameFormSchema),
-		defaultValues: { name: initialName },
-	});
+	const account = useAccount();
+	const draft = drafts.get(account);
+	const { control, setValue, handleSubmit, setError, setFocus, formState } =
+		useForm({
+			resolver: zodResolver(nameFormSchema),
+			defaultValues: {
+				name:
+					draft?.initialName === initialName
+						? draft.name
+						: initialName,
+			},
+		});
 	// `autoFocus` would run before the sheet notes where to return the focus to.
 	useEffect(() => {
 		const frameId = requestAnimationFrame(() => setFocus("name"));
 		return () => cancelAnimationFrame(frameId);
 	}, [setFocus]);
+	function changeName(name: string) {
+		setValue("name", name, { shouldValidate: formState.isSubmitted });
+		drafts.set(account, { initialName, name });
+	}
+
+	function closeForm() {
+		drafts.delete(account);
+		closeSheet();
+	}
+
 	const submitName = handleSubmit(({ name }) =>
-		onSubmit(name).then(closeSheet, (error: unknown) =>
+		onSubmit(name).then(closeForm, (error: unknown) =>
 			setError("name", { message: formatError(error) }),
 		),
 	);
 	return (
 		<SheetBody
+			onCancel={closeForm}
 			action={{
 				label: submitLabel,
 				isBusy: formState.isSubmitting,
@@ -53,6 +77,7 @@ export function PlaylistNameForm({
 				selectTextOnFocus
 				autoComplete="off"
 				enterKeyHint="done"
+				onChangeText={changeName}
 				onSubmitEditing={submitName}
 			/>
 		</SheetBody>

@@ -21,6 +21,7 @@ export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 	const { left, right, bottom } = useSafeAreaInsets();
 	return (
 		<View
+			pointerEvents="box-none"
 			style={styles.dock}
 			onLayout={({ nativeEvent: { layout } }) => {
 				// Browsers report a covered screen as empty, which would shift its lists.
@@ -28,6 +29,7 @@ export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 			}}
 		>
 			<View
+				pointerEvents="box-none"
 				style={
 					isWide
 						? styles.cards(8, 0, right, bottom)

@@ -5,7 +5,9 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SignedInAccountContext, useClient } from "~/hooks/use-client";
+import { useFocusRestoration } from "~/platform/focus-restoration";
 import { forgetToast } from "~/primitives/overlay/toast";
+import { PlayingColorsProvider } from "../backdrop";
 import { PlayerEffects } from "../player/player-effects";
 
 /** Transparent, so that a swipe down uncovers the tabs. */
@@ -16,7 +18,8 @@ const PLAYER_OPTIONS = {
 
 /** Browsers keep the screen under a transparent modal in the tab order unless it is inert. */
 function StackScene({ children }: PropsWithChildren) {
-	const webProps = { inert: !useIsFocused() };
+	const isFocused = useIsFocused();
+	const webProps = { inert: !isFocused, ...useFocusRestoration(isFocused) };
 	return (
 		<View {...webProps} style={styles.scene}>
 			{children}
@@ -31,15 +34,17 @@ export function SignedInLayout() {
 	return (
 		<SignedInAccountContext key={account.userId} value={account}>
 			<PlayerEffects />
-			<Stack
-				screenOptions={{ headerShown: false }}
-				screenLayout={({ children }) => (
-					<StackScene>{children}</StackScene>
-				)}
-			>
-				<Stack.Screen name="(tabs)" />
-				<Stack.Screen name="(player)" options={PLAYER_OPTIONS} />
-			</Stack>
+			<PlayingColorsProvider>
+				<Stack
+					screenOptions={{ headerShown: false }}
+					screenLayout={({ children }) => (
+						<StackScene>{children}</StackScene>
+					)}
+				>
+					<Stack.Screen name="(tabs)" />
+					<Stack.Screen name="(player)" options={PLAYER_OPTIONS} />
+				</Stack>
+			</PlayingColorsProvider>
 		</SignedInAccountContext>
 	);
 }

@@ -27,6 +27,8 @@ interface SelectionBarProps {
 	isAllSelected: boolean;
 	commands: SelectionCommands;
 	listActions: Action[];
+	/** Keeps the bar clear of a control at the list's right edge. */
+	trailingInset?: number;
 }
 
 /** Floats above the player while a list is selecting. Running an action ends the selection. */
@@ -35,6 +37,7 @@ export function SelectionBar({
 	isAllSelected,
 	commands,
 	listActions,
+	trailingInset = 0,
 }: SelectionBarProps) {
 	const { t } = useTranslation();
 	const account = useAccount();
@@ -78,7 +81,9 @@ export function SelectionBar({
 	}
 
 	return (
-		<View style={styles.position(use(DockHeightContext) ?? 0)}>
+		<View
+			style={styles.position(use(DockHeightContext) ?? 0, trailingInset)}
+		>
 			<View
 				role="toolbar"
 				aria-label={t("library.selection.label")}
@@ -129,7 +134,7 @@ export function SelectionBar({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	position: (bottom: number) => ({
+	position: (bottom: number, trailingInset: number) => ({
 		position: "absolute",
 		bottom,
 		zIndex: 1,
@@ -137,6 +142,7 @@ const styles = StyleSheet.create((theme) => ({
 		width: "100%",
 		maxWidth: SIZES.form,
 		padding: 6,
+		paddingRight: 6 + trailingInset,
 	}),
 	bar: {
 		minHeight: SELECTION_BAR_HEIGHT,

@@ -120,6 +120,7 @@ export function TrackList({
 				isAllSelected={listedKeys.length === rowKeys.length}
 				listActions={createListActions?.(listedKeys) ?? []}
 				commands={commands}
+				trailingInset={props.trailingInset}
 			/>
 		);
 	}

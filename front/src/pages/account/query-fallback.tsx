@@ -23,7 +23,7 @@ export function QueryFallback({ query }: { query: UseQueryResult }) {
 			title={t("account.loadFailed")}
 			message={formatError(query.error)}
 			action={{
-				label: t("account.tryAgain"),
+				label: t("common.tryAgain"),
 				onPress: () => query.refetch(),
 			}}
 		/>

@@ -80,7 +80,7 @@ export const DownloadedRow = memo(function DownloadedRow({
 			aria-current={isCurrent}
 			isHighlighted={isCurrent}
 			onPress={() => onPlay(trackId)}
-			onLongPress={(event) => openTrackMenu(account, trackId, event)}
+			onContextMenu={(event) => openTrackMenu(account, trackId, event)}
 		>
 			<RemoveButton trackId={trackId} title={track.title} />
 		</Row>

@@ -50,7 +50,7 @@ export function QueueCard() {
 		>
 			{needsRetry && (
 				<Chip
-					label={t("downloads.tryAgain")}
+					label={t("common.tryAgain")}
 					onPress={() => runCommand(() => downloads.retryDownloads())}
 				/>
 			)}

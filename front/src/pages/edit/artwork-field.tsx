@@ -31,7 +31,7 @@ export function ArtworkField({
 	children,
 }: PropsWithChildren<ArtworkFieldProps>) {
 	const { t } = useTranslation();
-	const { isWide } = useLayout();
+	const { isWide, isCompact } = useLayout();
 	const [isTooLarge, setIsTooLarge] = useState(false);
 	const size = COVER_SIZES[isWide ? "wide" : "narrow"];
 
@@ -63,7 +63,7 @@ export function ArtworkField({
 				)}
 				<Button
 					variant="outlined"
-					icon="image"
+					icon={isCompact ? undefined : "image"}
 					label={t("editing.artwork.replace")}
 					onPress={() => runCommand(chooseImage)}
 					style={styles.button}

@@ -12,8 +12,8 @@ import { useAccount } from "~/hooks/use-client";
 import { useCoverColors } from "~/hooks/use-cover-colors";
 import { useLayout } from "~/hooks/use-layout";
 import type { PickedImage } from "~/platform/picked-image";
-import { Button } from "~/primitives/button";
 import { Checkbox } from "~/primitives/checkbox";
+import { Chip } from "~/primitives/chip";
 import { OverlayHost } from "~/primitives/overlay/overlay-host";
 import { showToast } from "~/primitives/overlay/toast";
 import { ScrollColumn } from "~/primitives/scroll-column";
@@ -97,9 +97,10 @@ export function EditForm({
 		<Screen title={title} backdropColors={useCoverColors(firstTrackId)}>
 			<View role="main" style={styles.page(gutter)}>
 				<ScreenHeader hasBackButton title={title}>
-					<Button
+					<Chip
+						isSelected
 						label={t("editing.save")}
-						isBusy={formState.isSubmitting}
+						disabled={formState.isSubmitting}
 						onPress={submitForm}
 					/>
 				</ScreenHeader>
@@ -158,9 +159,8 @@ const styles = StyleSheet.create({
 		alignSelf: "center",
 		width: "100%",
 		maxWidth: SIZES.column + 2 * gutter,
-		paddingTop: gutter - 16,
 	}),
 	column: { paddingTop: 8 },
-	columns: { flexDirection: "row", gap: 40, paddingTop: 24 },
+	columns: { flexDirection: "row", gap: 40, paddingTop: 8 },
 	fields: (isWide: boolean) => ({ flex: isWide ? 1 : undefined, gap: 16 }),
 });

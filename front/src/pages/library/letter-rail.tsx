@@ -18,10 +18,12 @@ const TOP_OFFSET = 108;
 interface LetterRailProps {
 	sections: readonly Section[];
 	onJump(itemIndex: number): void;
+	/** Called on Enter, to move the keyboard focus to where the jump led. */
+	onEnterList(): void;
 }
 
 /** The A-Z index at a list's edge. It is one slider: press or drag it, or use the arrow keys. */
-export function LetterRail({ sections, onJump }: LetterRailProps) {
+export function LetterRail({ sections, onJump, onEnterList }: LetterRailProps) {
 	const { t } = useTranslation();
 	const { isWide } = useLayout();
 	const [height, setHeight] = useState(sections.length * MAX_LETTER_HEIGHT);
@@ -76,6 +78,7 @@ export function LetterRail({ sections, onJump }: LetterRailProps) {
 				{...createKeyProps({
 					ArrowDown: () => jumpToSection(activeIndex + 1),
 					ArrowUp: () => jumpToSection(activeIndex - 1),
+					Enter: onEnterList,
 					Home: () => jumpToSection(0),
 					End: () => jumpToSection(sections.length - 1),
 				})}

@@ -52,7 +52,7 @@ export function LibraryHeader({
 	isSearching: boolean;
 }) {
 	const { t } = useTranslation();
-	const { isWide, gutter } = useLayout();
+	const { isWide, gutter, headerHeight } = useLayout();
 	const isFieldExpanded = isSearching && !isWide;
 
 	function cancelSearch() {
@@ -61,7 +61,7 @@ export function LibraryHeader({
 	}
 
 	return (
-		<View style={styles.header(gutter, isWide)}>
+		<View style={styles.header(gutter, headerHeight)}>
 			{!isFieldExpanded && (
 				<Text
 					role="heading"
@@ -89,8 +89,8 @@ export function LibraryHeader({
 }
 
 const styles = StyleSheet.create({
-	header: (paddingHorizontal: number, isWide: boolean) => ({
-		minHeight: isWide ? 100 : 64,
+	header: (paddingHorizontal: number, minHeight: number) => ({
+		minHeight,
 		flexDirection: "row",
 		alignItems: "center",
 		justifyContent: "space-between",

@@ -58,7 +58,7 @@ export function MixesSection() {
 				title={t("library.mixes.unavailable.title")}
 				message={t("library.mixes.unavailable.message")}
 				action={{
-					label: t("library.mixes.unavailable.action"),
+					label: t("common.tryAgain"),
 					onPress: refreshMixes,
 				}}
 			/>

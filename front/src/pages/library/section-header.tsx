@@ -27,7 +27,7 @@ export function SectionHeader({
 	children,
 }: PropsWithChildren<SectionHeaderProps>) {
 	const { t } = useTranslation();
-	const { contentWidth } = useLayout();
+	const { contentWidth, isCompact } = useLayout();
 	const isSingleLine = contentWidth >= MIN_SINGLE_LINE_WIDTH;
 	return (
 		<View style={isSingleLine ? styles.singleLine : styles.stacked}>
@@ -41,6 +41,7 @@ export function SectionHeader({
 						<Chip
 							key={kind}
 							href={`/lists/${slug}`}
+							isCompact={isCompact}
 							icon={
 								contentWidth >= MIN_CHIP_ICON_WIDTH
 									? GENERATED_LIST_ICONS[kind]
@@ -60,7 +61,7 @@ export function SectionHeader({
 					{summary}
 				</Text>
 				{sortButton}
-				<View style={styles.buttons}>{children}</View>
+				{children && <View style={styles.buttons}>{children}</View>}
 			</View>
 		</View>
 	);
@@ -84,5 +85,6 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		justifyContent: "flex-end",
 		gap: 12,
+		marginLeft: 8,
 	},
 });

@@ -7,12 +7,9 @@ import { Text } from "~/primitives/text";
 import { Touchable } from "~/primitives/touchable";
 import { SIZES } from "~/theme/tokens";
 
-/** Below this width, all five tabs fit only in smaller type. */
-const MIN_REGULAR_WIDTH = 370;
-
 export function SectionTabs({ activeHref }: { activeHref: string }) {
 	const { t } = useTranslation();
-	const isCompact = useLayout().contentWidth < MIN_REGULAR_WIDTH;
+	const { isCompact } = useLayout();
 	return (
 		<View
 			role="navigation"

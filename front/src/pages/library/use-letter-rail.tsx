@@ -16,6 +16,7 @@ export function useLetterRail({ ids, sections }: IdList) {
 			<LetterRail
 				sections={sections}
 				onJump={(index) => ref.current?.scrollToIndex(index)}
+				onEnterList={() => ref.current?.focusVisibleRow?.()}
 			/>
 		),
 	};

@@ -14,6 +14,7 @@ import { MenuButton } from "~/components/row";
 import { Screen, ScreenHeader } from "~/components/screen";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount } from "~/hooks/use-client";
+import { ScrollColumn } from "~/primitives/scroll-column";
 import { formatDuration, formatFacts } from "~/translations/format";
 import { EmptyPlaylist } from "./empty-playlist";
 import { PlaylistRoute, type PlaylistScreenProps } from "./playlist-route";
@@ -37,7 +38,9 @@ function PlaylistScreen({ playlist }: PlaylistScreenProps) {
 				<ScreenHeader hasBackButton title={name}>
 					<MenuButton name={name} onPress={showMenu} />
 				</ScreenHeader>
-				<EmptyPlaylist playlistId={id} />
+				<ScrollColumn>
+					<EmptyPlaylist playlistId={id} />
+				</ScrollColumn>
 			</Screen>
 		);
 	return (

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { navigateBack, Screen, ScreenHeader } from "~/components/screen";
 import { useCoverColors } from "~/hooks/use-cover-colors";
-import { Button } from "~/primitives/button";
+import { Chip } from "~/primitives/chip";
 import type { PlaylistScreenProps } from "./playlist-route";
 
 /** A screen that changes a playlist. Each change is saved at once, so Done only closes it. */
@@ -18,7 +18,8 @@ export function PlaylistTaskScreen({
 			backdropColors={useCoverColors(playlist.trackIds[0])}
 		>
 			<ScreenHeader hasBackButton title={title}>
-				<Button
+				<Chip
+					isSelected
 					label={t("library.playlists.done")}
 					onPress={navigateBack}
 				/>

@@ -115,15 +115,17 @@ export function RepairPage() {
 					)}
 				</ScrollColumn>
 			) : (
-				<EmptyState
-					icon="repair"
-					title={t("editing.repair.emptyTitle")}
-					message={t("editing.repair.emptyMessage")}
-					action={{
-						label: t("editing.repair.emptyAction"),
-						onPress: () => router.dismissTo("/albums"),
-					}}
-				/>
+				<ScrollColumn>
+					<EmptyState
+						icon="repair"
+						title={t("editing.repair.emptyTitle")}
+						message={t("editing.repair.emptyMessage")}
+						action={{
+							label: t("editing.repair.emptyAction"),
+							onPress: () => router.dismissTo("/albums"),
+						}}
+					/>
+				</ScrollColumn>
 			)}
 		</Screen>
 	);

@@ -1,15 +1,9 @@
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { useColors } from "~/theme/appearance";
+import { BRAND_COLORS } from "~/theme/brand-colors";
 
 const INK = "#17130f";
 const CREAM = "#f6e7c8";
-const ORANGE = "#ee6a3b";
-const YELLOW = "#f4b63f";
-const TEAL = "#1f8a84";
-const BLUE = "#31479e";
-const PINK = "#e58fa6";
-
-export const ILLUSTRATION_COLORS = [ORANGE, YELLOW, BLUE, TEAL, PINK];
 
 const GROOVE_RADII = [40, 48, 56, 64];
 const ARCH_RADII = [22, 40, 58];
@@ -31,7 +25,7 @@ export function CrateIllustration({ width }: { width: number }) {
 					width={150}
 					height={150}
 					rx={6}
-					fill={TEAL}
+					fill={BRAND_COLORS.teal}
 				/>
 				{[84, 102, 120, 138, 156].map((y) => (
 					<Path
@@ -51,12 +45,12 @@ export function CrateIllustration({ width }: { width: number }) {
 					width={150}
 					height={150}
 					rx={6}
-					fill={BLUE}
+					fill={BRAND_COLORS.blue}
 				/>
-				<Circle cx={256} cy={104} r={26} fill={PINK} />
+				<Circle cx={256} cy={104} r={26} fill={BRAND_COLORS.pink} />
 				<Path
 					d="M200 212l58-74 40 50v18a6 6 0 0 1-6 6z"
-					fill={YELLOW}
+					fill={BRAND_COLORS.yellow}
 				/>
 			</G>
 			<Circle cx={184} cy={78} r={73} fill={INK} />
@@ -71,7 +65,7 @@ export function CrateIllustration({ width }: { width: number }) {
 					fill="none"
 				/>
 			))}
-			<Circle cx={184} cy={78} r={26} fill={YELLOW} />
+			<Circle cx={184} cy={78} r={26} fill={BRAND_COLORS.yellow} />
 			<Circle cx={184} cy={78} r={3.5} fill={INK} />
 			<G transform="rotate(-3 180 250)">
 				<Rect
@@ -80,7 +74,7 @@ export function CrateIllustration({ width }: { width: number }) {
 					width={160}
 					height={160}
 					rx={6}
-					fill={ORANGE}
+					fill={BRAND_COLORS.orange}
 				/>
 				{ARCH_RADII.map((radius) => (
 					<Path

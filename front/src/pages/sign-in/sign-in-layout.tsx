@@ -5,7 +5,11 @@ import { Screen, ScreenHeader } from "~/components/screen";
 import { useLayout } from "~/hooks/use-layout";
 import { ScrollColumn } from "~/primitives/scroll-column";
 import { SIZES } from "~/theme/tokens";
-import { CrateIllustration, ILLUSTRATION_COLORS } from "./crate-illustration";
+import { CrateIllustration } from "./crate-illustration";
+
+/** The illustration shrinks to leave this much, so that both buttons show on a small phone. */
+const FORM_HEIGHT = 450;
+const MIN_ILLUSTRATION_WIDTH = 96;
 
 interface SignInLayoutProps {
 	title: string;
@@ -18,9 +22,9 @@ export function SignInLayout({
 	children,
 }: PropsWithChildren<SignInLayoutProps>) {
 	const { isWide } = useLayout();
-	const { width } = useWindowDimensions();
+	const { width, height } = useWindowDimensions();
 	return (
-		<Screen title={title} backdropColors={ILLUSTRATION_COLORS}>
+		<Screen title={title}>
 			{!isFirstStep && <ScreenHeader hasBackButton />}
 			<ScrollColumn style={styles.columns(isWide, isWide || isFirstStep)}>
 				{(isWide || isFirstStep) && (
@@ -28,7 +32,14 @@ export function SignInLayout({
 						width={
 							isWide
 								? Math.min(width * 0.34, 520)
-								: Math.min(width * 0.58, 340)
+								: Math.min(
+										width * 0.58,
+										340,
+										Math.max(
+											MIN_ILLUSTRATION_WIDTH,
+											height - FORM_HEIGHT,
+										),
+									)
 						}
 					/>
 				)}
@@ -40,7 +51,6 @@ export function SignInLayout({
 
 const styles = StyleSheet.create({
 	columns: (isWide: boolean, isCentered: boolean) => ({
-		maxWidth: "100%",
 		flexDirection: isWide ? "row" : "column",
 		alignItems: "center",
 		justifyContent: isCentered ? "center" : "flex-start",

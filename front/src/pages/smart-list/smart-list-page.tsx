@@ -10,6 +10,7 @@ import { MissingScreen } from "~/components/collection/missing-screen";
 import { Screen, ScreenHeader } from "~/components/screen";
 import { useAccount } from "~/hooks/use-client";
 import { EmptyState } from "~/primitives/empty-state";
+import { ScrollColumn } from "~/primitives/scroll-column";
 import { SMART_LISTS } from "./smart-lists";
 
 function SmartListScreen({
@@ -35,15 +36,17 @@ function SmartListScreen({
 	return (
 		<Screen title={name}>
 			<ScreenHeader hasBackButton title={name} />
-			<EmptyState
-				icon={GENERATED_LIST_ICONS[kind]}
-				title={t(`library.smartLists.${kind}.emptyTitle`)}
-				message={t(`library.smartLists.${kind}.emptyMessage`)}
-				action={{
-					label: t("library.smartLists.browse"),
-					onPress: () => router.dismissTo("/"),
-				}}
-			/>
+			<ScrollColumn>
+				<EmptyState
+					icon={GENERATED_LIST_ICONS[kind]}
+					title={t(`library.smartLists.${kind}.emptyTitle`)}
+					message={t(`library.smartLists.${kind}.emptyMessage`)}
+					action={{
+						label: t("library.smartLists.browse"),
+						onPress: () => router.dismissTo("/"),
+					}}
+				/>
+			</ScrollColumn>
 		</Screen>
 	);
 }

@@ -30,25 +30,12 @@ import { UploadRow } from "./upload-row";
 import { WatchedDirectorySection } from "./watched-directory-section";
 
 const SIDE_PANEL_WIDTH = 372;
-const MIN_TWO_COLUMN_WIDTH = 880;
 
 function useQueueHold(): QueueHold {
 	const isPaused = useAtomValue(useAccount().uploads.isPausedAtom);
 	const isOnline = useIsOnline();
 	if (isPaused) return "paused";
 	return isOnline ? null : "offline";
-}
-
-/** The colours of the batch's first added track. */
-function useBackdropColors(queue: UploadQueue | undefined) {
-	const { library } = useAccount();
-	const job = queue?.jobs.find(
-		({ state, uploadId }) => state === "done" && uploadId,
-	);
-	const artworkKey = useAtomValue(
-		library.covers.getCoverKeyAtom(job?.uploadId ?? ""),
-	);
-	return artworkKey ? library.getArtwork(artworkKey)?.colors : undefined;
 }
 
 interface QueueListProps {
@@ -121,14 +108,14 @@ function UploadBody({ queue }: { queue: UploadQueue }) {
 	const { contentWidth } = useLayout();
 	const hasJobs = queue.jobs.length > 0;
 	const isMainAction = !queue.counts.overQuota && !queue.counts.needsFile;
-	if (contentWidth >= MIN_TWO_COLUMN_WIDTH)
+	if (contentWidth >= SIZES.twoColumns)
 		return (
 			<View style={styles.columns}>
 				<View style={styles.mainColumn}>
 					{hasJobs ? (
 						<QueueList queue={queue} />
 					) : (
-						<ScrollColumn style={styles.wideColumn}>
+						<ScrollColumn>
 							<PickerCard isMainAction isTall />
 						</ScrollColumn>
 					)}
@@ -138,7 +125,7 @@ function UploadBody({ queue }: { queue: UploadQueue }) {
 		);
 	if (!hasJobs)
 		return (
-			<ScrollColumn style={styles.wideColumn}>
+			<ScrollColumn>
 				<PickerCard isMainAction />
 				<StorageSection />
 				<WatchedDirectorySection />
@@ -162,10 +149,9 @@ function UploadBody({ queue }: { queue: UploadQueue }) {
 export function UploadPage() {
 	const { t } = useTranslation();
 	const queue = useAtomValue(useAccount().uploads.queueAtom);
-	const backdropColors = useBackdropColors(queue);
 	const title = t("common.navigation.upload");
 	return (
-		<Screen title={title} backdropColors={backdropColors}>
+		<Screen title={title}>
 			<ScreenHeader title={title} />
 			{queue ? <UploadBody queue={queue} /> : <ListSkeleton />}
 		</Screen>
@@ -175,7 +161,6 @@ export function UploadPage() {
 const styles = StyleSheet.create({
 	columns: { flex: 1, flexDirection: "row" },
 	mainColumn: { flex: 1 },
-	wideColumn: { maxWidth: "100%" },
 	sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
 	cards: { gap: 16, paddingHorizontal: ROW_PADDING, paddingBottom: 8 },
 });

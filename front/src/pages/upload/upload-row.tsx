@@ -12,6 +12,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Cover } from "~/components/cover";
 import { ROW_PADDING } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
+import { CAN_HOVER } from "~/platform/hover";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
 import type { IconName } from "~/primitives/icons";
@@ -140,7 +141,9 @@ const styles = StyleSheet.create((theme) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		borderRadius: RADII.card,
-		_web: { _hover: { backgroundColor: theme.colors.fill } },
+		_web: {
+			_hover: CAN_HOVER ? { backgroundColor: theme.colors.fill } : {},
+		},
 	},
 	main: {
 		flex: 1,

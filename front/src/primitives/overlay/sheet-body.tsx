@@ -8,12 +8,15 @@ import { closeSheet } from "./sheet-store";
 interface SheetBodyProps {
 	action?: ButtonProps;
 	cancelLabel?: string;
+	/** Must close the sheet. */
+	onCancel?(): void;
 }
 
 /** A sheet's padded content, above its main action and a button that closes it. */
 export function SheetBody({
 	action,
 	cancelLabel,
+	onCancel = closeSheet,
 	children,
 }: PropsWithChildren<SheetBodyProps>) {
 	const { t } = useTranslation();
@@ -27,7 +30,7 @@ export function SheetBody({
 						cancelLabel ??
 						t(action ? "common.cancel" : "common.close")
 					}
-					onPress={closeSheet}
+					onPress={onCancel}
 					style={styles.button}
 				/>
 				{action && <Button {...action} style={styles.button} />}

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import Toast, {
 	type ToastConfig,
 	type ToastConfigParams,
@@ -59,16 +60,21 @@ function ToastCard({
 
 const CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
 
+const NO_ANIMATION = { type: "timing", duration: 0 } as const;
+
 export function ToastHost() {
+	const bottomOffset = useBottomInset();
+	// A toast keeps the offset that it was shown with, and would cover a player that appears with it.
 	useEffect(() => {
-		if (currentToast) Toast.show(currentToast);
-	}, []);
+		if (currentToast) Toast.show({ ...currentToast, bottomOffset });
+	}, [bottomOffset]);
 	return (
 		<Toast
 			type="message"
 			config={CONFIG}
 			position="bottom"
-			bottomOffset={useBottomInset()}
+			bottomOffset={bottomOffset}
+			animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
 		/>
 	);
 }

@@ -10,7 +10,6 @@ export const account = {
 	musicSection: "Your music",
 	accountSection: "Your account",
 	version: "Cratewell {{version}}",
-	tryAgain: "Try again",
 	loadFailed: "This couldn't be loaded",
 	offline: {
 		title: "You're offline",
@@ -25,7 +24,7 @@ export const account = {
 	},
 	overage: {
 		title: "{{size}} over your plan",
-		message: "Music plays, uploads wait.",
+		message: "New uploads are on hold.",
 	},
 	plans: {
 		title: "Plans",
@@ -70,7 +69,7 @@ export const account = {
 		signOut: "Sign out {{name}}",
 		confirmTitle: "Sign out {{name}}?",
 		confirmMessage: "It needs a new code to open your library again.",
-		signedOut: "{{name}} is signed out.",
+		signedOut: "{{name}} is signed out",
 	},
 	deleted: {
 		title: "Recently deleted",
@@ -85,11 +84,10 @@ export const account = {
 		restore: "Restore",
 		restoreAlbum: "Restore {{count, number}} songs from this album",
 		restoreAll: "Restore all",
-		restored_one: "Restored {{count, number}} song.",
-		restored_other: "Restored {{count, number}} songs.",
-		duplicates_one: "{{count, number}} song is already in your library.",
-		duplicates_other:
-			"{{count, number}} songs are already in your library.",
+		restored_one: "Restored {{count, number}} song",
+		restored_other: "Restored {{count, number}} songs",
+		duplicates_one: "{{count, number}} song is already in your library",
+		duplicates_other: "{{count, number}} songs are already in your library",
 		purge: "Delete for good",
 		purgeAll: "Delete all",
 		purgeTitle_one: "Delete “{{title}}” for good?",
@@ -113,7 +111,7 @@ export const account = {
 		covers: "Covers that you replaced",
 		coversMessage: "At full size, beside their songs.",
 		start: "Export {{size}}",
-		started: "Your browser is saving the zip.",
+		started: "Your browser is saving the zip",
 		advice: "An interrupted export starts over, so use a steady connection.",
 		empty: "There's nothing to export until you upload some music.",
 		saveTrack: "Save original file",

@@ -11,9 +11,9 @@ export const auth = {
 		"You were signed out. Sign in again to get back to your downloads and unsent edits.",
 	codeTitle: "Check your email",
 	codeSent:
-		"We sent a code of {{length}} digits to {{email}}. It works for {{minutes}} minutes.",
+		"Enter the {{length}}-digit code sent to {{email}}. It works for {{minutes}} minutes.",
 	code: "Code",
 	verify: "Continue",
 	resend: "Send a new code",
-	resent: "A new code is on its way.",
+	resent: "A new code is on its way",
 } as const;

@@ -5,6 +5,7 @@ export const common = {
 	close: "Close",
 	dismiss: "Dismiss",
 	loading: "Loading",
+	tryAgain: "Try again",
 	moreOptions: "More options for {{name}}",
 	songCount_one: "{{count, number}} song",
 	songCount_other: "{{count, number}} songs",

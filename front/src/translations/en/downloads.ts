@@ -13,7 +13,6 @@ export const downloads = {
 	usedSpace: "{{size}} on this device",
 	remaining_one: "{{count, number}} song left",
 	remaining_other: "{{count, number}} songs left",
-	tryAgain: "Try again",
 	unavailable: "Not available offline",
 	status: {
 		pending: "Downloading",

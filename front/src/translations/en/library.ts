@@ -75,7 +75,6 @@ export const library = {
 		unavailable: {
 			title: "Mixes aren't ready",
 			message: "Cratewell needs a connection to make your first mixes.",
-			action: "Try again",
 		},
 	},
 	search: {

@@ -40,12 +40,13 @@ export const player = {
 	},
 	problem: {
 		unavailableOffline: "Not available offline",
-		title: "Can't play {{title}}",
+		title: "Can't play “{{title}}”",
 		unplayable: "The file may be damaged, or unsupported on this device.",
 		skip: "Skip",
 	},
 	continue: {
 		title: "Continue {{title}} from {{position}}?",
+		titleAtStart: "Continue with {{title}}?",
 		message: "Last played on {{deviceName}}",
 		action: "Continue",
 	},
@@ -76,7 +77,7 @@ export const player = {
 			"Chapters come from a file's tags, or from a .cue file uploaded with it.",
 		unavailable: "Chapters aren't on this device",
 	},
-	detailUnavailable: "They will load when you're back online.",
+	detailUnavailable: "They load when you're back online.",
 	sleep: {
 		title: "Sleep timer",
 		active: "Sleep timer, {{status}}",
@@ -91,7 +92,7 @@ export const player = {
 	},
 	settings: {
 		title: "Playback",
-		levelling: "Volume levelling",
+		levelling: "Volume leveling",
 		levellingDescription:
 			"Evens out loudness between songs or albums that have ReplayGain tags.",
 		levellingModes: { off: "Off", track: "Track", album: "Album" },

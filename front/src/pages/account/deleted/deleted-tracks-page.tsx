@@ -19,7 +19,6 @@ import { VirtualList } from "~/primitives/virtual-list";
 import { SIZES } from "~/theme/tokens";
 import { formatBytes, formatFacts } from "~/translations/format";
 import { QueryFallback } from "../query-fallback";
-import { useAccountBackdrop } from "../use-account-backdrop";
 import { useDeletedTracks } from "./use-deleted-tracks";
 
 function countDaysLeft({ expiresAt }: DeletedTrack): number {
@@ -132,10 +131,7 @@ export function DeletedTracksPage() {
 	);
 
 	return (
-		<Screen
-			title={t("account.deleted.title")}
-			backdropColors={useAccountBackdrop()}
-		>
+		<Screen title={t("account.deleted.title")}>
 			<ScreenHeader title={t("account.deleted.title")} hasBackButton />
 			<VirtualList
 				items={tracks}

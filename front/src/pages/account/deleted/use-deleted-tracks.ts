@@ -11,7 +11,7 @@ import { PLANS_LINK } from "~/actions/upgrade";
 import { useAccount } from "~/hooks/use-client";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 import { showToast } from "~/primitives/overlay/toast";
-import { formatError } from "~/translations/format";
+import { formatError, formatFacts, shortenTitle } from "~/translations/format";
 import { useCommand, useScreenQuery } from "../queries";
 
 function listIds(tracks: DeletedTrack[]): string[] {
@@ -29,9 +29,7 @@ function formatRestoreResult(
 		count: duplicateCount,
 	});
 	if (duplicateCount === 0) return restoredText;
-	return restoredCount === 0
-		? duplicatesText
-		: `${restoredText} ${duplicatesText}`;
+	return formatFacts(restoredCount > 0 && restoredText, duplicatesText);
 }
 
 export function useDeletedTracks() {
@@ -60,7 +58,7 @@ export function useDeletedTracks() {
 		const isConfirmed = await requestConfirmation({
 			title: t("account.deleted.purgeTitle", {
 				count: tracks.length,
-				title: tracks[0]?.title ?? "",
+				title: shortenTitle(tracks[0]?.title),
 			}),
 			message: t("account.deleted.purgeMessage"),
 			confirmLabel: t("account.deleted.purge"),

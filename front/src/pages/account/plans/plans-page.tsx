@@ -32,6 +32,7 @@ export function PlansPage() {
 			<Text color="secondary">{t("account.plans.pitch")}</Text>
 			{!billing && (
 				<Banner
+					isInline
 					leading={<Icon name="info" />}
 					title={t("account.plans.unavailable")}
 					message={t("account.plans.unavailableMessage")}
@@ -39,16 +40,18 @@ export function PlansPage() {
 			)}
 			{billing && !isOnline && (
 				<Banner
+					isInline
 					leading={<Icon name="offline" />}
 					title={t("account.plans.offline")}
 				/>
 			)}
 			{isError && isOnline && (
 				<Banner
+					isInline
 					leading={<Icon name="warning" />}
 					title={t("account.plans.pricesFailed")}
 					action={{
-						label: t("account.tryAgain"),
+						label: t("common.tryAgain"),
 						onPress: () => refetch(),
 					}}
 				/>

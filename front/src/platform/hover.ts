@@ -1,0 +1,1 @@
+export const CAN_HOVER: boolean = false;
