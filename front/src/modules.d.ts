@@ -9,3 +9,8 @@ declare module "*.woff2" {
 	const url: string;
 	export default url;
 }
+
+declare module "*.module.css" {
+	const classNames: Record<string, string>;
+	export default classNames;
+}

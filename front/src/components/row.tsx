@@ -1,10 +1,17 @@
 import { t } from "i18next";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { IconButton } from "~/primitives/icon-button";
-import { Text } from "~/primitives/text";
-import { Touchable, type TouchableProps } from "~/primitives/touchable";
+import { Icon } from "~/primitives/icon";
+import { ICON_BUTTON_STYLE } from "~/primitives/icon-button";
+import {
+	ItemText,
+	ItemTouchable,
+	ItemView,
+} from "~/primitives/item-parts/item-parts";
+import type {
+	ItemStyle,
+	ItemTouchableProps,
+} from "~/primitives/item-parts/item-parts-props";
+import { useColors } from "~/theme/appearance";
 import { RADII, SIZES } from "~/theme/tokens";
 
 interface RowContentProps {
@@ -27,49 +34,47 @@ export function RowContent({
 	return (
 		<>
 			{leading}
-			<View style={styles.text}>
-				<Text
+			<ItemView style={STYLES.text}>
+				<ItemText
 					variant="item"
 					color={isDimmed ? "secondary" : "text"}
-					numberOfLines={1}
 				>
 					{title}
-				</Text>
+				</ItemText>
 				{subtitle ? (
-					<Text color="secondary" numberOfLines={1}>
-						{subtitle}
-					</Text>
+					<ItemText color="secondary">{subtitle}</ItemText>
 				) : null}
-			</View>
+			</ItemView>
 			{trailing}
 		</>
 	);
 }
 
-interface MenuButtonProps extends Pick<TouchableProps, "style" | "onPress"> {
+interface MenuButtonProps
+	extends Pick<ItemTouchableProps, "style" | "onPress"> {
 	/** What the menu is about. */
 	name: string;
 }
 
-export function MenuButton({ name, ...props }: MenuButtonProps) {
+export function MenuButton({ name, style, onPress }: MenuButtonProps) {
 	return (
-		<IconButton
-			{...props}
-			icon="more"
-			iconSize={20}
-			color="secondary"
+		<ItemTouchable
 			label={t("common.moreOptions", { name })}
-		/>
+			onPress={onPress}
+			style={{ ...ICON_BUTTON_STYLE, ...style }}
+		>
+			<Icon name="more" size={20} color="secondary" />
+		</ItemTouchable>
 	);
 }
 
 type RowProps = RowContentProps &
-	Partial<Omit<TouchableProps, "style">> & {
+	Partial<Omit<ItemTouchableProps, "style">> & {
 		minHeight?: number;
 		isHighlighted?: boolean;
 	};
 
-/** The list row of every resource. `onContextMenu` also adds the dots button, and `children` are buttons before it. */
+/** The list row of every resource. `onContextMenu` also adds the dots button, unless `children` are other buttons. */
 export function Row({
 	leading,
 	title,
@@ -81,13 +86,15 @@ export function Row({
 	children,
 	...props
 }: RowProps) {
+	const { fill } = useColors();
+	const backgroundColor = isHighlighted ? fill : undefined;
 	return (
-		<View style={styles.row(isHighlighted)}>
-			<Touchable
+		<ItemView hasHoverFill style={{ ...STYLES.row, backgroundColor }}>
+			<ItemTouchable
 				label={subtitle ? `${title}, ${subtitle}` : title}
 				{...props}
 				feedback="dim"
-				style={styles.main(minHeight)}
+				style={{ ...STYLES.main, minHeight }}
 			>
 				<RowContent
 					leading={leading}
@@ -96,35 +103,32 @@ export function Row({
 					isDimmed={isDimmed}
 					trailing={trailing}
 				/>
-			</Touchable>
-			{children}
-			{props.onContextMenu && (
-				<MenuButton name={title} onPress={props.onContextMenu} />
-			)}
-		</View>
+			</ItemTouchable>
+			{children ??
+				(props.onContextMenu && (
+					<MenuButton name={title} onPress={props.onContextMenu} />
+				))}
+		</ItemView>
 	);
 }
 
 /** Rows are padded by this much, so a list's own padding is the gutter minus this. */
 export const ROW_PADDING = 8;
 
-const styles = StyleSheet.create((theme) => ({
-	row: (isHighlighted: boolean) => ({
+const STYLES = {
+	row: {
 		flexDirection: "row",
 		alignItems: "center",
 		borderRadius: RADII.card,
-		backgroundColor: isHighlighted ? theme.colors.fill : "transparent",
-		_web: { _hover: { backgroundColor: theme.colors.fill } },
-	}),
-	main: (minHeight: number) => ({
+	},
+	main: {
+		position: "relative",
 		flex: 1,
-		minHeight,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 16,
-		paddingHorizontal: ROW_PADDING,
+		paddingInline: ROW_PADDING,
 		borderRadius: RADII.card,
-		_web: { outlineOffset: -2 },
-	}),
+	},
 	text: { flex: 1 },
-}));
+} satisfies Record<string, ItemStyle>;

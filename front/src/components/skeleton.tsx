@@ -1,8 +1,10 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
+import { ItemView } from "~/primitives/item-parts/item-parts";
+import type { ItemStyle } from "~/primitives/item-parts/item-parts-props";
+import { useColors } from "~/theme/appearance";
 import { RADII, SIZES } from "~/theme/tokens";
 import { ROW_PADDING } from "./row";
 import { countTileColumns, TILE_PADDING } from "./tile";
@@ -21,23 +23,35 @@ function Placeholders({
 			accessible
 			role="progressbar"
 			aria-label={t("common.loading")}
-			style={styles.grid}
+			style={STYLES.grid}
 		>
 			{indexes.map((index) => (
-				<View key={index} style={styles.cell(columnCount)}>
+				<ItemView
+					key={index}
+					style={{ width: `${100 / columnCount}%` }}
+				>
 					{children}
-				</View>
+				</ItemView>
 			))}
 		</View>
 	);
 }
 
+function Block({ style }: { style: ItemStyle }) {
+	const backgroundColor = useColors().divider;
+	return (
+		<ItemView
+			style={{ ...style, borderRadius: RADII.base, backgroundColor }}
+		/>
+	);
+}
+
 function TextLines() {
 	return (
-		<View style={styles.lines}>
-			<View style={[styles.block, styles.title]} />
-			<View style={[styles.block, styles.subtitle]} />
-		</View>
+		<ItemView style={STYLES.lines}>
+			<Block style={STYLES.title} />
+			<Block style={STYLES.subtitle} />
+		</ItemView>
 	);
 }
 
@@ -47,10 +61,10 @@ export function ListSkeleton() {
 		<Placeholders
 			count={Math.floor(useWindowDimensions().height / SIZES.row)}
 		>
-			<View style={styles.row}>
-				<View style={[styles.block, styles.cover]} />
+			<ItemView style={STYLES.row}>
+				<Block style={STYLES.cover} />
 				<TextLines />
-			</View>
+			</ItemView>
 		</Placeholders>
 	);
 }
@@ -66,17 +80,16 @@ export function GridSkeleton() {
 			count={columnCount * GRID_ROW_COUNT}
 			columnCount={columnCount}
 		>
-			<View style={styles.tile}>
-				<View style={[styles.block, styles.tileCover]} />
+			<ItemView style={STYLES.tile}>
+				<Block style={STYLES.tileCover} />
 				<TextLines />
-			</View>
+			</ItemView>
 		</Placeholders>
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
+const STYLES = {
 	grid: { flexDirection: "row", flexWrap: "wrap" },
-	cell: (columnCount: number) => ({ width: `${100 / columnCount}%` }),
 	tile: { gap: 14, padding: TILE_PADDING },
 	tileCover: { aspectRatio: 1 },
 	row: {
@@ -86,9 +99,8 @@ const styles = StyleSheet.create((theme) => ({
 		gap: 16,
 		padding: ROW_PADDING,
 	},
-	block: { borderRadius: RADII.base, backgroundColor: theme.colors.divider },
 	cover: { width: SIZES.rowArtwork, height: SIZES.rowArtwork },
 	lines: { flexGrow: 1, maxWidth: 240, gap: 10 },
 	title: { width: "75%", height: 14 },
 	subtitle: { width: "45%", height: 12 },
-}));
+} satisfies Record<string, ItemStyle>;

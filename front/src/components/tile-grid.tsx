@@ -5,9 +5,8 @@ import {
 	useMemo,
 	useRef,
 } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
+import { ItemView } from "~/primitives/item-parts/item-parts";
 import { VirtualList } from "~/primitives/virtual-list";
 import type {
 	ListFrameProps,
@@ -89,23 +88,18 @@ export function TileGrid<Item>({
 			renderItem={(row) => (
 				<>
 					{row.heading ? <ListHeading title={row.heading} /> : null}
-					<View style={styles.row}>
+					<ItemView style={{ flexDirection: "row" }}>
 						{row.items.map((item) => (
-							<View
+							<ItemView
 								key={getKey(item)}
-								style={styles.cell(columnCount)}
+								style={{ width: `${100 / columnCount}%` }}
 							>
 								{renderTile(item)}
-							</View>
+							</ItemView>
 						))}
-					</View>
+					</ItemView>
 				</>
 			)}
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	row: { flexDirection: "row" },
-	cell: (columnCount: number) => ({ width: `${100 / columnCount}%` }),
-});

@@ -1,8 +1,13 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { Text } from "~/primitives/text";
-import { Touchable, type TouchableProps } from "~/primitives/touchable";
+import {
+	ItemText,
+	ItemTouchable,
+	ItemView,
+} from "~/primitives/item-parts/item-parts";
+import type {
+	ItemStyle,
+	ItemTouchableProps,
+} from "~/primitives/item-parts/item-parts-props";
 import { RADII, TYPE_SCALE } from "~/theme/tokens";
 import { MenuButton } from "./row";
 
@@ -18,7 +23,7 @@ export function countTileColumns(gridWidth: number): number {
 }
 
 export interface TileProps
-	extends Omit<TouchableProps, "label" | "children" | "style"> {
+	extends Omit<ItemTouchableProps, "label" | "children" | "style"> {
 	cover: ReactNode;
 	title: string;
 	subtitle: string;
@@ -34,48 +39,42 @@ export function Tile({
 }: TileProps) {
 	const align = isCentered ? "center" : "left";
 	return (
-		<View>
-			<Touchable
+		<ItemView style={STYLES.container}>
+			<ItemTouchable
 				{...props}
 				label={`${title}, ${subtitle}`}
-				style={styles.tile}
+				style={STYLES.tile}
 			>
 				{cover}
-				<Text
-					variant="item"
-					align={align}
-					numberOfLines={1}
-					style={styles.title}
-				>
+				<ItemText variant="item" align={align} style={STYLES.title}>
 					{title}
-				</Text>
-				<Text
+				</ItemText>
+				<ItemText
 					color="secondary"
 					align={align}
-					numberOfLines={1}
-					style={styles.subtitle(isCentered)}
+					style={{
+						marginLeft: isCentered ? MENU_ICON_WIDTH : 0,
+						marginRight: MENU_ICON_WIDTH,
+					}}
 				>
 					{subtitle}
-				</Text>
-			</Touchable>
+				</ItemText>
+			</ItemTouchable>
 			{props.onContextMenu && (
 				<MenuButton
 					name={title}
 					onPress={props.onContextMenu}
-					style={styles.menuButton}
+					style={STYLES.menuButton}
 				/>
 			)}
-		</View>
+		</ItemView>
 	);
 }
 
-const styles = StyleSheet.create({
+const STYLES = {
+	container: { position: "relative" },
 	tile: { padding: TILE_PADDING, borderRadius: RADII.sheet },
 	title: { marginTop: 8 },
-	subtitle: (isCentered: boolean) => ({
-		marginLeft: isCentered ? MENU_ICON_WIDTH : 0,
-		marginRight: MENU_ICON_WIDTH,
-	}),
 	// The target stays inside the tile, with the dots in its corner on the subtitle's line.
 	menuButton: {
 		position: "absolute",
@@ -85,4 +84,4 @@ const styles = StyleSheet.create({
 		paddingLeft: 12,
 		borderRadius: RADII.sheet,
 	},
-});
+} satisfies Record<string, ItemStyle>;

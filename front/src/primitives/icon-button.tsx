@@ -1,8 +1,15 @@
-import { StyleSheet } from "react-native-unistyles";
 import { type ColorName, RADII, SIZES } from "~/theme/tokens";
 import { Icon } from "./icon";
 import type { IconName } from "./icons";
 import { Touchable, type TouchableProps } from "./touchable";
+
+export const ICON_BUTTON_STYLE = {
+	width: SIZES.touchTarget,
+	height: SIZES.touchTarget,
+	alignItems: "center",
+	justifyContent: "center",
+	borderRadius: RADII.pill,
+} as const;
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {
 	icon: IconName;
@@ -20,7 +27,7 @@ export function IconButton({
 	...props
 }: IconButtonProps) {
 	return (
-		<Touchable {...props} style={[styles.button, style]}>
+		<Touchable {...props} style={[ICON_BUTTON_STYLE, style]}>
 			<Icon
 				name={icon}
 				size={iconSize}
@@ -30,13 +37,3 @@ export function IconButton({
 		</Touchable>
 	);
 }
-
-const styles = StyleSheet.create({
-	button: {
-		width: SIZES.touchTarget,
-		height: SIZES.touchTarget,
-		alignItems: "center",
-		justifyContent: "center",
-		borderRadius: RADII.pill,
-	},
-});

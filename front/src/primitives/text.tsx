@@ -9,7 +9,7 @@ import { type ColorName, TYPE_SCALE } from "~/theme/tokens";
 type TextVariant = keyof typeof TYPE_SCALE;
 type TextAlignment = "left" | "center" | "right";
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
 	variant?: TextVariant;
 	color?: ColorName;
 	/** Left by default, so that right-to-left titles line up with their neighbours. */

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode, Ref } from "react";
 import {
 	type GestureResponderEvent,
@@ -9,27 +8,18 @@ import {
 	type ViewStyle,
 } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { playHapticTick } from "~/platform/haptics";
+import { createPressHandlers, type PressProps } from "./press-handlers";
 
 export interface TouchableProps
-	extends Omit<PressableProps, "style" | "children"> {
+	extends Omit<PressableProps, "style" | "children" | "onPress">,
+		PressProps {
 	/** Read by screen readers. */
 	label: string;
-	/** Makes it a link. `onPress`, if given, replaces the default navigation. */
-	href?: string;
-	/** Long press, or right click. */
-	onContextMenu?(event: GestureResponderEvent): void;
 	/** `highlight` fills the background on hover. Use `dim` on parts that have their own background. */
 	feedback?: "highlight" | "dim";
 	style?: StyleProp<ViewStyle>;
 	children?: ReactNode;
 	ref?: Ref<View>;
-}
-
-function opensNewTab({ nativeEvent }: GestureResponderEvent): boolean {
-	return ["metaKey", "ctrlKey", "shiftKey"].some((modifier) =>
-		Reflect.get(nativeEvent, modifier),
-	);
 }
 
 export function Touchable({
@@ -41,18 +31,11 @@ export function Touchable({
 	style,
 	...props
 }: TouchableProps) {
-	function followLink(event: GestureResponderEvent) {
-		if (!href || opensNewTab(event)) return;
-		event.preventDefault();
-		if (onPress) onPress(event);
-		else router.navigate(href);
-	}
-
-	function openContextMenu(event: GestureResponderEvent) {
-		event.preventDefault();
-		playHapticTick();
-		onContextMenu?.(event);
-	}
+	const { handlePress, handleContextMenu } = createPressHandlers({
+		href,
+		onPress,
+		onContextMenu,
+	});
 
 	// react-native-web presses only buttons with Space, but toggles need it too.
 	function toggleOnSpace(event: GestureResponderEvent) {
@@ -66,15 +49,15 @@ export function Touchable({
 		href,
 		onKeyDown:
 			props["aria-checked"] === undefined ? undefined : toggleOnSpace,
-		onContextMenu: onContextMenu && openContextMenu,
+		onContextMenu: handleContextMenu,
 	};
 
 	return (
 		<Pressable
 			role={href ? "link" : "button"}
 			aria-label={label}
-			onPress={href ? followLink : onPress}
-			onLongPress={onContextMenu && openContextMenu}
+			onPress={handlePress}
+			onLongPress={handleContextMenu}
 			{...webProps}
 			{...props}
 			style={({ pressed }) => [

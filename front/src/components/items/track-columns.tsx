@@ -1,7 +1,6 @@
 import type { Track } from "@cratewell/models/track";
 import type { SongSort } from "@cratewell/state/library/songs";
-import { StyleSheet } from "react-native-unistyles";
-import { Text } from "~/primitives/text";
+import { ItemText } from "~/primitives/item-parts/item-parts";
 import { formatClockTime } from "~/translations/format";
 
 /** A column to the right of a track's title. */
@@ -39,20 +38,13 @@ export function TrackCell({
 }) {
 	const isNumber = column.width !== undefined;
 	return (
-		<Text
+		<ItemText
 			color="secondary"
 			align={isNumber ? "right" : "left"}
 			isTabular={isNumber}
-			numberOfLines={1}
-			style={styles.cell(column.width)}
+			style={{ width: column.width ?? TEXT_COLUMN_WIDTH }}
 		>
 			{column.formatCell(track)}
-		</Text>
+		</ItemText>
 	);
 }
-
-const styles = StyleSheet.create({
-	cell: (width: number | undefined) => ({
-		width: width ?? TEXT_COLUMN_WIDTH,
-	}),
-});

@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
 import { useIsUnavailable } from "~/hooks/use-downloads";
 import { Icon } from "~/primitives/icon";
-import { Text } from "~/primitives/text";
+import { ItemText, ItemView } from "~/primitives/item-parts/item-parts";
 import { RADII } from "~/theme/tokens";
 import { DownloadMark } from "../downloads/download-mark";
 import { ROW_PADDING, Row } from "../row";
@@ -15,7 +15,7 @@ import { TrackCell } from "./track-columns";
 import { TrackCover } from "./track-cover";
 import { type TrackRowLayout, TWO_LINE_ROW_LAYOUT } from "./track-row-layout";
 
-const NUMBER_WIDTH = 24;
+const NUMBER_STYLE = { minWidth: 24, alignItems: "center" } as const;
 
 interface TrackRowProps {
 	trackId: string;
@@ -55,13 +55,13 @@ function Leading({
 		);
 	if (coverSize === null)
 		return (
-			<View style={styles.number}>
+			<ItemView style={NUMBER_STYLE}>
 				{mark || (
-					<Text color="secondary" isTabular>
+					<ItemText color="secondary" isTabular>
 						{track.trackNo ?? "–"}
-					</Text>
+					</ItemText>
 				)}
-			</View>
+			</ItemView>
 		);
 	return (
 		<>
@@ -139,7 +139,6 @@ export const TrackRow = memo(function TrackRow({
 });
 
 const styles = StyleSheet.create((theme) => ({
-	number: { minWidth: NUMBER_WIDTH, alignItems: "center" },
 	coverOverlay: (size: number) => ({
 		position: "absolute",
 		left: ROW_PADDING,

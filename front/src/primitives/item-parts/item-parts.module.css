@@ -1,0 +1,48 @@
+.view,
+.touchable {
+	display: flex;
+	flex-direction: column;
+	flex-shrink: 0;
+	align-items: stretch;
+	box-sizing: border-box;
+	min-width: 0;
+}
+
+.touchable {
+	margin: 0;
+	padding: 0;
+	border: 0;
+	background: none;
+	text-decoration: none;
+	cursor: pointer;
+	touch-action: manipulation;
+	/* A long press opens the app's menu, and Shift-click selects rows. */
+	-webkit-touch-callout: none;
+	-webkit-user-select: none;
+	user-select: none;
+}
+
+.touchable:active {
+	opacity: 0.6;
+}
+
+/* On a touch screen, :hover stays on after a tap. */
+@media (hover: hover) {
+	/* Unistyles publishes the theme as CSS variables. */
+	.highlight:hover {
+		background-color: var(--colors-fill);
+	}
+
+	.dim:hover {
+		filter: opacity(0.88);
+	}
+}
+
+.text {
+	min-width: 0;
+	max-width: 100%;
+	/* Unlike `hidden`, it makes no scroll container for each line. */
+	overflow: clip;
+	text-overflow: ellipsis;
+	white-space: nowrap;
+}
