@@ -4,7 +4,7 @@ import { t } from "i18next";
 import { atom } from "jotai";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 import { showToast } from "~/primitives/overlay/toast";
-import { shortenTitle } from "~/translations/format";
+import { formatBytes, shortenTitle } from "~/translations/format";
 import type { Action } from "./action";
 
 /** The tracks that /tracks/edit edits. Thousands of ids would not fit in a URL. */
@@ -28,7 +28,7 @@ export function createEditAction(
 
 /** `run` asks first, and resolves to false if the user declines. */
 export function createDeleteAction(
-	{ library }: Account,
+	{ library, store, userAtom }: Account,
 	trackIds: readonly string[],
 ): Action {
 	return {
@@ -40,9 +40,17 @@ export function createDeleteAction(
 				count: trackIds.length,
 				title: shortenTitle(library.getTrack(trackIds[0] ?? "")?.title),
 			};
+			const { usedBytes, quotaBytes } = store.get(userAtom);
 			const isConfirmed = await requestConfirmation({
 				title: t("editing.deletion.title", values),
-				message: t("editing.deletion.message", values),
+				// Recently deleted holds one quota's worth, which a library over its quota exceeds.
+				message:
+					usedBytes > quotaBytes
+						? t("editing.deletion.overQuotaMessage", {
+								...values,
+								quota: formatBytes(quotaBytes),
+							})
+						: t("editing.deletion.message", values),
 				confirmLabel: t("editing.deletion.confirm"),
 				isDestructive: true,
 			});

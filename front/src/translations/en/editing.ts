@@ -60,6 +60,10 @@ export const editing = {
 			"This deletes the uploaded file, on all your devices and in every playlist. You can restore it from Recently deleted for up to 30 days.",
 		message_other:
 			"This deletes the uploaded files, on all your devices and in every playlist. You can restore them from Recently deleted for up to 30 days.",
+		overQuotaMessage_one:
+			"This deletes the uploaded file, on all your devices and in every playlist. Recently deleted holds only {{quota}} on your plan. Songs that don't fit are erased for good, so save the originals first.",
+		overQuotaMessage_other:
+			"This deletes the uploaded files, on all your devices and in every playlist. Recently deleted holds only {{quota}} on your plan. Songs that don't fit are erased for good, so save the originals first.",
 		confirm: "Delete",
 		done_one: "Deleted “{{title}}”",
 		done_other: "Deleted {{count, number}} songs",
