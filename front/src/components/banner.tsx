@@ -40,7 +40,7 @@ export function Banner({
 				isWide && !isInline && styles.corner,
 			]}
 		>
-			{!isCrowded && leading}
+			{!isCrowded && <View style={styles.leading}>{leading}</View>}
 			<View style={styles.text}>
 				<Text variant="label">{title}</Text>
 				{message ? (
@@ -79,5 +79,6 @@ const styles = StyleSheet.create((theme) => ({
 		width: SIZES.form,
 		boxShadow: "0 2px 14px rgba(0, 0, 0, 0.18)",
 	},
-	text: { flex: 1, paddingHorizontal: 12, paddingVertical: 8 },
+	leading: { marginRight: 12 },
+	text: { flex: 1, paddingRight: 8, paddingVertical: 8 },
 }));

@@ -15,6 +15,7 @@ interface CoverProps {
 	/** Defaults to the parent's width. */
 	size?: number;
 	shape?: keyof typeof SHAPE_RADII;
+	hasInitials?: boolean;
 }
 
 const MAX_MEDIUM_WIDTH = 200;
@@ -40,6 +41,7 @@ export const Cover = memo(function Cover({
 	name,
 	size,
 	shape = "rounded",
+	hasInitials = true,
 }: CoverProps) {
 	const { artwork, library, connectivity, store } = useAccount();
 	const resolveUri = useAtomValue(artwork.uriResolverAtom);
@@ -72,7 +74,7 @@ export const Cover = memo(function Cover({
 	) : (
 		<CoverInitials
 			frame={frame}
-			initials={getInitials(name)}
+			initials={hasInitials ? getInitials(name) : ""}
 			colors={generateArtworkColors(name)}
 			fontSize={Math.round((size ?? TYPICAL_TILE_WIDTH) * INITIALS_SCALE)}
 		/>

@@ -8,8 +8,6 @@ import type { IconName } from "~/primitives/icons";
 import { RADII } from "~/theme/tokens";
 import { Cover } from "./cover";
 
-const TILE_ICON_SIZE = 30;
-
 interface MosaicProps {
 	trackIds: readonly string[];
 	/** Gives the colours and initials when no track has artwork. */
@@ -49,15 +47,16 @@ export function Mosaic({ trackIds, name, size, icon }: MosaicProps) {
 					),
 				)
 			) : (
-				<Cover artworkKey={topLeft} name={name} size={size} />
+				<Cover
+					artworkKey={topLeft}
+					name={name}
+					size={size}
+					hasInitials={!icon}
+				/>
 			)}
 			{icon && (
 				<View style={styles.label}>
-					<Icon
-						name={icon}
-						size={size ? size / 5 : TILE_ICON_SIZE}
-						isFilled
-					/>
+					<Icon name={icon} size="46%" isFilled />
 				</View>
 			)}
 		</View>

@@ -70,6 +70,7 @@ export function TileGrid<Item>({
 		[tileHeight],
 	);
 	useImperativeHandle(ref, () => ({
+		focusVisibleRow: () => listRef.current?.focusVisibleRow?.(),
 		scrollToIndex: (index) =>
 			listRef.current?.scrollToIndex(
 				rows.findIndex((row) =>

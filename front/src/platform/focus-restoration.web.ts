@@ -11,7 +11,9 @@ export function useFocusRestoration(isScreenFocused: boolean): object {
 	return {
 		onFocus({ target }: FocusEvent<HTMLElement>) {
 			// Focusing a text field would open the on-screen keyboard.
-			controlRef.current = target.matches("a, button") ? target : null;
+			controlRef.current = target.matches(":is(a, button):focus-visible")
+				? target
+				: null;
 		},
 		onBlur({ relatedTarget }: FocusEvent) {
 			if (relatedTarget) controlRef.current = null;

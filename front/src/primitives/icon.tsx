@@ -5,7 +5,7 @@ import { ICONS, type IconName } from "./icons";
 
 interface IconProps {
 	name: IconName;
-	size?: number;
+	size?: number | `${number}%`;
 	color?: ColorName;
 	isFilled?: boolean;
 }

@@ -8,6 +8,7 @@ import {
 	type ViewStyle,
 } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { CAN_HOVER } from "~/platform/hover";
 import { createPressHandlers, type PressProps } from "./press-handlers";
 
 export interface TouchableProps
@@ -72,8 +73,17 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	highlight: { _web: { _hover: { backgroundColor: theme.colors.fill } } },
-	dim: { _web: { outlineOffset: 2, _hover: { filter: "opacity(0.88)" } } },
+	highlight: {
+		_web: {
+			_hover: CAN_HOVER ? { backgroundColor: theme.colors.fill } : {},
+		},
+	},
+	dim: {
+		_web: {
+			outlineOffset: 2,
+			_hover: CAN_HOVER ? { filter: "opacity(0.88)" } : {},
+		},
+	},
 	// A long press or Shift-click would select the text.
 	unselectable: { userSelect: "none" },
 	pressed: { opacity: 0.6 },

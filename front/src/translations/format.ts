@@ -60,9 +60,9 @@ export function formatFacts(
 /** Keeps a long title from pushing the rest of its sentence off the screen. */
 export function shortenTitle(title = ""): string {
 	const characters = [...title];
-	return characters.length > MAX_QUOTED_LENGTH
-		? `${characters.slice(0, MAX_QUOTED_LENGTH).join("").trimEnd()}…`
-		: title;
+	if (characters.length <= MAX_QUOTED_LENGTH) return title;
+	const start = characters.slice(0, MAX_QUOTED_LENGTH).join("");
+	return `${start.replace(/[\s\p{P}]+$/u, "")}…`;
 }
 
 /** A sentence for users. Only the server's own messages are passed on. */

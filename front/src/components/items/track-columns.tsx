@@ -7,7 +7,7 @@ import { formatClockTime } from "~/translations/format";
 export interface TrackColumn {
 	sort: SongSort;
 	/** Given for numbers. Text columns share the remaining width with the title. */
-	width?: number;
+	width?: number | "auto";
 	formatCell(track: Track): string | number | null;
 }
 

@@ -39,7 +39,7 @@ export const ALBUM_ROW_LAYOUT: TrackRowLayout = {
 	height: 52,
 	coverSize: null,
 	hasArtistSubtitle: false,
-	columns: [TRACK_COLUMNS.duration],
+	columns: [{ ...TRACK_COLUMNS.duration, width: "auto" }],
 };
 
 export const COMPILATION_ROW_LAYOUT: TrackRowLayout = {

@@ -36,7 +36,7 @@ interface LeadingProps extends Pick<TrackRowProps, "isCurrent" | "isSelected"> {
 	isUnavailable: boolean;
 }
 
-/** The cover or track number, with the check box or the playing mark over it. */
+/** The cover or track number, with the playing mark. The check box replaces a number, and precedes a cover. */
 function Leading({
 	track,
 	coverSize,
@@ -63,9 +63,17 @@ function Leading({
 				)}
 			</ItemView>
 		);
+	const cover = <TrackCover trackId={track.id} size={coverSize} />;
+	if (isSelected !== undefined)
+		return (
+			<>
+				{mark}
+				{cover}
+			</>
+		);
 	return (
 		<>
-			<TrackCover trackId={track.id} size={coverSize} />
+			{cover}
 			{(mark || isUnavailable) && (
 				<View style={styles.coverOverlay(coverSize)}>{mark}</View>
 			)}

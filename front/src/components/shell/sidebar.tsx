@@ -1,6 +1,6 @@
 import { usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "~/primitives/icon";
@@ -10,6 +10,9 @@ import { RADII, SIZES } from "~/theme/tokens";
 import { StorageMeter } from "../storage-meter";
 import { Wordmark } from "../wordmark";
 import { containsPath, LIBRARY_SECTIONS, OTHER_TABS } from "./destinations";
+
+/** In a shorter window, the storage meter would push the last links out of view. */
+const MIN_HEIGHT_WITH_METER = 624;
 
 type SidebarDestination = (typeof LIBRARY_SECTIONS | typeof OTHER_TABS)[number];
 
@@ -42,6 +45,7 @@ function SidebarLink({ destination }: { destination: SidebarDestination }) {
 export function Sidebar() {
 	const { t } = useTranslation();
 	const { top, bottom, left } = useSafeAreaInsets();
+	const hasMeter = useWindowDimensions().height >= MIN_HEIGHT_WITH_METER;
 	return (
 		<View
 			role="navigation"
@@ -66,9 +70,11 @@ export function Sidebar() {
 					/>
 				))}
 			</ScrollView>
-			<View style={styles.footer}>
-				<StorageMeter />
-			</View>
+			{hasMeter && (
+				<View style={styles.footer}>
+					<StorageMeter />
+				</View>
+			)}
 		</View>
 	);
 }
@@ -88,7 +94,7 @@ const styles = StyleSheet.create((theme) => ({
 	}),
 	logo: { height: 100, justifyContent: "center", paddingHorizontal: 22 },
 	link: {
-		minHeight: 52,
+		minHeight: SIZES.touchTarget,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 16,

@@ -3,13 +3,14 @@ import type { Download } from "@cratewell/state/downloads/download-index";
 import { t } from "i18next";
 import { useAtomValue } from "jotai";
 import { memo } from "react";
+import type { GestureResponderEvent } from "react-native";
 import { type Action, runCommand } from "~/actions/action";
 import { createDownloadAction, saveDownloadedFile } from "~/actions/download";
 import { openTrackMenu } from "~/actions/track-menu";
 import { Cover } from "~/components/cover";
 import { DownloadMark } from "~/components/downloads/download-mark";
 import { TrackCover } from "~/components/items/track-cover";
-import { Row } from "~/components/row";
+import { MenuButton, Row } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
@@ -46,13 +47,13 @@ function RemoveButton({ trackId, title }: { trackId: string; title: string }) {
 
 interface DownloadedRowProps {
 	download: Download;
-	hasAlbumTitle: boolean;
+	isSpacious: boolean;
 	onPlay(trackId: string): void;
 }
 
 export const DownloadedRow = memo(function DownloadedRow({
 	download: { trackId, sizeBytes },
-	hasAlbumTitle,
+	isSpacious,
 	onPlay,
 }: DownloadedRowProps) {
 	const account = useAccount();
@@ -60,18 +61,20 @@ export const DownloadedRow = memo(function DownloadedRow({
 	const isCurrent = useAtomValue(account.player.getIsCurrentAtom(trackId));
 	if (!track) return null;
 	const size = formatBytes(sizeBytes);
+	const showMenu = (event: GestureResponderEvent) =>
+		openTrackMenu(account, trackId, event);
 	return (
 		<Row
 			label={`${track.title}, ${track.artist}, ${size}`}
 			title={track.title}
 			subtitle={
-				hasAlbumTitle
+				isSpacious
 					? formatFacts(track.artist, track.album)
 					: formatFacts(size, track.artist)
 			}
 			leading={<TrackCover trackId={trackId} size={SIZES.rowArtwork} />}
 			trailing={
-				hasAlbumTitle && (
+				isSpacious && (
 					<Text color="secondary" isTabular>
 						{size}
 					</Text>
@@ -80,9 +83,10 @@ export const DownloadedRow = memo(function DownloadedRow({
 			aria-current={isCurrent}
 			isHighlighted={isCurrent}
 			onPress={() => onPlay(trackId)}
-			onContextMenu={(event) => openTrackMenu(account, trackId, event)}
+			onContextMenu={showMenu}
 		>
 			<RemoveButton trackId={trackId} title={track.title} />
+			{isSpacious && <MenuButton name={track.title} onPress={showMenu} />}
 		</Row>
 	);
 });

@@ -29,6 +29,7 @@ function Summary({ trackIds, isSpacious }: DownloadsHeaderProps) {
 					trackIds={trackIds}
 					name={t("common.navigation.downloads")}
 					size={isSpacious ? 120 : 96}
+					icon="download"
 				/>
 				<View style={styles.fill}>
 					<Text variant="title">{formatBytes(usedBytes)}</Text>

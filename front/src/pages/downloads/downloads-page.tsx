@@ -121,7 +121,7 @@ export function DownloadsPage() {
 				return (
 					<DownloadedRow
 						download={item.download}
-						hasAlbumTitle={isSpacious}
+						isSpacious={isSpacious}
 						onPlay={playFromTrack}
 					/>
 				);

@@ -86,7 +86,7 @@ const styles = StyleSheet.create((theme) => ({
 		gap: 4,
 	},
 	titleColumn: { flex: 1 },
-	column: (width: number | undefined) => ({
+	column: (width: TrackColumn["width"]) => ({
 		width: width ?? TEXT_COLUMN_WIDTH,
 		flexDirection: width ? "row-reverse" : "row",
 	}),
