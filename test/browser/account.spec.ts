@@ -1,4 +1,3 @@
-import AxeBuilder from "@axe-core/playwright";
 import { seedTracks } from "../support/seed-tracks";
 import {
 	getDialogButton,
@@ -12,7 +11,6 @@ import {
 	getButton,
 	getField,
 	getHeading,
-	getLink,
 	getMenuButton,
 } from "./support/library";
 
@@ -118,24 +116,4 @@ test("deleting the account leads both devices to Welcome", async ({
 	);
 	await expectWelcome(page);
 	await expectWelcome(secondDevice);
-});
-
-test("the account pages have no serious accessibility violations", async ({
-	signedInPage: page,
-}) => {
-	async function expectNoViolations() {
-		const { violations } = await new AxeBuilder({ page }).analyze();
-		expect(
-			violations.filter(
-				({ impact }) => impact === "serious" || impact === "critical",
-			),
-		).toEqual([]);
-	}
-	await openAccountPage(page);
-	await expectNoViolations();
-	for (const linkName of [/^Upgrade/, "Devices", "Delete account"]) {
-		await getLink(page, linkName).click();
-		await expectNoViolations();
-		await getButton(page, "Back").click();
-	}
 });

@@ -32,6 +32,17 @@ test("a new playlist takes songs in the order they are checked", async ({
 	await expectTitles(page, ["Road trip", "Vacancy", "Deep End"]);
 });
 
+test("a half-typed name is still there after its sheet was dismissed", async ({
+	page,
+}) => {
+	await getLink(page, "Playlists").click();
+	await getButton(page, "New playlist").click();
+	await getField(page, "Name").fill("Road tr");
+	await page.keyboard.press("Escape");
+	await getButton(page, "New playlist").click();
+	await expect(getField(page, "Name")).toHaveValue("Road tr");
+});
+
 test("an album is added to the end of a playlist", async ({
 	page,
 	account,

@@ -1,0 +1,85 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+const MIN_TARGET_SIZE = 48;
+/** The A-Z rail has WCAG's minimum width. At 48 px it would cover the rows' menu buttons. */
+const MIN_RAIL_WIDTH = 24;
+const CONTROL_SELECTOR =
+	"a, button, input, textarea, [role=menuitem], [role=slider], [aria-checked]";
+
+async function findAxeViolations(page: Page) {
+	const { violations } = await new AxeBuilder({ page })
+		// The app has no frames, so axe needs no second page to merge their results.
+		.setLegacyMode()
+		.options({ resultTypes: ["violations"] })
+		.analyze();
+	return violations
+		.filter(({ impact }) => impact === "serious" || impact === "critical")
+		.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Measures the elements that match `selector`, without those of covered screens. */
+function measureElements(page: Page, selector: string) {
+	return page.locator(selector).evaluateAll((elements) =>
+		elements
+			.filter(
+				(element) =>
+					element.checkVisibility() &&
+					!element.closest("[inert], [aria-hidden=true]"),
+			)
+			.map((element) => {
+				const { width, height, left, right } =
+					element.getBoundingClientRect();
+				return {
+					name: element.ariaLabel ?? element.textContent,
+					width: Math.round(width),
+					height: Math.round(height),
+					overflow: Math.round(Math.max(-left, right - innerWidth)),
+					isVertical: element.ariaOrientation === "vertical",
+				};
+			}),
+	);
+}
+
+async function findSmallTargets(page: Page) {
+	return (await measureElements(page, CONTROL_SELECTOR))
+		.filter(
+			({ width, height, isVertical }) =>
+				height < MIN_TARGET_SIZE ||
+				width < (isVertical ? MIN_RAIL_WIDTH : MIN_TARGET_SIZE),
+		)
+		.map(({ name, width, height }) => `"${name}" is ${width}x${height} px`);
+}
+
+async function findHorizontalOverflow(page: Page) {
+	// react-native-web gives every text a `dir`.
+	return (await measureElements(page, `${CONTROL_SELECTOR}, [dir]`))
+		.filter(({ overflow }) => overflow > 0)
+		.map(({ name, overflow }) => `"${name}" overflows by ${overflow} px`);
+}
+
+/** Checks the whole page once `content` is on screen and has stopped moving. */
+export async function auditScreen(content: Locator) {
+	const page = content.page();
+	await content.hover({ trial: true });
+	const problems = [
+		...(await findAxeViolations(page)),
+		...(await findSmallTargets(page)),
+		...(await findHorizontalOverflow(page)),
+	];
+	expect.soft(problems, `The screen with ${content}`).toEqual([]);
+}
+
+export async function openAndAudit(opener: Locator, content: Locator) {
+	await opener.click();
+	await auditScreen(content);
+}
+
+/** Opens a sheet, checks it and closes it. */
+export async function auditSheet(opener: Locator) {
+	const page = opener.page();
+	const sheet = page.getByRole("dialog");
+	await openAndAudit(opener, sheet.locator(CONTROL_SELECTOR).first());
+	await page.keyboard.press("Escape");
+	await expect(sheet).toBeHidden();
+}
