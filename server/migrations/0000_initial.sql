@@ -260,6 +260,6 @@ CREATE INDEX "tombstones_hash_index" ON "tombstones" USING btree ("content_hash"
 CREATE INDEX "tombstones_revision_index" ON "tombstones" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "tracks_revision_index" ON "tracks" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "tracks_artwork_index" ON "tracks" USING btree ("artwork_key");--> statement-breakpoint
-CREATE INDEX "tracks_deleted_index" ON "tracks" USING btree ("user_id","deleted_at") WHERE "tracks"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "tracks_deleted_index" ON "tracks" USING btree ("user_id","deleted_at","size_bytes") WHERE "tracks"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "uploads_hash_index" ON "uploads" USING btree ("user_id","content_hash");--> statement-breakpoint
 CREATE INDEX "uploads_reservation_index" ON "uploads" USING btree ("user_id") WHERE "uploads"."status" IN ('uploading', 'processing');

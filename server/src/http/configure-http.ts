@@ -12,6 +12,9 @@ import { buildSecurityHeaders } from "./security-headers";
 import { SchemaValidationPipe } from "./validation.pipe";
 import { registerWebApp } from "./web-app";
 
+/** Each chunk is a round trip to the thread pool. */
+const COMPRESSION_CHUNK_BYTES = 128 * 1024;
+
 export async function configureHttp(
 	app: NestFastifyApplication,
 	settings: Settings,
@@ -25,7 +28,10 @@ export async function configureHttp(
 		globalDecompression: false,
 		encodings: ["br", "gzip"],
 		customTypes: /^application\/json/,
-		brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+		brotliOptions: {
+			chunkSize: COMPRESSION_CHUNK_BYTES,
+			params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
+		},
 	});
 	if (settings.CORS_ORIGINS.length > 0) {
 		await app.register(import("@fastify/cors"), {

@@ -12,7 +12,6 @@ import { users } from "../database/schema/users";
 const INSERTED_COLUMNS = [
 	"id",
 	"userId",
-	"revision",
 	"title",
 	"artist",
 	"albumArtist",
@@ -65,15 +64,17 @@ const getInsertQuery = definePreparedQuery((orm) => {
 			)
 			.returning({ id: uploads.id }),
 	);
-	const insertedTrack = orm
-		.$with("inserted_track")
-		.as(
-			orm
-				.insert(tracks)
-				.values(values)
-				.onConflictDoNothing()
-				.returning({ id: tracks.id }),
-		);
+	const revision = orm
+		.select({ revision: users.revision })
+		.from(users)
+		.where(eq(users.id, values.userId));
+	const insertedTrack = orm.$with("inserted_track").as(
+		orm
+			.insert(tracks)
+			.values({ ...values, revision: sql`${revision}` })
+			.onConflictDoNothing()
+			.returning({ id: tracks.id }),
+	);
 	const cover = orm
 		.select({ isCounted: artworks.isCounted })
 		.from(artworks)
@@ -93,6 +94,7 @@ const getInsertQuery = definePreparedQuery((orm) => {
 		.prepare("insert_track");
 });
 
+/** Call it inside `AccountLockService.writeRevision`. */
 export async function insertTrack(
 	transaction: Transaction,
 	track: Pick<TrackRow, InsertedColumn>,

@@ -2,6 +2,7 @@ import { getAlbumKey } from "@cratewell/models/album-key";
 import { REFUSAL_MESSAGES } from "@cratewell/models/upload-refusal";
 import { Injectable } from "@nestjs/common";
 import { updateArtworkUsage } from "../artwork/artwork-usage";
+import type { Transaction } from "../database/database";
 import { audioCopies } from "../database/schema/audio-copies";
 import { deferredArtworks } from "../database/schema/deferred-artworks";
 import type { UploadRow } from "../database/schema/uploads";
@@ -50,9 +51,8 @@ export class TrackCreationService {
 		{ fields, artworkKey, playableCopy }: ProcessedUpload,
 		deferredArtworkKey: string | null = null,
 	): Promise<void> {
-		return this.accountLockService.writeRevision(userId, async (locked) => {
-			const { transaction, account } = locked;
-			const result = await insertTrack(transaction, {
+		const sendInsert = (transaction: Transaction) =>
+			insertTrack(transaction, {
 				...fields,
 				id,
 				userId,
@@ -63,25 +63,35 @@ export class TrackCreationService {
 				artworkKey,
 				albumKey: getAlbumKey(fields),
 				fileKey: getAudioKey(userId, id, "original"),
-				revision: account.revision,
 			});
-			if (!result?.isInserted)
-				throw new ApiException(
-					"already_in_library",
-					REFUSAL_MESSAGES.already_in_library,
-				);
-			if (playableCopy)
-				await transaction
-					.insert(audioCopies)
-					.values({ ...playableCopy, trackId: id });
-			if (deferredArtworkKey)
-				await transaction
-					.insert(deferredArtworks)
-					.values({ trackId: id, artworkKey: deferredArtworkKey });
-			if (result.isCoverCounted) return;
-			const coverBytes = await updateArtworkUsage(locked, [artworkKey]);
-			if (coverBytes > 0)
-				await this.quotaService.assertQuotaAvailable(locked, 0);
-		});
+		return this.accountLockService.writeRevision(
+			userId,
+			async (locked, result) => {
+				const { transaction } = locked;
+				if (!result?.isInserted)
+					throw new ApiException(
+						"already_in_library",
+						REFUSAL_MESSAGES.already_in_library,
+					);
+				if (playableCopy)
+					await transaction
+						.insert(audioCopies)
+						.values({ ...playableCopy, trackId: id });
+				if (deferredArtworkKey)
+					await transaction
+						.insert(deferredArtworks)
+						.values({
+							trackId: id,
+							artworkKey: deferredArtworkKey,
+						});
+				if (result.isCoverCounted) return;
+				const coverBytes = await updateArtworkUsage(locked, [
+					artworkKey,
+				]);
+				if (coverBytes > 0)
+					await this.quotaService.assertQuotaAvailable(locked, 0);
+			},
+			sendInsert,
+		);
 	}
 }

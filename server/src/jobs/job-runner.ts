@@ -13,6 +13,11 @@ import { waitingJobCount } from "../metrics/metrics";
 const RECOVERY_INTERVAL_MS = 3_000;
 const RESTART_DELAY_MS = 1_000;
 const SHUTDOWN_GRACE_MS = 3_000;
+const BATCH_DELAY_MS = 40;
+const POLL_INTERVAL_MS = 250;
+const FETCH_BATCH_SIZE = 4;
+/** A process whose workers are all busy returns its fetched jobs after this long. */
+const LOCAL_QUEUE_TTL_MS = 1_000;
 
 /** Resolves early once `signal` aborts. */
 function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
@@ -113,9 +118,23 @@ export class JobRunner {
 			pgPool: this.pool,
 			noHandleSignals: true,
 			gracefulShutdownAbortTimeout: SHUTDOWN_GRACE_MS,
-			// Without batching, a failure to record a job's result is an unhandled rejection.
 			preset: {
-				worker: { completeJobBatchDelay: 20, failJobBatchDelay: 0 },
+				worker: {
+					// Without batching, a failure to record a job's result is an unhandled rejection.
+					completeJobBatchDelay: BATCH_DELAY_MS,
+					failJobBatchDelay: 0,
+					// A job added during a fetch can wait for the next poll.
+					pollInterval: POLL_INTERVAL_MS,
+					// Without a local queue, every process runs a query for every new job.
+					localQueue: {
+						size: FETCH_BATCH_SIZE,
+						ttl: LOCAL_QUEUE_TTL_MS,
+						refetchDelay: {
+							durationMs: BATCH_DELAY_MS,
+							threshold: FETCH_BATCH_SIZE - 1,
+						},
+					},
+				},
 			},
 			logger: new WorkerLogger(() => (level, message) => {
 				if (level === "error") this.logger.error(message);

@@ -5,7 +5,17 @@ import {
 	playlistEntriesEditSchema,
 	playlistSchema,
 } from "@cratewell/models/playlist";
-import { Body, Controller, Delete, Header, Patch, Put } from "@nestjs/common";
+import {
+	Body,
+	Controller,
+	Delete,
+	Header,
+	Patch,
+	Put,
+	Res,
+} from "@nestjs/common";
+import { ApiNoContentResponse } from "@nestjs/swagger";
+import type { FastifyReply } from "fastify";
 import { CurrentSession } from "../auth/authentication";
 import type { Session } from "../auth/session.service";
 import { Endpoint, IdParam } from "../http/route.decorators";
@@ -22,12 +32,13 @@ export class PlaylistController {
 		status: 200,
 		response: playlistSchema,
 	})
-	savePlaylist(
+	async savePlaylist(
 		@CurrentSession() { userId }: Session,
 		@IdParam() playlistId: string,
 		@Body({ schema: playlistEditSchema }) edit: PlaylistEdit,
 	): Promise<string> {
-		return this.playlistService.savePlaylist(userId, playlistId, edit);
+		await this.playlistService.savePlaylist(userId, playlistId, edit);
+		return this.playlistService.getPlaylistJson(userId, playlistId);
 	}
 
 	@Patch(":id/entries")
@@ -37,12 +48,17 @@ export class PlaylistController {
 		status: 200,
 		response: playlistSchema,
 	})
-	editEntries(
+	@ApiNoContentResponse({ description: "With `Prefer: return=minimal`" })
+	async editEntries(
 		@CurrentSession() { userId }: Session,
 		@IdParam() playlistId: string,
 		@Body({ schema: playlistEntriesEditSchema }) edit: PlaylistEntriesEdit,
-	): Promise<string> {
-		return this.playlistService.editEntries(userId, playlistId, edit);
+		@Res({ passthrough: true }) reply: FastifyReply,
+	): Promise<string | undefined> {
+		await this.playlistService.editEntries(userId, playlistId, edit);
+		if (reply.request.headers.prefer !== "return=minimal")
+			return this.playlistService.getPlaylistJson(userId, playlistId);
+		reply.status(204);
 	}
 
 	@Delete(":id")

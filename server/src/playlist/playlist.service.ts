@@ -8,6 +8,7 @@ import { listEntryWrites } from "@cratewell/models/playlist-edit";
 import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
+import { Database } from "../database/database";
 import { playlists } from "../database/schema/playlists";
 import { resolveEditStamp } from "../sync/edit-stamps";
 import { hasTombstone, insertTombstones } from "../sync/tombstones";
@@ -22,28 +23,16 @@ import {
 import { VISIBLE_ENTRY_COUNT, writeEntries } from "./playlist-entries";
 import { PLAYLIST_JSON } from "./playlist-json";
 
-function matchesPlaylist({ account }: LockedAccount, playlistId: string) {
-	return and(eq(playlists.id, playlistId), eq(playlists.userId, account.id));
+function matchesPlaylist(userId: string, playlistId: string) {
+	return and(eq(playlists.id, playlistId), eq(playlists.userId, userId));
 }
 
 async function findPlaylist(locked: LockedAccount, playlistId: string) {
 	const [playlist] = await locked.transaction
 		.select()
 		.from(playlists)
-		.where(matchesPlaylist(locked, playlistId));
+		.where(matchesPlaylist(locked.account.id, playlistId));
 	return playlist;
-}
-
-async function getPlaylistJson(
-	locked: LockedAccount,
-	playlistId: string,
-): Promise<string> {
-	const [playlist] = await locked.transaction
-		.select({ json: PLAYLIST_JSON })
-		.from(playlists)
-		.where(matchesPlaylist(locked, playlistId));
-	if (!playlist) throw new PlaylistNotFoundException();
-	return playlist.json;
 }
 
 function updatePlaylist(
@@ -59,7 +48,7 @@ function updatePlaylist(
 			revision: locked.account.revision,
 			updatedAt: sql`greatest(${playlists.updatedAt}, ${new Date(stamp)})`,
 		})
-		.where(matchesPlaylist(locked, playlistId))
+		.where(matchesPlaylist(locked.account.id, playlistId))
 		.returning({ entryCount: playlists.entryCount });
 }
 
@@ -89,14 +78,27 @@ async function createPlaylist(
 
 @Injectable()
 export class PlaylistService {
-	constructor(private readonly accountLockService: AccountLockService) {}
+	constructor(
+		private readonly accountLockService: AccountLockService,
+		private readonly database: Database,
+	) {}
 
-	/** Creates or renames a playlist. Returns the Playlist as JSON text. */
+	/** Returns the Playlist as JSON text. */
+	async getPlaylistJson(userId: string, playlistId: string): Promise<string> {
+		const [playlist] = await this.database.orm
+			.select({ json: PLAYLIST_JSON })
+			.from(playlists)
+			.where(matchesPlaylist(userId, playlistId));
+		if (!playlist) throw new PlaylistNotFoundException();
+		return playlist.json;
+	}
+
+	/** Creates or renames a playlist. */
 	savePlaylist(
 		userId: string,
 		playlistId: string,
 		edit: PlaylistEdit,
-	): Promise<string> {
+	): Promise<void> {
 		const { name } = edit;
 		return this.accountLockService.writeRevision(userId, async (locked) => {
 			const stamp = await resolveEditStamp(locked, [playlistId], edit);
@@ -114,16 +116,14 @@ export class PlaylistService {
 					nameStamp: stamp,
 				});
 			}
-			return getPlaylistJson(locked, playlistId);
 		});
 	}
 
-	/** Returns the Playlist as JSON text. */
 	editEntries(
 		userId: string,
 		playlistId: string,
 		edit: PlaylistEntriesEdit,
-	): Promise<string> {
+	): Promise<void> {
 		return this.accountLockService.writeRevision(userId, async (locked) => {
 			const stamp = await resolveEditStamp(locked, [playlistId], edit);
 			const stored = await findPlaylist(locked, playlistId);
@@ -148,7 +148,6 @@ export class PlaylistService {
 				if (updated && updated.entryCount > maxEntryCount)
 					throw new PlaylistFullException();
 			}
-			return getPlaylistJson(locked, playlistId);
 		});
 	}
 
@@ -158,7 +157,7 @@ export class PlaylistService {
 			if (await hasTombstone(locked, "playlist", playlistId)) return;
 			const { rowCount } = await locked.transaction
 				.delete(playlists)
-				.where(matchesPlaylist(locked, playlistId));
+				.where(matchesPlaylist(locked.account.id, playlistId));
 			if (rowCount === 0) throw new PlaylistNotFoundException();
 			await insertTombstones(locked, "playlist", [playlistId]);
 		});

@@ -14,6 +14,22 @@ import { describe, expect, it } from "vitest";
 const server = useTestServer();
 
 describe("playlist entries", () => {
+	it("are stored and not sent back with Prefer: return=minimal", async () => {
+		const account = await signUp(server);
+		const [trackId] = await seedTracks(server, account.user.id, 1);
+		const { id } = await createPlaylist(account);
+		await account.http
+			.patch(`/api/playlists/${id}/entries`)
+			.set("prefer", "return=minimal")
+			.send({
+				editedAt: createStamp(1),
+				put: [createEntry(trackId, "a0")],
+			})
+			.expect(204);
+		const { playlists } = await account.api.library.getChanges({});
+		expect(playlists).toMatchObject([{ trackIds: [trackId] }]);
+	});
+
 	it("end up the same in any order of arrival, with repeats", async () => {
 		const account = await signUp(server);
 		const trackIds = await seedTracks(server, account.user.id, 2);

@@ -36,14 +36,14 @@ const getReservationQuery = definePreparedQuery((executor) =>
 		.prepare("sum_reservations"),
 );
 
-interface ReservedUsage {
+export interface ReservedUsage {
 	quotaBytes: number;
 	/** Stored bytes plus active reservations. */
 	usedBytes: number;
 	/** Reservations that are released if their bytes are needed. */
 	idleBytes: number;
-	/** Tracks plus unfinished uploads. */
-	trackCount: number;
+	/** Unfinished uploads. */
+	uploadCount: number;
 }
 
 @Injectable()
@@ -58,20 +58,24 @@ export class QuotaService {
 		locked: LockedAccount,
 		sizeBytes: number,
 	): Promise<void> {
-		const usage = await this.getUsage(locked);
+		const usage = await this.getUsage(
+			locked.transaction,
+			locked.account.id,
+		);
 		if (!fitsQuota(usage, sizeBytes)) throw new QuotaExceededException();
 		await this.releaseIdleReservations(locked, usage, sizeBytes);
 	}
 
-	/** Leaves out the reservation of an unfinished upload of `resumedFile`. */
+	/** Needs the account lock. Leaves out the reservation of an unfinished upload of `resumedFile`. */
 	async getUsage(
-		{ transaction, account }: LockedAccount,
+		transaction: Transaction,
+		userId: string,
 		resumedFile?: FileIdentity,
 	): Promise<ReservedUsage> {
 		const [user, groups] = await Promise.all([
-			this.userService.getUser(account.id, transaction),
+			this.userService.getUser(userId, transaction),
 			getReservationQuery(transaction).execute({
-				userId: account.id,
+				userId,
 				resumedHash: resumedFile?.contentHash,
 				resumedSizeBytes: resumedFile?.sizeBytes,
 			}),
@@ -80,11 +84,11 @@ export class QuotaService {
 			quotaBytes: user.quotaBytes,
 			usedBytes: user.usedBytes,
 			idleBytes: 0,
-			trackCount: account.trackCount,
+			uploadCount: 0,
 		};
 		for (const { isIdle, sizeBytes, uploadCount } of groups) {
 			usage[isIdle ? "idleBytes" : "usedBytes"] += sizeBytes;
-			usage.trackCount += uploadCount;
+			usage.uploadCount += uploadCount;
 		}
 		return usage;
 	}

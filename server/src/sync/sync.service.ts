@@ -11,6 +11,7 @@ import { users } from "../database/schema/users";
 import { UserService } from "../user/user.service";
 import { CheckpointService } from "./checkpoint.service";
 import { LongPollService } from "./long-poll.service";
+import { PagePrefetcher } from "./page-prefetcher";
 import { readChanges } from "./read-changes";
 import {
 	CursorExpiredException,
@@ -56,8 +57,21 @@ async function readRevisions(
 	return row;
 }
 
+interface BuiltPage {
+	json: string;
+	revision: number;
+	/** Undefined on the last page. */
+	nextCursor?: SyncCursor;
+}
+
+function getPageKey(session: Session, cursor: SyncCursor): string {
+	return `${session.id}/${encodeCursor(cursor)}`;
+}
+
 @Injectable()
 export class SyncService {
+	private readonly prefetcher = new PagePrefetcher<BuiltPage>();
+
 	constructor(
 		private readonly checkpointService: CheckpointService,
 		private readonly database: Database,
@@ -86,13 +100,38 @@ export class SyncService {
 				},
 			});
 		}
-		return signal.aborted ? undefined : this.buildPage(session, cursor);
+		if (signal.aborted) return undefined;
+		const { json, nextCursor } =
+			(cursor && (await this.findPrefetchedPage(session, cursor))) ??
+			(await this.buildPage(session, cursor));
+		if (nextCursor)
+			this.prefetcher.prefetchPage(getPageKey(session, nextCursor), () =>
+				this.buildPage(session, nextCursor),
+			);
+		return json;
+	}
+
+	/** Discards a page that predates a write, which its client may expect to read back. */
+	private async findPrefetchedPage(
+		session: Session,
+		cursor: SyncCursor,
+	): Promise<BuiltPage | undefined> {
+		const page = await this.prefetcher.takePage(
+			getPageKey(session, cursor),
+		);
+		if (!page) return undefined;
+		const { revision } = await readRevisions(
+			this.database.orm,
+			session,
+			cursor,
+		);
+		return page.revision === revision ? page : undefined;
 	}
 
 	private async buildPage(
 		session: Session,
 		cursor?: SyncCursor,
-	): Promise<string> {
+	): Promise<BuiltPage> {
 		const {
 			revision,
 			cursorRevision,
@@ -108,13 +147,19 @@ export class SyncService {
 						session.userId,
 						revision,
 					);
+		const endCursor = { ...positions, checkpointId };
 		const otherFields: Omit<SyncPage, "tracks" | "playlists"> = {
 			...records,
-			cursor: encodeCursor({ ...positions, checkpointId }),
+			cursor: encodeCursor(endCursor),
 			hasMore: !hasReachedRevision(positions, revision),
 		};
 		// PostgreSQL built the two large arrays. They are spliced in to avoid parsing them here.
-		return `{"tracks":${tracksJson},"playlists":${playlistsJson},${JSON.stringify(otherFields).slice(1)}`;
+		const json = `{"tracks":${tracksJson},"playlists":${playlistsJson},${JSON.stringify(otherFields).slice(1)}`;
+		return {
+			json,
+			revision,
+			nextCursor: otherFields.hasMore ? endCursor : undefined,
+		};
 	}
 
 	private readSnapshot(session: Session, cursor?: SyncCursor) {

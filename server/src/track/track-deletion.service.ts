@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from "@nestjs/common";
-import { and, eq, gt, isNotNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, type SQL, sql, sum } from "drizzle-orm";
 import { updateArtworkUsage } from "../artwork/artwork-usage";
 import { tracks } from "../database/schema/tracks";
 import { matchesAnyId } from "../database/sql-expressions";
@@ -123,6 +123,12 @@ export class TrackDeletionService implements OnModuleInit {
 			account.id,
 			transaction,
 		);
+		// A plain sum is several times cheaper than the running total below, and usually fits.
+		const [total] = await transaction
+			.select({ sizeBytes: sum(tracks.sizeBytes) })
+			.from(tracks)
+			.where(matchesDeletedTracks(account.id));
+		if (Number(total?.sizeBytes) <= quotaBytes) return;
 		const deletedTracks = transaction
 			.select({
 				id: tracks.id,

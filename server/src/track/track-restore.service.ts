@@ -116,8 +116,14 @@ export class TrackRestoreService {
 		rows: DeletedRow[],
 	): Promise<void> {
 		const { transaction, account } = locked;
-		const { trackCount } = await this.quotaService.getUsage(locked);
-		if (trackCount + rows.length > LIMITS.tracksPerAccount)
+		const { uploadCount } = await this.quotaService.getUsage(
+			transaction,
+			account.id,
+		);
+		if (
+			account.trackCount + uploadCount + rows.length >
+			LIMITS.tracksPerAccount
+		)
 			throw new ApiException(
 				"limit_exceeded",
 				REFUSAL_MESSAGES.limit_exceeded,

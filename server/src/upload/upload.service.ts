@@ -8,79 +8,32 @@ import type {
 import { findUploadRefusal } from "@cratewell/models/upload-refusal";
 import { Injectable } from "@nestjs/common";
 import { addHours } from "date-fns/addHours";
-import { and, eq, isNull, sql } from "drizzle-orm";
-import { Database } from "../database/database";
-import {
-	createPlaceholders,
-	definePreparedQuery,
-} from "../database/prepared-query";
-import { tracks } from "../database/schema/tracks";
+import { eq, sql } from "drizzle-orm";
+import { Database, type Transaction } from "../database/database";
 import { uploads } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
-import { isReservation, QuotaService } from "../quota/quota.service";
+import { QuotaService, type ReservedUsage } from "../quota/quota.service";
 import { SignedUrlService } from "../signed-url/signed-url.service";
 import { hasDeletedContent } from "../sync/tombstones";
 import {
 	AccountLockService,
 	type LockedAccount,
 } from "../user/account-lock.service";
+import { getInsertQuery, getSameContentQuery } from "./admission-queries";
 import { UploadNotFoundException } from "./upload.exceptions";
 import { UploadStateService } from "./upload-state.service";
 
 const UPLOAD_URL_LIFETIME_HOURS = 24;
 
-/** Selects the account's unfinished uploads and ready tracks that have `contentHash`. */
-const getSameContentQuery = definePreparedQuery((executor) =>
-	executor
-		.select({
-			id: uploads.id,
-			status: uploads.status,
-			sizeBytes: uploads.sizeBytes,
-			offset: uploads.receivedBytes,
-		})
-		.from(uploads)
-		.where(
-			and(
-				eq(uploads.userId, sql.placeholder("userId")),
-				eq(uploads.contentHash, sql.placeholder("contentHash")),
-				isReservation,
-			),
-		)
-		.unionAll(
-			executor
-				.select({
-					id: tracks.id,
-					status: sql<TrackStatus>`'ready'`,
-					sizeBytes: tracks.sizeBytes,
-					offset: tracks.sizeBytes,
-				})
-				.from(tracks)
-				.where(
-					and(
-						eq(tracks.userId, sql.placeholder("userId")),
-						eq(tracks.contentHash, sql.placeholder("contentHash")),
-						isNull(tracks.deletedAt),
-					),
-				),
-		)
-		.prepare("find_same_content"),
-);
-
-const getInsertQuery = definePreparedQuery((executor) =>
-	executor
-		.insert(uploads)
-		.values(
-			createPlaceholders([
-				"id",
-				"userId",
-				"fileName",
-				"folder",
-				"sizeBytes",
-				"contentHash",
-			]),
-		)
-		.prepare("insert_upload"),
-);
+interface AdmissionState {
+	sameContent: {
+		id: string;
+		status: TrackStatus;
+		sizeBytes: number;
+		offset: number;
+	}[];
+	usage: ReservedUsage;
+}
 
 @Injectable()
 export class UploadService {
@@ -98,7 +51,10 @@ export class UploadService {
 	): Promise<UploadTarget> {
 		const { id, offset } = await this.accountLockService.lockAccount(
 			userId,
-			(locked) => this.admitUpload(locked, request),
+			(locked, state: AdmissionState) =>
+				this.admitUpload(locked, request, state),
+			(transaction) =>
+				this.readAdmissionState(transaction, userId, request),
 		);
 		const uploadUrl = this.signedUrlService.createUrl({
 			path: `/api/uploads/${id}/content`,
@@ -123,24 +79,34 @@ export class UploadService {
 		);
 	}
 
+	private async readAdmissionState(
+		transaction: Transaction,
+		userId: string,
+		request: UploadRequest,
+	): Promise<AdmissionState> {
+		const [sameContent, usage] = await Promise.all([
+			getSameContentQuery(transaction).execute({
+				userId,
+				contentHash: request.contentHash,
+			}),
+			this.quotaService.getUsage(transaction, userId, request),
+		]);
+		return { sameContent, usage };
+	}
+
 	private async admitUpload(
 		locked: LockedAccount,
 		request: UploadRequest,
+		{ sameContent, usage }: AdmissionState,
 	): Promise<Pick<UploadTarget, "id" | "offset">> {
 		const { transaction, account } = locked;
-		const [sameContent, usage] = await Promise.all([
-			getSameContentQuery(transaction).execute({
-				userId: account.id,
-				contentHash: request.contentHash,
-			}),
-			this.quotaService.getUsage(locked, request),
-		]);
 		const resumedUpload = sameContent.find(
 			({ status, sizeBytes }) =>
 				status === "uploading" && sizeBytes === request.sizeBytes,
 		);
 		const refusal = findUploadRefusal(request, {
 			...usage,
+			trackCount: account.trackCount + usage.uploadCount,
 			isSuspended: account.suspendedAt !== null,
 			hasAcceptedOwnership: account.ownershipAcceptedAt !== null,
 			hasDuplicate: sameContent.some(

@@ -33,6 +33,19 @@ const getRevisionQuery = definePreparedQuery((executor) =>
 		.prepare("increment_revision"),
 );
 
+type Work<Result, Pipelined> = (
+	locked: LockedAccount,
+	pipelined: Pipelined,
+) => Promise<Result>;
+
+/**
+ * Sends queries right behind the request for the lock. PostgreSQL runs a connection's queries in
+ * order, so they run under the lock without a round trip that other writers would wait for.
+ */
+type PipelinedQueries<Pipelined> = (
+	transaction: Transaction,
+) => Promise<Pipelined>;
+
 /**
  * Serializes the writes of one account on its `users` row. Both methods throw
  * SignInRequiredException if the account was deleted. Keep storage and network I/O out of `work`.
@@ -42,33 +55,43 @@ export class AccountLockService {
 	constructor(private readonly database: Database) {}
 
 	/** For writes that sync does not report, such as quota reservations. */
-	lockAccount<Result>(
+	lockAccount<Result, Pipelined = undefined>(
 		userId: string,
-		work: (locked: LockedAccount) => Promise<Result>,
+		work: Work<Result, Pipelined>,
+		sendQueries?: PipelinedQueries<Pipelined>,
 	): Promise<Result> {
-		return this.database.orm.transaction(async (transaction) => {
-			const [account] = await getLockQuery(transaction).execute({
-				userId,
-			});
-			if (!account) throw new SignInRequiredException();
-			return work({ transaction, account });
-		});
+		return this.runLocked(getLockQuery, userId, work, sendQueries);
 	}
 
 	/**
 	 * Increments the revision and wakes the account's long polls on commit. Stamp changed rows with
 	 * `account.revision`. The lock makes revisions commit in order, so a cursor never skips a row.
 	 */
-	writeRevision<Result>(
+	writeRevision<Result, Pipelined = undefined>(
 		userId: string,
-		work: (locked: LockedAccount) => Promise<Result>,
+		work: Work<Result, Pipelined>,
+		sendQueries?: PipelinedQueries<Pipelined>,
+	): Promise<Result> {
+		return this.runLocked(getRevisionQuery, userId, work, sendQueries);
+	}
+
+	private runLocked<Result, Pipelined>(
+		getQuery: typeof getLockQuery | typeof getRevisionQuery,
+		userId: string,
+		work: Work<Result, Pipelined>,
+		sendQueries?: PipelinedQueries<Pipelined>,
 	): Promise<Result> {
 		return this.database.orm.transaction(async (transaction) => {
-			const [account] = await getRevisionQuery(transaction).execute({
-				userId,
-			});
+			const lockResult = getQuery(transaction).execute({ userId });
+			const pipelinedResult = sendQueries?.(transaction);
+			// A failure is thrown below, unless the account is gone. Until then it must not count as unhandled.
+			pipelinedResult?.catch(() => undefined);
+			const [account] = await lockResult;
 			if (!account) throw new SignInRequiredException();
-			return work({ transaction, account });
+			return work(
+				{ transaction, account },
+				(await pipelinedResult) as Pipelined,
+			);
 		});
 	}
 }

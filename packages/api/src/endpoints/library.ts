@@ -84,6 +84,12 @@ export function createLibraryEndpoints(http: HttpClient) {
 				`/playlists/${playlistId}/entries`,
 				{ data },
 			),
+		/** `editPlaylistEntries` without the playlist in the response, which can take megabytes. */
+		sendPlaylistEntries: (playlistId: string, data: PlaylistEntriesEdit) =>
+			http.sendRequest("PATCH", `/playlists/${playlistId}/entries`, {
+				data,
+				headers: { Prefer: "return=minimal" },
+			}),
 		deletePlaylist: (playlistId: string) =>
 			http.sendRequest("DELETE", `/playlists/${playlistId}`),
 		getMixes: () => http.sendRequest<Mix[]>("GET", "/mixes"),

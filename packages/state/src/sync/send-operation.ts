@@ -57,7 +57,7 @@ export async function sendOperation(
 			break;
 		case "editPlaylistEntries": {
 			const { playlistId, put, remove } = operation;
-			await api.editPlaylistEntries(playlistId, {
+			await api.sendPlaylistEntries(playlistId, {
 				put,
 				remove,
 				editedAt,

@@ -66,8 +66,9 @@ export const tracks = pgTable(
 			table.id,
 		),
 		index("tracks_artwork_index").on(table.artworkKey),
+		// With the size, each deletion sums Recently deleted from the index alone.
 		index("tracks_deleted_index")
-			.on(table.userId, table.deletedAt)
+			.on(table.userId, table.deletedAt, table.sizeBytes)
 			.where(isNotNull(table.deletedAt)),
 		// One live track for each file. Not a partial index: until ANALYZE has run, the planner takes
 		// that for nearly empty and scans all of it for any query with `deleted_at IS NULL`.
