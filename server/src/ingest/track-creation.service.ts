@@ -78,12 +78,10 @@ export class TrackCreationService {
 						.insert(audioCopies)
 						.values({ ...playableCopy, trackId: id });
 				if (deferredArtworkKey)
-					await transaction
-						.insert(deferredArtworks)
-						.values({
-							trackId: id,
-							artworkKey: deferredArtworkKey,
-						});
+					await transaction.insert(deferredArtworks).values({
+						trackId: id,
+						artworkKey: deferredArtworkKey,
+					});
 				if (result.isCoverCounted) return;
 				const coverBytes = await updateArtworkUsage(locked, [
 					artworkKey,

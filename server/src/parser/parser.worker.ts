@@ -5,4 +5,5 @@ import { readAudioFile } from "../ingest/read-audio-file";
 const parserTasks = { readAudioFile, renderArtwork };
 export type ParserTasks = typeof parserTasks;
 
-workerpool.worker(parserTasks);
+// The server may have been killed while this process was starting.
+if (process.connected) workerpool.worker(parserTasks);
