@@ -14,6 +14,8 @@ import type { Segment } from "./segment-buffer";
 /** Segments start small, for a quick first sound, and double in size. */
 const MIN_SEGMENT_BYTES = 8 * 1_024;
 const MAX_SEGMENT_BYTES = 256 * 1_024;
+/** A segment's frames are demuxed in one task, which must be too short to delay drawing. */
+const MAX_SEGMENT_FRAME_COUNT = 48;
 /** Less than half a sample at any MP3 sample rate. */
 const SUBSAMPLE_SECONDS = 8e-6;
 
@@ -39,7 +41,10 @@ export async function* createSegments(
 			// Frames that may turn out to be padding are kept for the last segment.
 			const readyCount =
 				packets.length - Math.ceil(paddingSeconds / packet.duration);
-			if (pendingBytes < segmentBytes || readyCount <= 0) continue;
+			const isFull =
+				pendingBytes >= segmentBytes ||
+				readyCount >= MAX_SEGMENT_FRAME_COUNT;
+			if (!isFull || readyCount <= 0) continue;
 			const readyPackets = packets.splice(0, readyCount);
 			const segment = await buildSegment(
 				readyPackets,
