@@ -1,5 +1,6 @@
 import { BlurView } from "expo-blur";
 import { Platform, View, type ViewProps } from "react-native";
+import Animated from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { useThemeName } from "~/theme/appearance";
 import { adaptArtworkColor } from "~/theme/artwork-colors";
@@ -26,8 +27,16 @@ export function Glass({ tintColor, style, children, ...props }: GlassProps) {
 			<BlurView intensity={80} tint={themeName} style={FILL} />
 			<View style={styles.base} />
 			{tintColor ? (
-				<View
-					style={styles.tint(adaptArtworkColor(tintColor, themeName))}
+				// Unistyles would rewrite the browser's stylesheet for each new colour.
+				<Animated.View
+					style={{
+						...FILL,
+						opacity: 0.3,
+						backgroundColor: adaptArtworkColor(
+							tintColor,
+							themeName,
+						),
+					}}
 				/>
 			) : null}
 			{children}
@@ -45,9 +54,4 @@ const styles = StyleSheet.create((theme) => ({
 				? theme.colors.surface
 				: theme.colors.glass,
 	},
-	tint: (backgroundColor: string) => ({
-		...FILL,
-		backgroundColor,
-		opacity: 0.3,
-	}),
 }));

@@ -1,4 +1,7 @@
+import { dequal } from "dequal/lite";
 import { useAtomValue } from "jotai";
+import { selectAtom } from "jotai/vanilla/utils";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -50,12 +53,34 @@ export function NextButton({ iconSize }: { iconSize?: number }) {
 	);
 }
 
-export function TransportControls({ size }: { size: ControlSize }) {
+/** Unlike the queue, its modes do not change with each track. */
+function useQueueModes() {
+	const { queueAtom } = useAccount().player;
+	return useAtomValue(
+		useMemo(
+			() =>
+				selectAtom(
+					queueAtom,
+					({ repeat, originalOrder }) => ({
+						repeat,
+						isShuffled: originalOrder !== null,
+					}),
+					dequal,
+				),
+			[queueAtom],
+		),
+	);
+}
+
+export const TransportControls = memo(function TransportControls({
+	size,
+}: {
+	size: ControlSize;
+}) {
 	const { t } = useTranslation();
 	const { player } = useAccount();
-	const { repeat, originalOrder } = useAtomValue(player.queueAtom);
+	const { repeat, isShuffled } = useQueueModes();
 	const { disc, skipIcon, modeIcon } = CONTROL_SIZES[size];
-	const isShuffled = originalOrder !== null;
 	return (
 		<View style={styles.row}>
 			<ModeButton
@@ -85,7 +110,7 @@ export function TransportControls({ size }: { size: ControlSize }) {
 			/>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
 	row: {

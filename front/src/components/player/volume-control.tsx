@@ -1,4 +1,5 @@
 import { useAtomValue } from "jotai";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -6,7 +7,11 @@ import { useAccount } from "~/hooks/use-client";
 import { IconButton } from "~/primitives/icon-button";
 import { Slider } from "~/primitives/slider";
 
-export function VolumeControl({ sliderWidth }: { sliderWidth: number }) {
+export const VolumeControl = memo(function VolumeControl({
+	sliderWidth,
+}: {
+	sliderWidth: number;
+}) {
 	const { t } = useTranslation();
 	const { volume } = useAccount().player;
 	const percent = Math.round(useAtomValue(volume.levelAtom) * 100);
@@ -35,7 +40,7 @@ export function VolumeControl({ sliderWidth }: { sliderWidth: number }) {
 			</View>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center" },
