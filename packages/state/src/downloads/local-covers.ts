@@ -4,7 +4,7 @@ import type { ArtworkUriResolver } from "../artwork/artwork-engine";
 import { getAlbumId } from "../library/albums";
 import type { LibraryEngine } from "../library/library-engine";
 import type { AccountContext } from "../session/account-context";
-import { unsubscribeOnAbort } from "../store";
+import { unsubscribeOnAbort, waitForDelay } from "../store";
 import { BackgroundTask } from "../sync/background-task";
 import { splitIntoBatches } from "../sync/split-into-batches";
 import type { DownloadIndex } from "./download-index";
@@ -163,6 +163,8 @@ export class LocalCovers {
 				}),
 			);
 			store.set(this.openedFilesAtom, files);
+			// Phones open files synchronously, so the screens get a turn between batches.
+			if (batch.length === OPEN_BATCH_SIZE) await waitForDelay(0, signal);
 		}
 		if (signal.aborted) this.releaseFilesExcept(new Set());
 	}
