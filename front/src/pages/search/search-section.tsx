@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useAtom } from "jotai";
-import { use, useDeferredValue, useEffect, useState } from "react";
+import { Activity, use, useDeferredValue, useEffect, useState } from "react";
 import { SearchHistory } from "./search-history";
 import { SearchQueryContext } from "./search-query";
 import { SearchResults } from "./search-results";
@@ -15,9 +15,15 @@ export function SearchSection() {
 	}, [initialQuery, setQuery]);
 	// Typing interrupts the rendering of results that are already outdated.
 	const deferredQuery = useDeferredValue(query.trim());
-	return deferredQuery ? (
-		<SearchResults query={deferredQuery} />
-	) : (
-		<SearchHistory onSelect={setQuery} />
+	// Both lists stay mounted, so that the first keystroke costs no more than the others.
+	return (
+		<>
+			<Activity mode={deferredQuery ? "visible" : "hidden"}>
+				<SearchResults query={deferredQuery} />
+			</Activity>
+			<Activity mode={deferredQuery ? "hidden" : "visible"}>
+				<SearchHistory onSelect={setQuery} />
+			</Activity>
+		</>
 	);
 }
