@@ -29,7 +29,7 @@ const ROW_STYLE: CSSProperties = {
 	...COLUMN_STYLE,
 	position: "absolute",
 	width: "100%",
-	contain: "size layout style",
+	contain: "strict",
 };
 
 /** FlashList misplaces rows after a long jump in browsers, so rows are placed from their known heights. */

@@ -12,6 +12,7 @@ export function CoverImage(props: CoverImageProps) {
 			key={uri}
 			alt=""
 			src={uri}
+			decoding="async"
 			draggable={false}
 			onError={onError}
 			style={{

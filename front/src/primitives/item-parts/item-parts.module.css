@@ -32,10 +32,6 @@
 	.highlight:hover {
 		background-color: var(--colors-fill);
 	}
-
-	.dim:hover {
-		filter: opacity(0.88);
-	}
 }
 
 .text {

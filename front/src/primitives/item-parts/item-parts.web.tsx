@@ -62,6 +62,8 @@ export function ItemTouchable(props: ItemTouchableProps) {
 	const { label, href, role, feedback = "highlight", style } = props;
 	const { handlePress, handleContextMenu } = createPressHandlers(props);
 	const longPress = useRef({ timer: 0, hasFired: false }).current;
+	// Dimming under the mouse would lay out each row that scrolls past it.
+	const hoverClass = feedback === "highlight" ? classes.highlight : "";
 	const Element = href ? "a" : "button";
 	useEffect(() => () => clearTimeout(longPress.timer), [longPress]);
 
@@ -91,7 +93,7 @@ export function ItemTouchable(props: ItemTouchableProps) {
 			aria-label={label}
 			aria-checked={props["aria-checked"]}
 			aria-current={props["aria-current"]}
-			className={`${classes.touchable} ${classes[feedback]}`}
+			className={`${classes.touchable} ${hoverClass}`}
 			style={style}
 			onClick={(event) => {
 				// `detail` is 0 for a click from the keyboard.
