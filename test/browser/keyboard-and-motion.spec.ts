@@ -94,6 +94,13 @@ test.describe("the focus returns to the control that opened", () => {
 		seedTaggedTracks(server, account),
 	);
 
+	test("an album @desktop", async ({ page }) => {
+		await pressByKeyboard(getLink(page, "Albums"));
+		await pressByKeyboard(getLink(page, /^Off Season, /));
+		await pressByKeyboard(getButton(page, "Back"));
+		await expect(getLink(page, /^Off Season, /)).toBeFocused();
+	});
+
 	test("Now Playing @desktop", async ({ page }) => {
 		await chooseFromMenu(page, "Parasol", "Add to queue");
 		await pressByKeyboard(getButton(page, /^Open Now Playing/));

@@ -1,4 +1,4 @@
-import { useVirtualizer } from "@tanstack/react-virtual";
+import { observeElementRect, useVirtualizer } from "@tanstack/react-virtual";
 import {
 	type CSSProperties,
 	useEffect,
@@ -60,6 +60,11 @@ export function VirtualList<Item>({
 	const virtualizer = useVirtualizer({
 		count: items.length,
 		getScrollElement: () => scrollerRef.current,
+		// A covered screen has no size. Its rows stay mounted, so that the focus can return to one.
+		observeElementRect: (instance, onChange) =>
+			observeElementRect(instance, (rect) => {
+				if (rect.width > 0) onChange(rect);
+			}),
 		estimateSize: getHeight,
 		scrollMargin: headerHeight,
 		// A list that was not scrolled yet, as while typing a search, renders only what shows.
