@@ -124,7 +124,9 @@ test("a track that cannot play says why, and Skip plays on", async ({
 	await expect(getButton(page, /^Whole, /)).toBeVisible();
 
 	await getButton(page, /^Title 1, /).click();
-	await expect(page.getByRole("status")).toContainText("Can't play Title 1");
+	await expect(page.getByRole("status")).toContainText(
+		"Can't play “Title 1”",
+	);
 
 	await getButton(page, "Skip").click();
 	await expectAudible(page, "Whole");

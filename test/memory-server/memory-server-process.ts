@@ -24,10 +24,7 @@ export function getCodePath(codeDirectory: string, email: string): string {
 }
 
 /** Returns a handle to an in-memory server that runs in another process. */
-export function connectToMemoryServer({
-	url,
-	codeDirectory,
-}: MemoryServerAddress) {
+function connectToMemoryServer({ url, codeDirectory }: MemoryServerAddress) {
 	function createRemoteControl<Name extends keyof Controls>(name: Name) {
 		return async (
 			...parameters: Parameters<Controls[Name]>

@@ -24,7 +24,7 @@ interface MemoryServerOptions {
 	onSignInCode?(email: string, code: string): void;
 }
 
-/** Starts a stand-in for the API on a free loopback port, in this process. */
+/** Starts a fake of the API on a free loopback port, in this process. */
 export async function startMemoryServer({
 	receiptVerifiers = [],
 	onSignInCode,

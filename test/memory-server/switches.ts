@@ -1,5 +1,5 @@
 /** `dropResponse` applies the request, then closes the connection. */
-export type NetworkFault = "dropRequest" | "dropResponse";
+type NetworkFault = "dropRequest" | "dropResponse";
 
 export interface Switches {
 	/** Added before each API request is handled. */

@@ -18,7 +18,7 @@ interface TextFieldProps extends TextInputProps {
 	ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, style, ...props }: TextFieldProps) {
+function TextField({ label, error, style, ...props }: TextFieldProps) {
 	return (
 		<View style={styles.field}>
 			<Text variant="label" aria-hidden>

@@ -15,7 +15,7 @@ export const AUDIO_FILE_TYPES: Record<
 	aiff: { contentType: "audio/aiff", extension: "aiff" },
 };
 
-export const audioCopySchema = z.enum(["playable", "original", "small"]);
+const audioCopySchema = z.enum(["playable", "original", "small"]);
 export type AudioCopy = z.infer<typeof audioCopySchema>;
 
 export const STREAM_LINK_LIFETIME_SECONDS = 3_600;

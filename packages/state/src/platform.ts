@@ -15,7 +15,7 @@ export interface KeyValueStore {
 	deleteAllEntries(): Promise<void>;
 }
 
-export interface TokenStore {
+interface TokenStore {
 	/** Resolves to null if there is no token. Rejects if the store cannot be read now. */
 	readToken(): Promise<string | null>;
 	writeToken(token: string): Promise<void>;

@@ -14,7 +14,7 @@ interface QueueCardProps {
 	controls?: ReactNode;
 }
 
-/** A frosted card above the queue. */
+/** A translucent card above the queue. */
 export function QueueCard({
 	icon,
 	title,
