@@ -5,11 +5,14 @@ import { getFixturePath, uploadTrack } from "@cratewell/test/support/fixtures";
 import { createStamp } from "@cratewell/test/support/library";
 import { listStoredKeys } from "@cratewell/test/support/stored-keys";
 import { useTestServer } from "@cratewell/test/support/test-server";
+import { ModuleRef } from "@nestjs/core";
 import { isBlurhashValid } from "blurhash";
 import sharp from "sharp";
 import { afterEach, describe, expect, it, vi } from "vitest";
 import { ParserPool } from "../parser/parser-pool";
 import { AccountStatusService } from "../signed-url/account-status.service";
+import { ArtworkModule } from "./artwork.module";
+import { ArtworkService } from "./artwork.service";
 import { ArtworkCleanupService } from "./artwork-cleanup.service";
 
 const SAME_COVER_PATHS = [
@@ -76,6 +79,25 @@ describe("an embedded cover", () => {
 		expect(
 			runTask.mock.calls.filter(([name]) => name === "renderArtwork"),
 		).toHaveLength(1);
+	});
+
+	it("is rendered once by two processes", async () => {
+		const { user } = await signUp(server);
+		const image = await createImage("teal");
+		const moduleRef = server.app
+			.select(ArtworkModule)
+			.get(ModuleRef, { strict: true });
+		const services = [
+			await moduleRef.create(ArtworkService),
+			await moduleRef.create(ArtworkService),
+		];
+		const runTask = vi.spyOn(server.app.get(ParserPool), "runTask");
+		await Promise.all(
+			services.map((service) =>
+				service.findOrCreateArtwork(user.id, image),
+			),
+		);
+		expect(runTask).toHaveBeenCalledOnce();
 	});
 
 	it("counts in usage until its last track is deleted", async () => {

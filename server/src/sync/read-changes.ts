@@ -8,7 +8,12 @@ import { tracks } from "../database/schema/tracks";
 import { matchesAnyId } from "../database/sql-expressions";
 import { PLAYLIST_JSON } from "../playlist/playlist-json";
 import { TRACK_FIELDS } from "../track/track-detail";
-import { getEndPosition, type Position, type Positions } from "./sync-cursor";
+import {
+	getEndPosition,
+	hasReachedRevision,
+	type Position,
+	type Positions,
+} from "./sync-cursor";
 
 /** Rows of each table in one page. */
 export const PAGE_SIZE = 5_000;
@@ -122,6 +127,16 @@ async function readTombstones(snapshot: Snapshot, after: Position) {
  * revision, so a later page includes it. Tracks and playlists are JSON text.
  */
 export async function readChanges(snapshot: Snapshot, after: Positions) {
+	// Most long polls end this way.
+	if (hasReachedRevision(after, snapshot.revision))
+		return {
+			tracksJson: "[]",
+			playlistsJson: "[]",
+			artworks: [],
+			deletedTrackIds: [],
+			deletedPlaylistIds: [],
+			positions: after,
+		};
 	// With stale statistics, the planner sorts all remaining rows for each page instead of reading
 	// the index in order. The cost penalty on unavoidable sorts would in turn trigger JIT compilation.
 	await snapshot.transaction.execute(

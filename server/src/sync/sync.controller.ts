@@ -39,6 +39,6 @@ export class SyncController {
 		// An idle keep-alive connection would delay the shutdown until it times out.
 		if (this.longPollService.isShuttingDown)
 			reply.header("connection", "close");
-		await reply.type("application/json").send(pageJson);
+		await reply.type("application/json; charset=utf-8").send(pageJson);
 	}
 }

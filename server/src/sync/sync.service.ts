@@ -58,7 +58,7 @@ async function readRevisions(
 }
 
 interface BuiltPage {
-	json: string;
+	json: Buffer;
 	revision: number;
 	/** Undefined on the last page. */
 	nextCursor?: SyncCursor;
@@ -84,7 +84,7 @@ export class SyncService {
 		session: Session,
 		{ since, wait }: SyncQuery,
 		signal: AbortSignal,
-	): Promise<string | undefined> {
+	): Promise<Buffer | undefined> {
 		const cursor = since ? decodeCursor(since) : undefined;
 		if (cursor && wait) {
 			await this.longPollService.waitForChanges(session.userId, {
@@ -156,7 +156,7 @@ export class SyncService {
 		// PostgreSQL built the two large arrays. They are spliced in to avoid parsing them here.
 		const json = `{"tracks":${tracksJson},"playlists":${playlistsJson},${JSON.stringify(otherFields).slice(1)}`;
 		return {
-			json,
+			json: Buffer.from(json),
 			revision,
 			nextCursor: otherFields.hasMore ? endCursor : undefined,
 		};
