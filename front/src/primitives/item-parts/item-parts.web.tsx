@@ -18,6 +18,8 @@ import type {
 } from "./item-parts-props";
 
 const LONG_PRESS_MS = 500;
+/** A pointer that moves further sideways is swiping. */
+const LONG_PRESS_TOLERANCE_PX = 10;
 
 export function ItemView({ hasHoverFill, ...props }: ItemViewProps) {
 	const hoverClass = hasHoverFill ? classes.highlight : "";
@@ -61,7 +63,7 @@ function convertToPressEvent(event: SyntheticEvent): GestureResponderEvent {
 export function ItemTouchable(props: ItemTouchableProps) {
 	const { label, href, role, feedback = "highlight", style } = props;
 	const { handlePress, handleContextMenu } = createPressHandlers(props);
-	const longPress = useRef({ timer: 0, hasFired: false }).current;
+	const longPress = useRef({ timer: 0, startX: 0, hasFired: false }).current;
 	// Dimming under the mouse would lay out each row that scrolls past it.
 	const hoverClass = feedback === "highlight" ? classes.highlight : "";
 	const Element = href ? "a" : "button";
@@ -80,6 +82,8 @@ export function ItemTouchable(props: ItemTouchableProps) {
 	function startLongPress(event: PointerEvent) {
 		cancelLongPress();
 		longPress.hasFired = false;
+		if (event.pointerType === "mouse") return;
+		longPress.startX = event.clientX;
 		longPress.timer = window.setTimeout(() => {
 			longPress.hasFired = true;
 			openContextMenu(event);
@@ -103,6 +107,13 @@ export function ItemTouchable(props: ItemTouchableProps) {
 			}}
 			onContextMenu={openContextMenu}
 			onPointerDown={handleContextMenu && startLongPress}
+			onPointerMove={({ clientX }) => {
+				if (
+					Math.abs(clientX - longPress.startX) >
+					LONG_PRESS_TOLERANCE_PX
+				)
+					cancelLongPress();
+			}}
 			onPointerUp={cancelLongPress}
 			// It also follows the pointercancel event of a scroll.
 			onPointerLeave={cancelLongPress}
