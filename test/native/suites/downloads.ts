@@ -16,6 +16,14 @@ function listDownloadedIds({ account, store }) {
 	return [...store.get(account.downloads.downloadedIdsAtom).keys()];
 }
 
+/** Omits Android Auto's tree, which exists even while signed out. */
+function listFileNames() {
+	return fileSystem
+		.listFiles()
+		.map((file) => file.name)
+		.filter((name) => name !== "car-browse-tree.json");
+}
+
 async function downloadTrack(app, trackId) {
 	await app.account.downloads.requestDownload({ trackIds: [trackId] });
 	await waitFor(() => expect(listDownloadedIds(app)).toContain(trackId));
@@ -104,7 +112,7 @@ test("keeps what finished and no partial file when the disk fills up midway", as
 	await waitForPause(app, "storageFull");
 	expect(app.store.get(downloads.storageAlert.isDueAtom)).toBe(true);
 	expect(listDownloadedIds(app)).toEqual([finishedId]);
-	expect(fileSystem.listFiles()).toHaveLength(1);
+	expect(listFileNames()).toHaveLength(1);
 });
 
 test("downloads a track again after a cancelled transfer that never settles", async () => {
@@ -144,7 +152,7 @@ test("erases files, records and cached covers on sign-out", async () => {
 
 	await app.client.session.signOut();
 
-	expect(fileSystem.listFiles()).toEqual([]);
+	expect(listFileNames()).toEqual([]);
 	expect(mmkv.listKeys().join()).not.toContain(userId);
 	expect(clearDiskCache).toHaveBeenCalled();
 	expect(clearMemoryCache).toHaveBeenCalled();
