@@ -31,6 +31,8 @@ export function handleListKey(event: KeyboardEvent<HTMLElement>): void {
 	event.preventDefault();
 	nextControl.focus({ preventScroll: true });
 	nextControl.scrollIntoView({ block: "nearest" });
+	// The browser's own event waits for a frame, by when key repeats can have passed the last rendered row.
+	rowContainer.parentElement?.dispatchEvent(new Event("scroll"));
 }
 
 export function focusFirstVisibleRow(rowContainer: HTMLElement): void {
