@@ -173,6 +173,10 @@ test("a drop of 5,000 files uploads while music plays @desktop", async ({
 		"Longest main-thread task",
 		`${Math.max(...taskDurationsMs)} ms`,
 	);
+	reportFigure(
+		"Main-thread tasks over 200 ms",
+		String(taskDurationsMs.filter((durationMs) => durationMs > 200).length),
+	);
 	await expectAudible(page, "noise");
 	expect(interruptionCount).toBe(0);
 	await rm(directory, { recursive: true });
