@@ -46,6 +46,17 @@ test("Acceptance: buying Plus shows 25 GB and the blocked upload succeeds @respo
 	await expect(getUploadRow(page, "Live set.wav")).toContainText("Added");
 });
 
+test("the toast after a purchase lets presses through to the tab bar", async ({
+	signedInPage: page,
+}) => {
+	await openAccountPage(page, /^Upgrade/);
+	await getButton(page, "Get Plus").click();
+	await expect(page.getByRole("alert").getByText(/\w/)).toHaveCSS(
+		"pointer-events",
+		"none",
+	);
+});
+
 test("a yearly purchase reaches another open device", async ({
 	signedInPage: page,
 	secondDevice,

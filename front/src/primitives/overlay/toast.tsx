@@ -48,11 +48,14 @@ function ToastCard({
 		hide();
 		action?.onPress();
 	}
+	// The toast slides in over the tab bar and the player, so only its button takes presses.
 	return (
-		<View role="alert" style={styles.card}>
-			<Text color="onButton" numberOfLines={4} style={styles.message}>
-				{message}
-			</Text>
+		<View role="alert" pointerEvents="box-none" style={styles.card}>
+			<View pointerEvents="none" style={styles.message}>
+				<Text color="onButton" numberOfLines={4}>
+					{message}
+				</Text>
+			</View>
 			{action && <Button label={action.label} onPress={runAction} />}
 		</View>
 	);
