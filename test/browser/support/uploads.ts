@@ -26,13 +26,20 @@ export async function chooseFiles(
 /** Drops files or directories from the disk, as the system's file manager does. */
 export async function dropFiles(page: Page, files: string[]) {
 	const session = await page.context().newCDPSession(page);
-	for (const type of ["dragEnter", "dragOver", "drop"] as const)
-		await session.send("Input.dispatchDragEvent", {
+	const overlay = page.getByText("Drop to upload");
+	const sendDragEvent = (type: "dragEnter" | "dragOver" | "drop") =>
+		session.send("Input.dispatchDragEvent", {
 			type,
 			x: 200,
 			y: 200,
 			data: { items: [], files, dragOperationsMask: 1 },
 		});
+	await sendDragEvent("dragEnter");
+	await expect(overlay).toBeVisible();
+	await sendDragEvent("dragOver");
+	await sendDragEvent("drop");
+	// Keeps the session attached until the page has received the drop.
+	await expect(overlay).toBeHidden();
 	await session.detach();
 }
 
