@@ -10,8 +10,6 @@ export default defineConfig({
 	expect: { timeout: 20_000 },
 	fullyParallel: true,
 	forbidOnly: true,
-	// A test that passes only on its retry is reported as flaky. Treat that as a bug.
-	retries: process.env.CI ? 1 : 0,
 	workers: Math.max(2, Math.min(availableParallelism() - 1, 4)),
 	reporter: "list",
 	use: {

@@ -129,7 +129,8 @@ async function countPositions(
 		return tops;
 	}, selector);
 	await action();
-	await page.locator(selector).hover({ trial: true });
+	const element = await page.waitForSelector(selector);
+	await element.waitForElementState("stable");
 	return positions.evaluate((tops) => tops.size);
 }
 
