@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
+import type { Page } from "@playwright/test";
 import { createEmail } from "../support/accounts";
 import { getFixturePath, uploadTrack } from "../support/fixtures";
 import { createNoiseFile } from "../support/uploads";
@@ -8,13 +9,29 @@ import { signInOnPage } from "./support/sign-in";
 import {
 	chooseFiles,
 	dropFiles,
+	getDropOverlay,
 	getUploadRow,
 	openUploadPage,
+	startFileDrag,
 	writeMusicDirectory,
 } from "./support/uploads";
 
 const TAGGED_FILE = "back-then-front.mp3";
 const CONTENT_URL = "**/api/uploads/*/content*";
+
+/** Covers the page with an element that each drag event replaces, as a render replaces a skeleton or a row. */
+function addUnstableDropTarget(page: Page) {
+	return page.evaluate(function addTarget() {
+		const target = document.createElement("div");
+		target.style.cssText = "position: fixed; inset: 0";
+		for (const type of ["dragenter", "dragover"])
+			target.addEventListener(type, () => {
+				target.remove();
+				addTarget();
+			});
+		document.body.append(target);
+	});
+}
 
 test("Acceptance: a first upload raises the meter, plays, and shows with its cover under Albums and Artists @responsive", async ({
 	page,
@@ -140,6 +157,26 @@ test("a dropped folder of several hundred files loses none", async ({
 		["1 added", "299 already in library"],
 		{ timeout: 90_000 },
 	);
+});
+
+test("a file that is dropped on an element just unmounted is uploaded", async ({
+	signedInPage: page,
+}) => {
+	await addUnstableDropTarget(page);
+	await dropFiles(page, [getFixturePath(TAGGED_FILE)]);
+
+	await expect(getUploadRow(page, TAGGED_FILE)).toContainText("Added");
+});
+
+test("a cancelled drag hides the overlay, although the element below it has unmounted", async ({
+	signedInPage: page,
+}) => {
+	await addUnstableDropTarget(page);
+	const drag = await startFileDrag(page, [getFixturePath(TAGGED_FILE)]);
+	await drag.cancelDrag();
+
+	await expect(getDropOverlay(page)).toBeHidden();
+	await expect(page).not.toHaveURL("/upload");
 });
 
 test("a folder that the browser may not read leads to guidance", async ({

@@ -3,6 +3,9 @@ import { dirname, join } from "node:path";
 import { expect, type Page, test } from "@playwright/test";
 import { getMainNavigation } from "./sign-in";
 
+/** Values of the DevTools protocol's `dragOperationsMask`. */
+const DRAG_OPERATIONS = { none: 0, copy: 1 };
+
 export async function openUploadPage(page: Page) {
 	await getMainNavigation(page).getByRole("link", { name: "Upload" }).click();
 	await expect(
@@ -23,24 +26,40 @@ export async function chooseFiles(
 	await chooser.setFiles(paths);
 }
 
-/** Drops files or directories from the disk, as the system's file manager does. */
-export async function dropFiles(page: Page, files: string[]) {
+export function getDropOverlay(page: Page) {
+	return page.getByText("Drop to upload");
+}
+
+/** Drags files or directories from the disk over the page, as the system's file manager does. */
+export async function startFileDrag(page: Page, files: string[]) {
 	const session = await page.context().newCDPSession(page);
-	const overlay = page.getByText("Drop to upload");
-	const sendDragEvent = (type: "dragEnter" | "dragOver" | "drop") =>
+	const sendDragEvent = (
+		type: "dragEnter" | "dragOver" | "drop",
+		dragOperationsMask = DRAG_OPERATIONS.copy,
+	) =>
 		session.send("Input.dispatchDragEvent", {
 			type,
 			x: 200,
 			y: 200,
-			data: { items: [], files, dragOperationsMask: 1 },
+			data: { items: [], files, dragOperationsMask },
 		});
 	await sendDragEvent("dragEnter");
-	await expect(overlay).toBeVisible();
-	await sendDragEvent("dragOver");
-	await sendDragEvent("drop");
-	// Keeps the session attached until the page has received the drop.
-	await expect(overlay).toBeHidden();
-	await session.detach();
+	// The system repeats dragover, so a page that starts listening after dragenter still sees the drag.
+	await expect(async () => {
+		await sendDragEvent("dragOver");
+		expect(await getDropOverlay(page).isVisible()).toBe(true);
+	}).toPass();
+	return {
+		dropFiles: () => sendDragEvent("drop"),
+		// Chromium turns a drop that allows no operation into the dragleave of a cancelled drag.
+		cancelDrag: () => sendDragEvent("drop", DRAG_OPERATIONS.none),
+	};
+}
+
+export async function dropFiles(page: Page, files: string[]) {
+	const drag = await startFileDrag(page, files);
+	await drag.dropFiles();
+	await expect(getDropOverlay(page)).toBeHidden();
 }
 
 export function getUploadRow(page: Page, fileName: string) {

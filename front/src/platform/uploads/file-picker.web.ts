@@ -1,10 +1,9 @@
-import type { Unsubscribe } from "@cratewell/state/platform";
 import { splitIntoBatches } from "@cratewell/state/sync/split-into-batches";
 import type { PickedFile } from "@cratewell/state/uploads/upload-platform";
 import { prepareHashing } from "../hashing/hash-blob";
 import { createPickedFile } from "./browser-files";
-import type { DropListener, FilePicker } from "./file-picker-contract";
-import { readDrop } from "./read-drop";
+import type { FilePicker } from "./file-picker-contract";
+import { listenForDrops } from "./listen-for-drops";
 
 /** Reading a picked file's size blocks on the disk, so the UI thread gets a turn after this many. */
 const FILES_PER_TURN = 50;
@@ -41,40 +40,6 @@ async function pickWithInput(isDirectory: boolean): Promise<PickedFile[]> {
 			);
 	}
 	return pickedFiles;
-}
-
-function listenForDrops({ onDragChange, onDrop }: DropListener): Unsubscribe {
-	const controller = new AbortController();
-	// Each element that the pointer crosses sends its own enter and leave.
-	let depth = 0;
-	function setDepth(nextDepth: number) {
-		depth = Math.max(nextDepth, 0);
-		onDragChange(depth > 0);
-	}
-	function onFileDrag(
-		type: "dragenter" | "dragleave" | "dragover" | "drop",
-		listener: (dataTransfer: DataTransfer) => void,
-	) {
-		function handleEvent(event: DragEvent) {
-			if (!event.dataTransfer?.types.includes("Files")) return;
-			event.preventDefault();
-			listener(event.dataTransfer);
-		}
-		addEventListener(type, handleEvent, { signal: controller.signal });
-	}
-	onFileDrag("dragenter", () => {
-		prepareHashing();
-		setDepth(depth + 1);
-	});
-	onFileDrag("dragleave", () => setDepth(depth - 1));
-	onFileDrag("dragover", (dataTransfer) => {
-		dataTransfer.dropEffect = "copy";
-	});
-	onFileDrag("drop", (dataTransfer) => {
-		setDepth(0);
-		onDrop(readDrop(dataTransfer));
-	});
-	return () => controller.abort();
 }
 
 export const filePicker: FilePicker = {
