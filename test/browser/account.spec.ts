@@ -114,6 +114,10 @@ test("deleting the account leads both devices to Welcome", async ({
 		account,
 		` ${account.user.email.toUpperCase()}`,
 	);
-	await expectWelcome(page);
-	await expectWelcome(secondDevice);
+	for (const device of [page, secondDevice]) {
+		await expectWelcome(device);
+		await expect(
+			device.getByText("Your account was deleted"),
+		).toBeVisible();
+	}
 });

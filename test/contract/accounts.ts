@@ -76,7 +76,7 @@ export function describeAccounts(server: ServerHandle): void {
 				"playable",
 			);
 			await api.account.deleteAccount();
-			await expectError(api.account.getUser(), "unauthorized");
+			await expectError(api.account.getUser(), "account_deleted");
 			expect((await fetch(url)).status).toBe(403);
 		});
 

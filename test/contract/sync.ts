@@ -90,5 +90,17 @@ export function describeSync(server: ServerHandle): void {
 				auth.signOut(),
 			]);
 		});
+
+		it("tells a long poll that its account was deleted", async () => {
+			const { library, account } = (await signUp(server)).api;
+			const { cursor } = await library.getChanges({});
+			await Promise.all([
+				expectError(
+					library.getChanges({ since: cursor, wait: 25 }),
+					"account_deleted",
+				),
+				account.deleteAccount(),
+			]);
+		});
 	});
 }

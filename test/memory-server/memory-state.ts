@@ -50,12 +50,10 @@ export class MemoryState {
 
 	getSession(request: FastifyRequest): MemorySession {
 		const session = this.sessionsByToken.get(getBearerToken(request) ?? "");
-		if (
-			!session ||
-			!this.hasAccount(session.account) ||
-			this.switches.isUnauthorized
-		)
+		if (!session || this.switches.isUnauthorized)
 			throwError("unauthorized", "Sign in to continue.");
+		if (!this.hasAccount(session.account))
+			throwError("account_deleted", "This account was deleted.");
 		return session;
 	}
 

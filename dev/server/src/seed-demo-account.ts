@@ -43,6 +43,10 @@ export async function seedDemoAccount(target: SeedTarget): Promise<void> {
 		await runStep("sign out", api.auth.signOut);
 	} catch (error) {
 		// The developer ended the session or deleted the account, so seeding is over.
-		if (!hasErrorCode(error, "unauthorized")) throw error;
+		if (
+			!hasErrorCode(error, "unauthorized") &&
+			!hasErrorCode(error, "account_deleted")
+		)
+			throw error;
 	}
 }

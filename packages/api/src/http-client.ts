@@ -26,6 +26,7 @@ export interface HttpClientOptions {
 	serverUrl: string;
 	getToken(): Promise<string | null>;
 	onUnauthorized?(rejectedToken: string): void;
+	onAccountDeleted?(rejectedToken: string): void;
 	onReachabilityChange?(isReachable: boolean): void;
 	/** `elapsedMs` is the time since the request began. */
 	onServerTime?(epochMs: number, elapsedMs: number): void;
@@ -68,6 +69,8 @@ export class HttpClient {
 		this.options.onReachabilityChange?.(!isServerDown);
 		if (token && error?.code === "unauthorized")
 			this.options.onUnauthorized?.(token);
+		if (token && error?.code === "account_deleted")
+			this.options.onAccountDeleted?.(token);
 		if (error) throw error;
 		return (response.status === 204 ? undefined : response.data) as Body;
 	}

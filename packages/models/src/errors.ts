@@ -6,6 +6,7 @@ export const ERROR_STATUSES = {
 	invalid_receipt: 400,
 	content_mismatch: 400,
 	unauthorized: 401,
+	account_deleted: 401,
 	ownership_required: 403,
 	account_suspended: 403,
 	invalid_signature: 403,

@@ -2,6 +2,7 @@ import { setTimeout } from "node:timers/promises";
 import { Injectable, Logger } from "@nestjs/common";
 import { addDays } from "date-fns/addDays";
 import { eq } from "drizzle-orm";
+import { SessionService } from "../auth/session.service";
 import { signInCodes } from "../database/schema/auth";
 import { users } from "../database/schema/users";
 import { JobService } from "../jobs/job.service";
@@ -21,6 +22,7 @@ export class AccountDeletionService {
 		private readonly accountLockService: AccountLockService,
 		private readonly accountStatusService: AccountStatusService,
 		private readonly jobService: JobService,
+		private readonly sessionService: SessionService,
 		private readonly storage: Storage,
 	) {}
 
@@ -33,6 +35,10 @@ export class AccountDeletionService {
 				await transaction
 					.delete(signInCodes)
 					.where(eq(signInCodes.email, account.email));
+				await this.sessionService.recordDeletedAccountTokens(
+					transaction,
+					userId,
+				);
 				await transaction.delete(users).where(eq(users.id, userId));
 				await this.jobService.enqueueJob(transaction, deletePrefixJob, {
 					prefix,

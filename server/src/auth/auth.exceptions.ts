@@ -6,6 +6,12 @@ export class SignInRequiredException extends ApiException {
 	}
 }
 
+export class AccountDeletedException extends ApiException {
+	constructor() {
+		super("account_deleted", "This account was deleted.");
+	}
+}
+
 export class InvalidCodeException extends ApiException {
 	constructor() {
 		super("invalid_code", "That code is wrong or has expired.");

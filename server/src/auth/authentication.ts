@@ -20,6 +20,10 @@ function requiresSession({
 	);
 }
 
+export function getBearerToken(request: FastifyRequest): string | undefined {
+	return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
 /** A hook, because a Nest guard would run only after an anonymous request's body was parsed. */
 export function registerAuthentication(
 	fastify: FastifyInstance,
@@ -28,8 +32,7 @@ export function registerAuthentication(
 	fastify.decorateRequest("session");
 	fastify.addHook("onRequest", async (request) => {
 		if (!requiresSession(request)) return;
-		const token =
-			request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+		const token = getBearerToken(request);
 		request.session = token
 			? await sessionService.findSession(token)
 			: undefined;

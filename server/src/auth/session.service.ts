@@ -2,9 +2,9 @@ import { createHash, randomBytes } from "node:crypto";
 import { ACTIVITY_RESOLUTION_MINUTES } from "@cratewell/models/device";
 import { Injectable } from "@nestjs/common";
 import { eq, type SQL, sql } from "drizzle-orm";
-import { Database } from "../database/database";
+import { Database, type Transaction } from "../database/database";
 import { buildAccountNotification } from "../database/notification.service";
-import { sessions } from "../database/schema/auth";
+import { deletedAccountTokens, sessions } from "../database/schema/auth";
 
 export interface Session {
 	id: string;
@@ -54,6 +54,29 @@ export class SessionService {
 				.set({ lastActiveAt: sql`now()` })
 				.where(eq(sessions.id, session.id));
 		return session;
+	}
+
+	/** Call it before the user's row is deleted, which cascades to the sessions. */
+	async recordDeletedAccountTokens(
+		transaction: Transaction,
+		userId: string,
+	): Promise<void> {
+		await transaction
+			.insert(deletedAccountTokens)
+			.select(
+				transaction
+					.select({ tokenHash: sessions.tokenHash })
+					.from(sessions)
+					.where(eq(sessions.userId, userId)),
+			);
+	}
+
+	async isDeletedAccountToken(token: string): Promise<boolean> {
+		const rowCount = await this.database.orm.$count(
+			deletedAccountTokens,
+			eq(deletedAccountTokens.tokenHash, hashToken(token)),
+		);
+		return rowCount > 0;
 	}
 
 	deleteSession(sessionId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { SERVER_TIME_HEADER } from "@cratewell/models/headers";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import { registerAuthentication } from "../auth/authentication";
 import { SessionService } from "../auth/session.service";
+import { SignInRequiredFilter } from "../auth/sign-in-required.filter";
 import { ApiExceptionFilter } from "../exceptions/api-exception.filter";
 import type { Settings } from "../settings/settings";
 import { registerBodyParsers } from "./body-parsers";
@@ -22,7 +23,11 @@ export async function configureHttp(
 	const fastify = app.getHttpAdapter().getInstance();
 	app.setGlobalPrefix("api");
 	app.useGlobalPipes(new SchemaValidationPipe());
-	app.useGlobalFilters(new ApiExceptionFilter());
+	// Nest tries the last filter first.
+	app.useGlobalFilters(
+		new ApiExceptionFilter(),
+		new SignInRequiredFilter(app.get(SessionService)),
+	);
 	app.useSecurityHeaders(buildSecurityHeaders(settings));
 	await app.register(import("@fastify/compress"), {
 		globalDecompression: false,

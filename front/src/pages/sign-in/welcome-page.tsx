@@ -22,6 +22,8 @@ export function WelcomePage() {
 	const { session } = useClient();
 	const { isWide } = useLayout();
 	const expiredEmail = useAtomValue(session.expiredEmailAtom);
+	const isAccountDeleted = useAtomValue(session.isAccountDeletedAtom);
+	const introduction = t(expiredEmail ? "auth.sessionExpired" : "auth.pitch");
 	const setPendingEmail = useSetAtom(pendingEmailAtom);
 	const [pendingIntent, setPendingIntent] = useState<Intent | null>(null);
 	const { control, handleSubmit, setError } = useForm({
@@ -60,7 +62,7 @@ export function WelcomePage() {
 				{t("auth.headline")}
 			</Text>
 			<Text variant={isWide ? "subheading" : "body"} color="secondary">
-				{t(expiredEmail ? "auth.sessionExpired" : "auth.pitch")}
+				{isAccountDeleted ? t("auth.accountDeleted") : introduction}
 			</Text>
 			<FormField
 				control={control}

@@ -179,7 +179,8 @@ export const account = {
 		musicMessage:
 			"Every song, playlist and edit, Recently deleted included.",
 		devices: "Every device is signed out",
-		devicesMessage: "Downloads on them stop playing once they're online.",
+		devicesMessage:
+			"Their downloads are erased the next time they connect.",
 		billing: "Store billing goes on",
 		billingMessage:
 			"Deleting your account doesn't cancel a subscription. Cancel it in the store where you bought it.",

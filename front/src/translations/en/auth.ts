@@ -9,6 +9,8 @@ export const auth = {
 	freePlan: "1 GB free. No password: we email you a code.",
 	sessionExpired:
 		"You were signed out. Sign in again to get back to your downloads and unsent edits.",
+	accountDeleted:
+		"Your account was deleted, along with its music and the downloads on this device.",
 	codeTitle: "Check your email",
 	codeSent:
 		"Enter the {{length}}-digit code sent to {{email}}. It works for {{minutes}} minutes.",

@@ -52,7 +52,10 @@ export async function loadDeviceContext(
 /** An API client whose responses update the device's connectivity and clock offset. */
 export function createDeviceApi(
 	device: DeviceContext,
-	credentials: Pick<HttpClientOptions, "getToken" | "onUnauthorized">,
+	credentials: Pick<
+		HttpClientOptions,
+		"getToken" | "onUnauthorized" | "onAccountDeleted"
+	>,
 ): Api {
 	return createApi({
 		...credentials,

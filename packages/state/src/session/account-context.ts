@@ -16,6 +16,8 @@ export interface AccountContext extends Omit<DeviceContext, "deviceStorage"> {
 	storage: KeyValueStore;
 }
 
+type SessionEndReason = "expired" | "accountDeleted";
+
 export function openAccountStorage(
 	platform: Platform,
 	userId: string,
@@ -46,7 +48,10 @@ export function createAccountContext(
 	device: DeviceContext,
 	user: User,
 	signal: AbortSignal,
-	onSessionExpired: (storedToken: string | null) => void,
+	onSessionEnd: (
+		reason: SessionEndReason,
+		storedToken: string | null,
+	) => void,
 ): AccountContext {
 	const tokenPrefix = formatStoredToken(user.id, "");
 	let token: string | undefined;
@@ -63,7 +68,7 @@ export function createAccountContext(
 			});
 		if (storedToken?.startsWith(tokenPrefix))
 			return storedToken.slice(tokenPrefix.length);
-		if (storedToken === null) onSessionExpired(null);
+		if (storedToken === null) onSessionEnd("expired", null);
 		throw new ApiError(
 			"unauthorized",
 			`No token is stored for user ${user.id}`,
@@ -85,7 +90,15 @@ export function createAccountContext(
 		api: createDeviceApi(device, {
 			getToken,
 			onUnauthorized: (rejectedToken) =>
-				onSessionExpired(formatStoredToken(user.id, rejectedToken)),
+				onSessionEnd(
+					"expired",
+					formatStoredToken(user.id, rejectedToken),
+				),
+			onAccountDeleted: (rejectedToken) =>
+				onSessionEnd(
+					"accountDeleted",
+					formatStoredToken(user.id, rejectedToken),
+				),
 		}),
 		storage: dropWritesAfterAbort(
 			openAccountStorage(device.platform, user.id),

@@ -1,4 +1,4 @@
-import { createEmail } from "@cratewell/test/support/accounts";
+import { createEmail, signIn } from "@cratewell/test/support/accounts";
 import {
 	createMemoryDevice,
 	signInSession,
@@ -30,6 +30,11 @@ async function expireSession(context) {
 	await expect(context.api.account.getUser()).rejects.toMatchObject({
 		code: "unauthorized",
 	});
+}
+
+async function deleteAccountOnAnotherDevice(email) {
+	const { api } = await signIn(server, email);
+	await api.account.deleteAccount();
 }
 
 /** Delays the messages of `app`, as a frozen receiver does. Returns a function that delivers them. */
@@ -70,6 +75,41 @@ describe("SessionEngine", () => {
 		});
 		await Promise.allSettled([longPoll, app.session.deleteAccount()]);
 		expect(device.listStoredKeys().join()).not.toContain(context.userId);
+	});
+
+	it("erases an account that another device deleted", async () => {
+		const { device, email, context } = await startSignedInApp();
+		await deleteAccountOnAnotherDevice(email);
+		await expect(context.api.account.getUser()).rejects.toThrow();
+		await expect
+			.poll(() => device.listStoredKeys().join())
+			.not.toContain(context.userId);
+	});
+
+	it("keeps a new session when a second tab learns that the old account was deleted", async () => {
+		const { device, app, email, context } = await startSignedInApp();
+		const { api } = (await startApp(device)).getAccount();
+		await api.account.getUser();
+		holdMessages(app);
+		const { userId } = await signInSession(app, server, createEmail());
+		await deleteAccountOnAnotherDevice(email);
+		await expect(api.account.getUser()).rejects.toThrow();
+		await expect
+			.poll(() => device.listStoredKeys().join())
+			.not.toContain(context.userId);
+		expect(device.token).toContain(userId);
+	});
+
+	it("keeps the data of an account that a restored backup lacks", async () => {
+		const { device, context } = await startSignedInApp();
+		await server.runQuery("DELETE FROM users WHERE id = $1", [
+			context.userId,
+		]);
+		await expect(context.api.account.getUser()).rejects.toMatchObject({
+			code: "unauthorized",
+		});
+		await expect.poll(() => device.token).toBeNull();
+		expect(await context.storage.readValue("edit")).toBe("unsent");
 	});
 
 	it("keeps an expired account's data for its next sign-in", async () => {

@@ -30,6 +30,8 @@ export class SessionEngine<Account> {
 	readonly accountAtom = atom<Account | null>(null);
 	/** Set when the server ended the session. That account's edits and downloads stay on the device. */
 	readonly expiredEmailAtom = atom<string | null>(null);
+	/** True from the account's deletion, on any device, until the next sign-in. */
+	readonly isAccountDeletedAtom = atom(false);
 	private readonly device: DeviceContext;
 	private readonly lifecycle: AccountLifecycle<Account>;
 	private readonly anonymousApi: Api;
@@ -102,13 +104,14 @@ export class SessionEngine<Account> {
 	async deleteAccount(): Promise<void> {
 		const context = this.active?.context;
 		if (!context) return;
-		// The long poll's 401 arrives first, and must not end the session as expired, which keeps local data.
+		// The long poll's 401 arrives first, and would remove the account a second time.
 		this.isDeletingAccount = true;
 		try {
 			await context.api.account.deleteAccount();
 		} finally {
 			this.isDeletingAccount = false;
 		}
+		this.device.store.set(this.isAccountDeletedAtom, true);
 		await this.removeAccount(context.userId);
 	}
 
@@ -149,6 +152,19 @@ export class SessionEngine<Account> {
 		if (storedToken === expiredToken) await this.endSession();
 	}
 
+	private async removeDeletedAccount(
+		userId: string,
+		rejectedToken: string | null,
+	): Promise<void> {
+		const { platform, store } = this.device;
+		store.set(this.isAccountDeletedAtom, true);
+		this.closeAccount();
+		const storedToken = await platform.tokenStore.readToken();
+		// A different token belongs to another instance's new session, which must stay.
+		if (storedToken === rejectedToken) await this.removeAccount(userId);
+		else await this.eraseAccount(userId);
+	}
+
 	private async openStoredAccount(): Promise<void> {
 		const userId =
 			await this.device.deviceStorage.readValue<string>(
@@ -172,9 +188,13 @@ export class SessionEngine<Account> {
 			this.device,
 			user,
 			controller.signal,
-			(expiredToken) => {
+			(reason, token) => {
 				if (controller.signal.aborted || this.isDeletingAccount) return;
-				this.expireSession(user, expiredToken).catch(reportError);
+				if (reason === "accountDeleted")
+					this.removeDeletedAccount(user.id, token).catch(
+						reportError,
+					);
+				else this.expireSession(user, token).catch(reportError);
 			},
 		);
 		const saveUser = () =>
@@ -188,6 +208,7 @@ export class SessionEngine<Account> {
 		this.active = { context, controller };
 		this.lastOpenedUserId = user.id;
 		store.set(this.expiredEmailAtom, null);
+		store.set(this.isAccountDeletedAtom, false);
 		store.set(this.accountAtom, this.lifecycle.startAccount(context));
 	}
 

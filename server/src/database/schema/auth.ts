@@ -23,6 +23,11 @@ export const sessions = pgTable(
 	(table) => [index("sessions_user_index").on(table.userId)],
 );
 
+/** The only trace of a deleted account. It tells a deletion from a revoked session or a restored backup. */
+export const deletedAccountTokens = pgTable("deleted_account_tokens", {
+	tokenHash: text().primaryKey(),
+});
+
 /** The columns that rate-limiter-flexible's PostgreSQL store expects, in its order. */
 export const rateLimits = pgTable("rate_limits", {
 	key: text().primaryKey(),
