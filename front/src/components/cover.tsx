@@ -1,7 +1,7 @@
 import type { ArtworkSize } from "@cratewell/models/artwork";
-import { useAtomValue } from "jotai";
 import { memo, useEffect, useState } from "react";
 import { useAccount } from "~/hooks/use-client";
+import { useItemValue } from "~/hooks/use-item-value";
 import { generateArtworkColors } from "~/theme/artwork-colors";
 import { RADII, SIZES } from "~/theme/tokens";
 import { CoverImage, CoverInitials } from "./cover-art/cover-art";
@@ -44,7 +44,7 @@ export const Cover = memo(function Cover({
 	hasInitials = true,
 }: CoverProps) {
 	const { artwork, library, connectivity, store } = useAccount();
-	const resolveUri = useAtomValue(artwork.uriResolverAtom);
+	const resolveUri = useItemValue(artwork.uriResolverAtom);
 	const [failedUri, setFailedUri] = useState<string | null>(null);
 	// A cover that failed without a connection loads again when it returns.
 	useEffect(() => {

@@ -1,32 +1,37 @@
-import type { PropsWithChildren } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { Text } from "~/primitives/text";
+import {
+	ItemText,
+	ItemTouchable,
+	ItemView,
+} from "~/primitives/item-parts/item-parts";
+import type { ItemStyle } from "~/primitives/item-parts/item-parts-props";
+import { RADII, SIZES } from "~/theme/tokens";
 import { ROW_PADDING } from "./row";
 
 export const LIST_HEADING_HEIGHT = 56;
 
-/** Names a group of rows or tiles. `children` are buttons at the trailing edge. */
-export function ListHeading({
-	title,
-	children,
-}: PropsWithChildren<{ title: string }>) {
+interface ListHeadingProps {
+	title: string;
+	/** A text button at the trailing edge. */
+	action?: { label: string; onPress(): void };
+}
+
+/** Names a group of rows or tiles. */
+export function ListHeading({ title, action }: ListHeadingProps) {
 	return (
-		<View style={styles.container}>
-			<Text
-				role="heading"
-				aria-level={2}
-				variant="subheading"
-				style={styles.title}
-			>
+		<ItemView style={STYLES.container}>
+			<ItemText isHeading variant="subheading" style={STYLES.title}>
 				{title}
-			</Text>
-			{children}
-		</View>
+			</ItemText>
+			{action && (
+				<ItemTouchable {...action} style={STYLES.action}>
+					<ItemText variant="label">{action.label}</ItemText>
+				</ItemTouchable>
+			)}
+		</ItemView>
 	);
 }
 
-const styles = StyleSheet.create({
+const STYLES = {
 	container: {
 		minHeight: LIST_HEADING_HEIGHT,
 		flexDirection: "row",
@@ -35,4 +40,10 @@ const styles = StyleSheet.create({
 		paddingLeft: ROW_PADDING,
 	},
 	title: { flex: 1, fontWeight: "500" },
-});
+	action: {
+		minHeight: SIZES.touchTarget,
+		justifyContent: "center",
+		paddingInline: 12,
+		borderRadius: RADII.base,
+	},
+} satisfies Record<string, ItemStyle>;

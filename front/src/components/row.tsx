@@ -1,11 +1,10 @@
-import { t } from "i18next";
 import type { ReactNode } from "react";
-import { Icon } from "~/primitives/icon";
 import { ICON_BUTTON_STYLE } from "~/primitives/icon-button";
 import {
 	ItemText,
 	ItemTouchable,
 	ItemView,
+	MENU_DOTS,
 } from "~/primitives/item-parts/item-parts";
 import type {
 	ItemStyle,
@@ -13,6 +12,7 @@ import type {
 } from "~/primitives/item-parts/item-parts-props";
 import { useColors } from "~/theme/appearance";
 import { RADII, SIZES } from "~/theme/tokens";
+import { formatMenuLabel } from "~/translations/row-text";
 
 interface RowContentProps {
 	leading?: ReactNode;
@@ -59,11 +59,11 @@ interface MenuButtonProps
 export function MenuButton({ name, style, onPress }: MenuButtonProps) {
 	return (
 		<ItemTouchable
-			label={t("common.moreOptions", { name })}
+			label={formatMenuLabel(name)}
 			onPress={onPress}
 			style={{ ...ICON_BUTTON_STYLE, ...style }}
 		>
-			<Icon name="more" size={20} color="secondary" />
+			{MENU_DOTS}
 		</ItemTouchable>
 	);
 }

@@ -6,6 +6,7 @@ import {
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { useAccount } from "./use-client";
+import { useItemValue } from "./use-item-value";
 
 /** True while the Offline banner shows. Unlike `useIsOnline`, it ignores a single failed request. */
 export function useIsOffline(): boolean {
@@ -14,7 +15,7 @@ export function useIsOffline(): boolean {
 
 /** True while the track's row should be dimmed, with "Not available offline". */
 export function useIsUnavailable(trackId: string): boolean {
-	return useAtomValue(useAccount().downloads.getIsUnavailableAtom(trackId));
+	return useItemValue(useAccount().downloads.getIsUnavailableAtom(trackId));
 }
 
 export function useDownloadProgress({ trackIds, listId }: DownloadTarget) {

@@ -1,12 +1,14 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { FONT_FAMILY } from "~/platform/fonts";
 import { useColors, useThemeName } from "~/theme/appearance";
 import { RADII, SIZES } from "~/theme/tokens";
 import { Icon } from "./icon";
-import { IconButton } from "./icon-button";
+import { ICON_BUTTON_STYLE } from "./icon-button";
+import { ItemTouchable, ItemView } from "./item-parts/item-parts";
+import type { ItemStyle } from "./item-parts/item-parts-props";
 
 interface SearchFieldProps extends Omit<TextInputProps, "style"> {
 	value: string;
@@ -21,7 +23,7 @@ export function SearchField(props: SearchFieldProps) {
 		inputRef.current?.focus();
 	}
 	return (
-		<View style={styles.field}>
+		<ItemView style={STYLES.field}>
 			<TextInput
 				ref={inputRef}
 				role="searchbox"
@@ -34,38 +36,40 @@ export function SearchField(props: SearchFieldProps) {
 				autoCorrect={false}
 				enterKeyHint="search"
 				{...props}
-				style={styles.input(props.value !== "")}
+				style={styles.input}
 			/>
-			<View style={styles.icon}>
+			<ItemView style={STYLES.icon}>
 				<Icon name="search" size={18} color="secondary" />
-			</View>
+			</ItemView>
 			{props.value !== "" && (
-				<IconButton
-					icon="close"
-					iconSize={20}
-					isFilled
-					color="secondary"
+				<ItemTouchable
 					label={t("library.search.clear")}
 					onPress={clearText}
-					style={styles.clearButton}
-				/>
+					style={STYLES.clearButton}
+				>
+					<Icon name="close" size={20} color="secondary" isFilled />
+				</ItemTouchable>
 			)}
-		</View>
+		</ItemView>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	field: { justifyContent: "center" },
-	input: (hasText: boolean) => ({
+	input: {
 		minHeight: SIZES.touchTarget,
 		paddingLeft: 44,
-		paddingRight: hasText ? SIZES.touchTarget : 12,
+		paddingRight: SIZES.touchTarget,
 		borderRadius: RADII.pill,
 		backgroundColor: theme.colors.fill,
 		color: theme.colors.text,
 		fontFamily: FONT_FAMILY,
 		fontSize: 16,
-	}),
-	icon: { position: "absolute", left: 16, pointerEvents: "none" },
-	clearButton: { position: "absolute", right: 0 },
+		_web: { "_placeholder-shown": { paddingRight: 12 } },
+	},
 }));
+
+const STYLES = {
+	field: { position: "relative", justifyContent: "center" },
+	icon: { position: "absolute", left: 16, pointerEvents: "none" },
+	clearButton: { ...ICON_BUTTON_STYLE, position: "absolute", right: 0 },
+} satisfies Record<string, ItemStyle>;

@@ -15,6 +15,8 @@ export interface VirtualListProps<Item> {
 	/** Rows of one type are recycled into each other on phones. */
 	getItemType?(item: Item): string;
 	header?: ReactElement | null;
+	/** Lets browsers skip the rows that `header` pushes off the screen. */
+	minHeaderHeight?: number;
 	footer?: ReactElement | null;
 	/** Shown when `items` is empty. */
 	empty?: ReactElement | null;
@@ -31,6 +33,7 @@ export interface VirtualListProps<Item> {
 export type ListFrameProps = Pick<
 	VirtualListProps<unknown>,
 	| "header"
+	| "minHeaderHeight"
 	| "footer"
 	| "empty"
 	| "trailingInset"

@@ -1,32 +1,37 @@
-import { observeElementRect, useVirtualizer } from "@tanstack/react-virtual";
 import {
 	type CSSProperties,
-	useEffect,
+	type UIEvent,
+	useEffectEvent,
 	useImperativeHandle,
 	useLayoutEffect,
+	useMemo,
 	useRef,
-	useState,
 } from "react";
-import { type LayoutChangeEvent, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useBottomInset } from "~/hooks/use-layout";
 import { focusFirstVisibleRow, handleListKey } from "./list-navigation";
+import { createRowOffsets } from "./row-offsets";
+import { useScrollRange } from "./use-scroll-range";
 import type { VirtualListProps } from "./virtual-list-props";
 
-const OVERSCAN_PIXELS = 400;
 const COLUMN_STYLE: CSSProperties = {
 	display: "flex",
 	flexDirection: "column",
+	flexShrink: 0,
 };
 const SCROLLER_STYLE: CSSProperties = {
-	...COLUMN_STYLE,
+	display: "flex",
+	flexDirection: "column",
 	flex: "1 1 0",
+	position: "relative",
 	overflow: "hidden auto",
 	contain: "strict",
 	// Browsers repaint a transparent scroller on every frame unless it has its own layer.
 	willChange: "scroll-position",
 };
 const ROW_STYLE: CSSProperties = {
-	...COLUMN_STYLE,
+	display: "flex",
+	flexDirection: "column",
 	position: "absolute",
 	width: "100%",
 	contain: "strict",
@@ -39,6 +44,7 @@ export function VirtualList<Item>({
 	renderItem,
 	itemHeight,
 	header,
+	minHeaderHeight = 0,
 	footer,
 	empty,
 	paddingHorizontal,
@@ -49,51 +55,63 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>) {
 	const scrollerRef = useRef<HTMLDivElement>(null);
 	const rowContainerRef = useRef<HTMLDivElement>(null);
-	const [headerHeight, setHeaderHeight] = useState(0);
 	const paddingBottom = useBottomInset();
-	const [hasScrolled, setHasScrolled] = useState(false);
-	const getHeight = (index: number) =>
-		typeof itemHeight === "number"
-			? itemHeight
-			: itemHeight(items[index] as Item);
-	const measuredItems = typeof itemHeight === "number" ? null : items;
-	const virtualizer = useVirtualizer({
-		count: items.length,
-		getScrollElement: () => scrollerRef.current,
-		// A covered screen has no size. Its rows stay mounted, so that the focus can return to one.
-		observeElementRect: (instance, onChange) =>
-			observeElementRect(instance, (rect) => {
-				if (rect.width > 0) onChange(rect);
-			}),
-		estimateSize: getHeight,
-		scrollMargin: headerHeight,
-		// A list that was not scrolled yet, as while typing a search, renders only what shows.
-		overscan:
-			hasScrolled && items.length > 0
-				? Math.ceil(OVERSCAN_PIXELS / getHeight(items.length - 1))
-				: 1,
-	});
-	// biome-ignore lint/correctness/useExhaustiveDependencies: the virtualizer caches what getHeight returned.
-	useLayoutEffect(
-		() => virtualizer.measure(),
-		[virtualizer, itemHeight, measuredItems],
+	// No list is taller than the window, so the first render needs no measurement.
+	const windowHeight = useWindowDimensions().height;
+	const { range, hasScrolled, followOffset, resetRange } = useScrollRange();
+	const { getOffset, findIndex } = useMemo(
+		() => createRowOffsets(items, itemHeight),
+		[items, itemHeight],
 	);
-	useEffect(() => {
-		if (scrollResetKey !== undefined && virtualizer.scrollOffset)
-			scrollerRef.current?.scrollTo(0, 0);
-	}, [scrollResetKey, virtualizer]);
+	const totalHeight = getOffset(items.length);
+	// The browser scrolls back when the list becomes shorter than its offset.
+	const startIndex = findIndex(
+		Math.min(range.minOffset, totalHeight - windowHeight),
+	);
+	const endIndex = findIndex(
+		range.maxOffset + windowHeight - (hasScrolled ? 0 : minHeaderHeight),
+	);
+	const getHeaderHeight = () => rowContainerRef.current?.offsetTop ?? 0;
+
+	const resetScroll = useEffectEvent(() => {
+		if (!hasScrolled) return;
+		resetRange();
+		scrollerRef.current?.scrollTo(0, 0);
+	});
+	useLayoutEffect(() => {
+		if (scrollResetKey !== undefined) resetScroll();
+	}, [scrollResetKey]);
 	useImperativeHandle(ref, () => ({
 		scrollToIndex: (index) =>
-			virtualizer.scrollToIndex(index, { align: "start" }),
+			scrollerRef.current?.scrollTo(
+				0,
+				getHeaderHeight() + getOffset(index),
+			),
 		focusVisibleRow() {
 			if (rowContainerRef.current)
 				focusFirstVisibleRow(rowContainerRef.current);
 		},
 	}));
 
-	function measureHeader({ nativeEvent: { layout } }: LayoutChangeEvent) {
-		// A covered screen has no width, and must keep its offsets for when it shows again.
-		if (layout.width > 0) setHeaderHeight(layout.height);
+	function followScroll({ currentTarget: { scrollTop } }: UIEvent) {
+		followOffset(scrollTop - getHeaderHeight());
+		onScroll?.(scrollTop);
+	}
+
+	function renderRow(item: Item, index: number) {
+		const top = getOffset(index);
+		return (
+			<div
+				key={getKey(item, index)}
+				style={{
+					...ROW_STYLE,
+					top,
+					height: getOffset(index + 1) - top,
+				}}
+			>
+				{renderItem(item, index)}
+			</div>
+		);
 	}
 
 	return (
@@ -105,12 +123,9 @@ export function VirtualList<Item>({
 				paddingInline: paddingHorizontal,
 				scrollPaddingBottom: paddingBottom,
 			}}
-			onScroll={(event) => {
-				setHasScrolled(true);
-				onScroll?.(event.currentTarget.scrollTop);
-			}}
+			onScroll={followScroll}
 		>
-			<View onLayout={measureHeader}>{header}</View>
+			<div style={COLUMN_STYLE}>{header}</div>
 			{/* biome-ignore lint/a11y/noStaticElementInteractions: it handles the keys that bubble from its rows' controls. */}
 			<div
 				ref={rowContainerRef}
@@ -119,24 +134,12 @@ export function VirtualList<Item>({
 					position: "relative",
 					flexShrink: 0,
 					marginRight: trailingInset,
-					height: virtualizer.getTotalSize(),
+					height: totalHeight,
 				}}
 			>
-				{virtualizer.getVirtualItems().map(({ index, start, size }) => {
-					const item = items[index] as Item;
-					return (
-						<div
-							key={getKey(item, index)}
-							style={{
-								...ROW_STYLE,
-								top: start - headerHeight,
-								height: size,
-							}}
-						>
-							{renderItem(item, index)}
-						</div>
-					);
-				})}
+				{items
+					.slice(startIndex, endIndex + 1)
+					.map((item, index) => renderRow(item, startIndex + index))}
 			</div>
 			{items.length === 0 && empty}
 			{footer}

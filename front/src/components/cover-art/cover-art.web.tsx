@@ -1,5 +1,6 @@
 // In browsers, expo-image and expo-linear-gradient measure themselves after each mount, which costs frames in long lists.
 import { FONT_FAMILY } from "~/platform/fonts";
+import { getStyleClass } from "~/primitives/item-parts/style-classes";
 import { TYPE_SCALE } from "~/theme/tokens";
 import { CachedImage } from "./cached-image";
 import type { CoverImageProps, CoverInitialsProps } from "./cover-art-props";
@@ -11,17 +12,18 @@ export function CoverImage(props: CoverImageProps) {
 		<img
 			key={uri}
 			alt=""
+			loading="lazy"
 			src={uri}
 			decoding="async"
 			draggable={false}
 			onError={onError}
-			style={{
+			className={getStyleClass({
 				...frame,
-				backgroundColor,
 				flexShrink: 0,
 				objectFit: "cover",
 				pointerEvents: "none",
-			}}
+			})}
+			style={{ backgroundColor }}
 		/>
 	);
 }

@@ -1,7 +1,7 @@
 import { t } from "i18next";
-import { useAtomValue } from "jotai";
 import { View } from "react-native";
 import { useAccount } from "~/hooks/use-client";
+import { useItemValue } from "~/hooks/use-item-value";
 import { Icon } from "~/primitives/icon";
 import { ProgressRing } from "~/primitives/progress-ring";
 
@@ -9,7 +9,7 @@ const MARK_SIZE = 16;
 
 /** A row's download state. Renders nothing for a track that was not requested. */
 export function DownloadMark({ trackId }: { trackId: string }) {
-	const { status, fraction } = useAtomValue(
+	const { status, fraction } = useItemValue(
 		useAccount().downloads.progress.getTrackAtom(trackId),
 	);
 	if (status === "none") return null;

@@ -1,9 +1,9 @@
-import { t } from "i18next";
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { openAlbumMenu } from "~/actions/album-menu";
 import { useAccount } from "~/hooks/use-client";
+import { useItemValue } from "~/hooks/use-item-value";
 import { formatFacts } from "~/translations/format";
+import { formatSongCount } from "~/translations/row-text";
 import { Cover } from "../cover";
 import { Item, type ItemOptions } from "./item";
 
@@ -19,7 +19,7 @@ export const AlbumItem = memo(function AlbumItem({
 	...props
 }: AlbumItemProps) {
 	const account = useAccount();
-	const album = useAtomValue(account.library.albums.getAlbumAtom(id));
+	const album = useItemValue(account.library.albums.getAlbumAtom(id));
 	if (!album) return null;
 	return (
 		<Item
@@ -30,9 +30,7 @@ export const AlbumItem = memo(function AlbumItem({
 				hidesArtist
 					? formatFacts(
 							album.year,
-							t("common.songCount", {
-								count: album.trackIds.length,
-							}),
+							formatSongCount(album.trackIds.length),
 						)
 					: album.artist
 			}

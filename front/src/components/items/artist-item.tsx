@@ -1,8 +1,8 @@
-import { t } from "i18next";
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { openArtistMenu } from "~/actions/artist-menu";
 import { useAccount } from "~/hooks/use-client";
+import { useItemValue } from "~/hooks/use-item-value";
+import { formatSongCount } from "~/translations/row-text";
 import { Cover } from "../cover";
 import { Item, type ItemOptions } from "./item";
 
@@ -11,7 +11,7 @@ export const ArtistItem = memo(function ArtistItem({
 	...props
 }: ItemOptions & { id: string }) {
 	const account = useAccount();
-	const artist = useAtomValue(account.library.artists.getArtistAtom(id));
+	const artist = useItemValue(account.library.artists.getArtistAtom(id));
 	if (!artist) return null;
 	return (
 		<Item
@@ -19,7 +19,7 @@ export const ArtistItem = memo(function ArtistItem({
 			isCentered
 			href={`/artists/${id}`}
 			title={artist.name}
-			subtitle={t("common.songCount", { count: artist.trackIds.length })}
+			subtitle={formatSongCount(artist.trackIds.length)}
 			renderCover={(size) => (
 				<Cover
 					shape="circle"

@@ -1,8 +1,8 @@
-import { t } from "i18next";
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { openPlaylistMenu } from "~/actions/playlist-menu";
 import { useAccount } from "~/hooks/use-client";
+import { useItemValue } from "~/hooks/use-item-value";
+import { formatSongCount } from "~/translations/row-text";
 import { Mosaic } from "../mosaic";
 import { Item, type ItemOptions } from "./item";
 
@@ -11,7 +11,7 @@ export const PlaylistItem = memo(function PlaylistItem({
 	...props
 }: ItemOptions & { id: string }) {
 	const account = useAccount();
-	const playlist = useAtomValue(
+	const playlist = useItemValue(
 		account.library.playlists.getPlaylistAtom(id),
 	);
 	if (!playlist) return null;
@@ -21,7 +21,7 @@ export const PlaylistItem = memo(function PlaylistItem({
 			{...props}
 			href={`/playlists/${id}`}
 			title={name}
-			subtitle={t("common.songCount", { count: trackIds.length })}
+			subtitle={formatSongCount(trackIds.length)}
 			renderCover={(size) => (
 				<Mosaic trackIds={trackIds} name={name} size={size} />
 			)}

@@ -1,5 +1,5 @@
-import { useAtomValue } from "jotai";
 import { useAccount } from "~/hooks/use-client";
+import { useItemValue } from "~/hooks/use-item-value";
 import { Cover } from "../cover";
 
 /** A track's own artwork, or else its album's. */
@@ -11,7 +11,7 @@ export function TrackCover({
 	size?: number;
 }) {
 	const { library } = useAccount();
-	const artworkKey = useAtomValue(library.covers.getCoverKeyAtom(trackId));
+	const artworkKey = useItemValue(library.covers.getCoverKeyAtom(trackId));
 	return (
 		<Cover
 			artworkKey={artworkKey}

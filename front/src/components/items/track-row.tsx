@@ -1,11 +1,11 @@
 import type { Track } from "@cratewell/models/track";
 import { t } from "i18next";
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
 import { useIsUnavailable } from "~/hooks/use-downloads";
+import { useItemValue } from "~/hooks/use-item-value";
 import { Icon } from "~/primitives/icon";
 import { ItemText, ItemView } from "~/primitives/item-parts/item-parts";
 import { RADII } from "~/theme/tokens";
@@ -91,8 +91,8 @@ export const TrackRow = memo(function TrackRow({
 	onOpenMenu,
 }: TrackRowProps) {
 	const { library, player } = useAccount();
-	const track = useAtomValue(library.getTrackAtom(trackId));
-	const isCurrentTrack = useAtomValue(player.getIsCurrentAtom(trackId));
+	const track = useItemValue(library.getTrackAtom(trackId));
+	const isCurrentTrack = useItemValue(player.getIsCurrentAtom(trackId));
 	const isCurrent = isCurrentRow ?? isCurrentTrack;
 	const isUnavailable = useIsUnavailable(trackId);
 	if (!track) return null;

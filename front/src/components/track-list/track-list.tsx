@@ -1,10 +1,10 @@
 import { useCallback } from "react";
-import { type GestureResponderEvent, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import type { GestureResponderEvent } from "react-native";
 import type { Action } from "~/actions/action";
 import { openTrackMenu } from "~/actions/track-menu";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
+import { ItemView } from "~/primitives/item-parts/item-parts";
 import { VirtualList } from "~/primitives/virtual-list";
 import type { ListFrameProps } from "~/primitives/virtual-list-props";
 import { TrackRow } from "../items/track-row";
@@ -126,7 +126,7 @@ export function TrackList({
 	}
 
 	return (
-		<View style={styles.container}>
+		<ItemView style={CONTAINER_STYLE}>
 			{/* First, so that the keyboard reaches it without passing every row. */}
 			{selectedKeys && renderSelectionBar(selectedKeys)}
 			<VirtualList
@@ -137,16 +137,19 @@ export function TrackList({
 				paddingHorizontal={gutter - ROW_PADDING}
 				renderItem={renderRow}
 				footer={
-					<View style={isSelecting && styles.selectingFooter}>
+					<ItemView
+						style={{
+							paddingBottom: isSelecting
+								? SELECTION_BAR_HEIGHT
+								: 0,
+						}}
+					>
 						{footer}
-					</View>
+					</ItemView>
 				}
 			/>
-		</View>
+		</ItemView>
 	);
 }
 
-const styles = StyleSheet.create({
-	container: { flex: 1 },
-	selectingFooter: { paddingBottom: SELECTION_BAR_HEIGHT },
-});
+const CONTAINER_STYLE = { position: "relative", flex: 1 } as const;

@@ -10,6 +10,7 @@ import { SearchQueryContext } from "../search/search-query";
 import { LibraryHeader } from "./library-header";
 import { sectionColorsAtom } from "./section-backdrop";
 import { SectionTabs } from "./section-tabs";
+import { useIdleGrouping } from "./use-idle-grouping";
 
 /** What stays in place around the five sections and Search. */
 function LibraryFrame({
@@ -22,6 +23,7 @@ function LibraryFrame({
 	const section = LIBRARY_SECTIONS.find(
 		(candidate) => candidate.href === href,
 	);
+	useIdleGrouping();
 	const title = t(section?.labelKey ?? "library.search.title");
 	return (
 		<Screen title={title} backdropColors={useAtomValue(sectionColorsAtom)}>

@@ -1,28 +1,32 @@
 import { useAtomValue } from "jotai";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { runCommand } from "~/actions/action";
 import { ListHeading } from "~/components/list-heading";
 import { ROW_PADDING, Row } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
-import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { Icon } from "~/primitives/icon";
 import { VirtualList } from "~/primitives/virtual-list";
 import { SIZES } from "~/theme/tokens";
 
-export function SearchHistory({ onSelect }: { onSelect(query: string): void }) {
+export const SearchHistory = memo(function SearchHistory({
+	onSelect,
+}: {
+	onSelect(query: string): void;
+}) {
 	const { t } = useTranslation();
 	const { searchHistory } = useAccount().library;
 	const queries = useAtomValue(searchHistory.queriesAtom);
 	const header = (
-		<ListHeading title={t("library.search.history")}>
-			<Button
-				variant="text"
-				label={t("library.search.clearHistory")}
-				onPress={() => runCommand(() => searchHistory.clearHistory())}
-			/>
-		</ListHeading>
+		<ListHeading
+			title={t("library.search.history")}
+			action={{
+				label: t("library.search.clearHistory"),
+				onPress: () => runCommand(() => searchHistory.clearHistory()),
+			}}
+		/>
 	);
 	return (
 		<VirtualList
@@ -48,4 +52,4 @@ export function SearchHistory({ onSelect }: { onSelect(query: string): void }) {
 			}
 		/>
 	);
-}
+});

@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { runCommand } from "~/actions/action";
 import { TWO_LINE_ROW_LAYOUT } from "~/components/items/track-row-layout";
-import { ListHeading } from "~/components/list-heading";
+import { LIST_HEADING_HEIGHT, ListHeading } from "~/components/list-heading";
 import { ROW_PADDING } from "~/components/row";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
-import { Button } from "~/primitives/button";
 import { VirtualList } from "~/primitives/virtual-list";
 import { SIZES } from "~/theme/tokens";
 import { NoResults } from "./no-results";
@@ -19,6 +18,12 @@ import { useSearchResults } from "./use-search-results";
 
 /** Few enough that the first songs still show on a phone. */
 const PREVIEW_COUNT = 2;
+
+function getPreviewHeight(ids: readonly string[]): number {
+	return (
+		LIST_HEADING_HEIGHT + Math.min(ids.length, PREVIEW_COUNT) * SIZES.row
+	);
+}
 
 /** The best artists, albums and playlists, above every matching song. Show all lists one of those groups alone. */
 export const SearchResults = memo(function SearchResults({
@@ -47,19 +52,18 @@ export const SearchResults = memo(function SearchResults({
 
 	function renderPreview(group: ResultGroup) {
 		const ids = results[group.field];
+		const showAllAction = {
+			label: t("library.search.showAll", { count: ids.length }),
+			onPress: () => setExpansion({ query, group }),
+		};
 		return (
 			<Fragment key={group.field}>
-				<ListHeading title={t(group.labelKey)}>
-					{ids.length > PREVIEW_COUNT && (
-						<Button
-							variant="text"
-							label={t("library.search.showAll", {
-								count: ids.length,
-							})}
-							onPress={() => setExpansion({ query, group })}
-						/>
-					)}
-				</ListHeading>
+				<ListHeading
+					title={t(group.labelKey)}
+					action={
+						ids.length > PREVIEW_COUNT ? showAllAction : undefined
+					}
+				/>
 				{ids.slice(0, PREVIEW_COUNT).map((id) => (
 					<group.Item
 						key={id}
@@ -84,13 +88,13 @@ export const SearchResults = memo(function SearchResults({
 					<group.Item id={id} layout="row" onOpen={recordSearch} />
 				)}
 				header={
-					<ListHeading title={t(group.labelKey)}>
-						<Button
-							variant="text"
-							label={t("library.search.all")}
-							onPress={() => setExpansion(undefined)}
-						/>
-					</ListHeading>
+					<ListHeading
+						title={t(group.labelKey)}
+						action={{
+							label: t("library.search.all"),
+							onPress: () => setExpansion(undefined),
+						}}
+					/>
 				}
 			/>
 		);
@@ -109,6 +113,11 @@ export const SearchResults = memo(function SearchResults({
 					)}
 				</>
 			}
+			minHeaderHeight={groups.reduce(
+				(height, { field }) =>
+					height + getPreviewHeight(results[field]),
+				LIST_HEADING_HEIGHT,
+			)}
 			empty={groups.length === 0 ? <NoResults /> : null}
 		/>
 	);

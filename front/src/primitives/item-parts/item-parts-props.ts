@@ -10,7 +10,7 @@ import type { TouchableProps } from "../touchable";
  */
 export type ItemStyle = Pick<
 	ViewStyle & TextStyle & CSSProperties,
-	keyof ViewStyle & keyof CSSProperties
+	(keyof ViewStyle & keyof CSSProperties) | "fontWeight"
 >;
 
 interface PartProps {
@@ -24,7 +24,9 @@ export interface ItemViewProps extends PartProps {
 }
 
 export type ItemTextProps = PartProps &
-	Pick<TextProps, "variant" | "color" | "align" | "isTabular">;
+	Pick<TextProps, "variant" | "color" | "align" | "isTabular"> & {
+		isHeading?: boolean;
+	};
 
 export type ItemTouchableProps = PartProps &
 	PressProps &

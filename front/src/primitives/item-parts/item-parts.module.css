@@ -35,10 +35,32 @@
 }
 
 .text {
+	margin: 0;
 	min-width: 0;
 	max-width: 100%;
 	/* Unlike `hidden`, it makes no scroll container for each line. */
 	overflow: clip;
 	text-overflow: ellipsis;
 	white-space: nowrap;
+}
+
+.dots {
+	width: 18px;
+	height: 6px;
+	background:
+		radial-gradient(
+			circle,
+			transparent 0.7px,
+			currentColor 1.3px 2px,
+			transparent 2.6px
+		)
+		0 0 / 6px 6px;
+	color: var(--colors-secondary);
+}
+
+@media (forced-colors: active) {
+	.dots {
+		color: ButtonText;
+		forced-color-adjust: none;
+	}
 }

@@ -1,10 +1,5 @@
 // In browsers, Unistyles merges and hashes each element's styles on every render, which costs frames in long lists.
-import {
-	type PointerEvent,
-	type SyntheticEvent,
-	useEffect,
-	useRef,
-} from "react";
+import type { SyntheticEvent } from "react";
 import type { GestureResponderEvent } from "react-native";
 import { FONT_FAMILY } from "~/platform/fonts";
 import { useColors } from "~/theme/appearance";
@@ -16,42 +11,43 @@ import type {
 	ItemTouchableProps,
 	ItemViewProps,
 } from "./item-parts-props";
+import {
+	cancelLongPress,
+	cancelLongPressOnSwipe,
+	endsLongPress,
+	startPress,
+} from "./long-press";
+import { getStyleClass } from "./style-classes";
 
-const LONG_PRESS_MS = 500;
-/** A pointer that moves further sideways is swiping. */
-const LONG_PRESS_TOLERANCE_PX = 10;
+/** Drawn in CSS, since the icon's SVG takes as long to create as the rest of a row. */
+export const MENU_DOTS = <span className={classes.dots} />;
 
-export function ItemView({ hasHoverFill, ...props }: ItemViewProps) {
+export function ItemView({ hasHoverFill, style, children }: ItemViewProps) {
 	const hoverClass = hasHoverFill ? classes.highlight : "";
-	return <div {...props} className={`${classes.view} ${hoverClass}`} />;
-}
-
-export function ItemText({
-	variant = "body",
-	color = "text",
-	align = "left",
-	isTabular,
-	style,
-	children,
-}: ItemTextProps) {
-	const { fontSize, fontWeight, lineHeight } = TYPE_SCALE[variant];
 	return (
 		<div
-			dir="auto"
-			className={classes.text}
-			style={{
-				fontFamily: FONT_FAMILY,
-				fontSize,
-				fontWeight,
-				fontVariant: isTabular ? "tabular-nums" : undefined,
-				lineHeight: `${lineHeight}px`,
-				color: useColors()[color],
-				textAlign: align,
-				...style,
-			}}
+			className={`${classes.view} ${hoverClass} ${getStyleClass(style)}`}
 		>
 			{children}
 		</div>
+	);
+}
+
+export function ItemText(props: ItemTextProps) {
+	const { variant = "body", color = "text", align = "left" } = props;
+	const styleClass = getStyleClass({
+		...TYPE_SCALE[variant],
+		fontFamily: FONT_FAMILY,
+		fontVariant: props.isTabular ? "tabular-nums" : undefined,
+		color: useColors()[color],
+		textAlign: align,
+		...props.style,
+	});
+	const Element = props.isHeading ? "h2" : "div";
+	return (
+		<Element dir="auto" className={`${classes.text} ${styleClass}`}>
+			{props.children}
+		</Element>
 	);
 }
 
@@ -63,31 +59,13 @@ function convertToPressEvent(event: SyntheticEvent): GestureResponderEvent {
 export function ItemTouchable(props: ItemTouchableProps) {
 	const { label, href, role, feedback = "highlight", style } = props;
 	const { handlePress, handleContextMenu } = createPressHandlers(props);
-	const longPress = useRef({ timer: 0, startX: 0, hasFired: false }).current;
 	// Dimming under the mouse would lay out each row that scrolls past it.
 	const hoverClass = feedback === "highlight" ? classes.highlight : "";
 	const Element = href ? "a" : "button";
-	useEffect(() => () => clearTimeout(longPress.timer), [longPress]);
-
-	function cancelLongPress() {
-		clearTimeout(longPress.timer);
-	}
 
 	function openContextMenu(event: SyntheticEvent) {
 		cancelLongPress();
 		handleContextMenu?.(convertToPressEvent(event));
-	}
-
-	// Safari on iOS sends no contextmenu event for a long press.
-	function startLongPress(event: PointerEvent) {
-		cancelLongPress();
-		longPress.hasFired = false;
-		if (event.pointerType === "mouse") return;
-		longPress.startX = event.clientX;
-		longPress.timer = window.setTimeout(() => {
-			longPress.hasFired = true;
-			openContextMenu(event);
-		}, LONG_PRESS_MS);
 	}
 
 	return (
@@ -97,23 +75,19 @@ export function ItemTouchable(props: ItemTouchableProps) {
 			aria-label={label}
 			aria-checked={props["aria-checked"]}
 			aria-current={props["aria-current"]}
-			className={`${classes.touchable} ${hoverClass}`}
-			style={style}
+			className={`${classes.touchable} ${hoverClass} ${getStyleClass(style)}`}
 			onClick={(event) => {
-				// `detail` is 0 for a click from the keyboard.
-				if (longPress.hasFired && event.detail > 0)
-					event.preventDefault();
+				if (endsLongPress(event)) event.preventDefault();
 				else handlePress?.(convertToPressEvent(event));
 			}}
 			onContextMenu={openContextMenu}
-			onPointerDown={handleContextMenu && startLongPress}
-			onPointerMove={({ clientX }) => {
-				if (
-					Math.abs(clientX - longPress.startX) >
-					LONG_PRESS_TOLERANCE_PX
+			onPointerDown={(event) =>
+				startPress(
+					event,
+					handleContextMenu && (() => openContextMenu(event)),
 				)
-					cancelLongPress();
-			}}
+			}
+			onPointerMove={cancelLongPressOnSwipe}
 			onPointerUp={cancelLongPress}
 			// It also follows the pointercancel event of a scroll.
 			onPointerLeave={cancelLongPress}

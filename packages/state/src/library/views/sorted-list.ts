@@ -27,7 +27,7 @@ export interface ListOrder<Item> {
 }
 
 /** Returns the first index from `start` on whose item does not satisfy `isBefore`. */
-function findBoundary<Item>(
+export function findBoundary<Item>(
 	items: readonly Item[],
 	isBefore: (item: Item) => boolean,
 	start = 0,
