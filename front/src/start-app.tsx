@@ -2,6 +2,7 @@
 import "./theme/configure-styles";
 import type { BillingServiceFactory } from "@cratewell/state/billing/billing-service";
 import { type Client, startClient } from "@cratewell/state/client";
+import { waitForDelay } from "@cratewell/state/store";
 import { registerRootComponent } from "expo";
 import { ExpoRoot, SplashScreen } from "expo-router";
 import { getDefaultStore } from "jotai";
@@ -16,6 +17,8 @@ import { createPlatform } from "./platform/create-platform";
 import { downloadStorage } from "./platform/downloads/download-storage";
 import { uploadPlatform } from "./platform/uploads/upload-platform";
 import { configureTranslations } from "./translations/configure-translations";
+
+const LIBRARY_TIMEOUT_MS = 500;
 
 /** What an entry point hands to the app. */
 interface AppServices {
@@ -32,6 +35,17 @@ function App({ clientPromise }: { clientPromise: Promise<Client | null> }) {
 			<ExpoRoot context={require.context("./app")} />
 		</ClientContext>
 	);
+}
+
+/** Lets the first screen render once, with its rows. A library that is slow to read gets a skeleton first. */
+async function waitForLibrary(client: Client | null): Promise<Client | null> {
+	const account = client?.device.store.get(client.session.accountAtom);
+	if (account)
+		await Promise.race([
+			account.library.waitUntilLoaded(),
+			waitForDelay(LIBRARY_TIMEOUT_MS, account.signal),
+		]);
+	return client;
 }
 
 /** Starts the engines at once, so that the lock screen and the car work with no screen mounted. */
@@ -63,6 +77,7 @@ export function startApp({
 		},
 	);
 	connectCar(settledClientPromise);
-	registerRootComponent(() => <App clientPromise={settledClientPromise} />);
+	const readyClientPromise = settledClientPromise.then(waitForLibrary);
+	registerRootComponent(() => <App clientPromise={readyClientPromise} />);
 	return clientPromise;
 }
