@@ -25,6 +25,7 @@ const SCROLLER_STYLE: CSSProperties = {
 	flex: "1 1 0",
 	position: "relative",
 	overflow: "hidden auto",
+	scrollbarGutter: "stable",
 	contain: "strict",
 	// Browsers repaint a transparent scroller on every frame unless it has its own layer.
 	willChange: "scroll-position",

@@ -3,13 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useBottomInset, useLayout } from "~/hooks/use-layout";
+import { useBottomInset } from "~/hooks/use-layout";
 import { playHapticTick } from "~/platform/haptics";
 import { createKeyProps } from "~/primitives/key-handlers";
 import { Text } from "~/primitives/text";
-import { RADII } from "~/theme/tokens";
+import { RADII, SIZES } from "~/theme/tokens";
 
-const RAIL_WIDTH = 24;
 const MIN_LETTER_HEIGHT = 14;
 const MAX_LETTER_HEIGHT = 22;
 /** Clears the section's chips and tools. */
@@ -17,15 +16,21 @@ const TOP_OFFSET = 108;
 
 interface LetterRailProps {
 	sections: readonly Section[];
+	/** Distance from the right edge of the screen. */
+	right: number;
 	onJump(itemIndex: number): void;
 	/** Called on Enter, to move the keyboard focus to where the jump led. */
 	onEnterList(): void;
 }
 
 /** The A-Z index at a list's edge. It is one slider: press or drag it, or use the arrow keys. */
-export function LetterRail({ sections, onJump, onEnterList }: LetterRailProps) {
+export function LetterRail({
+	sections,
+	right,
+	onJump,
+	onEnterList,
+}: LetterRailProps) {
 	const { t } = useTranslation();
-	const { isWide } = useLayout();
 	const [height, setHeight] = useState(sections.length * MAX_LETTER_HEIGHT);
 	const [lastIndex, setLastIndex] = useState(0);
 	const [isDragging, setIsDragging] = useState(false);
@@ -54,7 +59,7 @@ export function LetterRail({ sections, onJump, onEnterList }: LetterRailProps) {
 	}
 
 	return (
-		<View style={styles.position(useBottomInset(), isWide)}>
+		<View style={styles.position(useBottomInset(), right)}>
 			<View
 				accessible
 				tabIndex={0}
@@ -121,18 +126,17 @@ export function LetterRail({ sections, onJump, onEnterList }: LetterRailProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	position: (bottom: number, isWide: boolean) => ({
+	position: (bottom: number, right: number) => ({
 		position: "absolute",
 		zIndex: 1,
 		top: TOP_OFFSET,
 		bottom,
-		// Clears the scroll bar.
-		right: isWide ? 10 : 0,
+		right,
 		justifyContent: "center",
 	}),
 	rail: (maxHeight: number) => ({
 		flex: 1,
-		width: RAIL_WIDTH,
+		width: SIZES.touchTarget,
 		maxHeight,
 		borderRadius: RADII.pill,
 		_web: { cursor: "pointer", touchAction: "none", userSelect: "none" },
@@ -147,7 +151,7 @@ const styles = StyleSheet.create((theme) => ({
 	letter: { fontSize: 11, lineHeight: MIN_LETTER_HEIGHT, fontWeight: "500" },
 	bubble: {
 		position: "absolute",
-		right: 48,
+		right: 72,
 		width: 64,
 		height: 64,
 		alignItems: "center",

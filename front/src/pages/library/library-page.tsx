@@ -24,9 +24,12 @@ function LibraryFrame({
 		(candidate) => candidate.href === href,
 	);
 	useIdleGrouping();
+	const colors = useAtomValue(sectionColorsAtom);
+	// Search keeps the previous section's colours, and has none when a link opened it.
+	const hasColors = section || colors?.length;
 	const title = t(section?.labelKey ?? "library.search.title");
 	return (
-		<Screen title={title} backdropColors={useAtomValue(sectionColorsAtom)}>
+		<Screen title={title} backdropColors={hasColors ? colors : undefined}>
 			<LibraryHeader
 				title={isWide ? title : t("common.navigation.library")}
 				isSearching={!section}

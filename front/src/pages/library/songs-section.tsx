@@ -2,12 +2,13 @@ import type { Preference } from "@cratewell/state/device/preferences";
 import type { SongSort } from "@cratewell/state/library/songs";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { createPlayActions } from "~/actions/menu-shortcuts";
 import { ActionButton } from "~/components/action-button";
 import { PlayButtons } from "~/components/collection/play-buttons";
 import { selectHeadedRowLayout } from "~/components/items/track-row-layout";
+import { ROW_PADDING } from "~/components/row";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
@@ -32,6 +33,8 @@ const SONG_ORDER: Preference<SortOrder<SongSort>> = {
 	key: "songOrder",
 	defaultValue: { sort: "title", isReversed: false },
 };
+/** In a shorter window the table's header scrolls away, to leave room for rows. */
+const MIN_FIXED_HEADER_WINDOW_HEIGHT = 700;
 
 export function SongsSection() {
 	const { t } = useTranslation();
@@ -43,52 +46,65 @@ export function SongsSection() {
 	const list = useAvailableList(fullList, "songs");
 	const { ids } = list;
 	const { rail, listProps } = useLetterRail(list);
-	const rowLayout = selectHeadedRowLayout(useLayout().contentWidth);
+	const { contentWidth, gutter } = useLayout();
+	const rowLayout = selectHeadedRowLayout(contentWidth);
 	const { columns } = rowLayout;
 	const isTable = columns.length > 0;
+	const { height } = useWindowDimensions();
+	const isHeaderFixed = isTable && height >= MIN_FIXED_HEADER_WINDOW_HEIGHT;
 	useSectionBackdrop(ids[0]);
 
-	const header = (
-		<>
-			<SectionHeader
-				summary={t("common.songCount", { count: ids.length })}
-				sortButton={
-					<SortButton
-						sorts={SORTS}
-						order={order}
-						onChange={setOrder}
-					/>
-				}
-			>
-				{isTable ? (
-					<PlayButtons trackIds={ids} />
-				) : (
-					<View style={styles.iconButtons}>
-						{createPlayActions(account, ids).map((action) => (
-							<ActionButton key={action.label} action={action} />
-						))}
+	const header =
+		ids.length === 0 ? null : (
+			<>
+				<SectionHeader
+					summary={t("common.songCount", { count: ids.length })}
+					sortButton={
+						<SortButton
+							sorts={SORTS}
+							order={order}
+							onChange={setOrder}
+						/>
+					}
+				>
+					{isTable ? (
+						<PlayButtons trackIds={ids} />
+					) : (
+						<View style={styles.iconButtons}>
+							{createPlayActions(account, ids).map((action) => (
+								<ActionButton
+									key={action.label}
+									action={action}
+								/>
+							))}
+						</View>
+					)}
+				</SectionHeader>
+				{isTable && (
+					<View style={styles.tableHeader(listProps.trailingInset)}>
+						<SongTableHeader
+							columns={columns}
+							order={order}
+							onChange={setOrder}
+						/>
 					</View>
 				)}
-			</SectionHeader>
-			{isTable && (
-				<View style={styles.tableHeader(listProps.trailingInset)}>
-					<SongTableHeader
-						columns={columns}
-						order={order}
-						onChange={setOrder}
-					/>
-				</View>
-			)}
-		</>
-	);
+			</>
+		);
 	return (
 		<>
 			{rail}
+			{isHeaderFixed && (
+				<View style={styles.fixedHeader(gutter - ROW_PADDING)}>
+					{header}
+				</View>
+			)}
 			<TrackList
 				{...listProps}
 				rowLayout={rowLayout}
 				trackIds={ids}
-				header={ids.length > 0 ? header : null}
+				header={isHeaderFixed ? null : header}
+				scrollResetKey={`${order.sort} ${order.isReversed}`}
 				empty={<EmptyLibrary />}
 			/>
 		</>
@@ -97,5 +113,10 @@ export function SongsSection() {
 
 const styles = StyleSheet.create({
 	iconButtons: { flexDirection: "row", marginRight: -8 },
+	fixedHeader: (paddingHorizontal: number) => ({
+		paddingHorizontal,
+		// Takes the width of the list's scroll bar, so that the columns line up.
+		_web: { overflow: "hidden", scrollbarGutter: "stable" },
+	}),
 	tableHeader: (marginRight: number) => ({ marginRight }),
 });
