@@ -1,4 +1,6 @@
 import { randomBytes, randomInt } from "node:crypto";
+import { createSocket } from "node:dgram";
+import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -11,12 +13,16 @@ import {
 import getPort from "get-port";
 import { startSmtpInbox } from "./smtp-inbox";
 
-/** Picks below the ephemeral range, so no outgoing connection takes the port before the server binds it. */
-export function findFreePort(): Promise<number> {
-	return getPort({
+/** Returns a port that stays free until a server binds it, and while that server restarts. */
+export async function findFreePort(): Promise<number> {
+	// Below the ephemeral range, so no outgoing connection takes it.
+	const port = await getPort({
 		host: "127.0.0.1",
 		port: Array.from({ length: 20 }, () => randomInt(12_000, 32_000)),
 	});
+	// The UDP port with the same number is a lock between test processes, held until this one exits.
+	const lock = createSocket("udp4").unref().bind(port, "127.0.0.1");
+	return once(lock, "listening").then(() => port, findFreePort);
 }
 
 /** Creates a throwaway database, storage directory and SMTP inbox, and the variables that point a server at them. */

@@ -1,5 +1,6 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
-import getPort from "get-port";
 import PostalMime, { type Email } from "postal-mime";
 import { SMTPServer } from "smtp-server";
 
@@ -18,10 +19,9 @@ export async function startSmtpInbox() {
 	});
 	// A client that is killed mid-message resets its socket.
 	server.on("error", () => {});
-	const port = await getPort({ host: "127.0.0.1" });
-	await new Promise<void>((resolve) =>
-		server.listen(port, "127.0.0.1", resolve),
-	);
+	const listener = server.listen(0, "127.0.0.1");
+	await once(listener, "listening");
+	const { port } = listener.address() as AddressInfo;
 
 	function getLastMessage(email: string): Email | undefined {
 		return messages.findLast(
