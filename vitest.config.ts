@@ -10,6 +10,9 @@ export default defineConfig({
 			"test/native/**",
 		],
 		setupFiles: ["test/support/register-loader.ts"],
+		// Importing the server again for each file would take longer than the tests.
+		isolate: false,
+		expect: { poll: { timeout: 20_000 } },
 		testTimeout: 60_000,
 		hookTimeout: 90_000,
 	},

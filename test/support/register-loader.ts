@@ -1,2 +1,6 @@
 // Vitest compiles only its own process. The server's parser processes inherit this loader.
-process.execArgv.push("--import=@swc-node/register/esm-register");
+const LOADER_ARGUMENT = "--import=tsx";
+
+// A worker runs this file again for each spec.
+if (!process.execArgv.includes(LOADER_ARGUMENT))
+	process.execArgv.push(LOADER_ARGUMENT);

@@ -22,8 +22,6 @@ import {
 	serializeOrders,
 } from "./queue-snapshot";
 
-fc.configureGlobal({ seed: 5, numRuns: 300 });
-
 const isPlayable = () => true;
 const pickEntry = ({ entries }: Queue, seed: number) =>
 	entries[seed % entries.length];
@@ -80,7 +78,10 @@ const anyQueue = fc
 	.filter(({ entries }) => entries.length > 0);
 
 function assertForAnyQueue(check: (queue: Queue, seed: number) => void) {
-	fc.assert(fc.property(anyQueue, fc.nat(), check));
+	fc.assert(fc.property(anyQueue, fc.nat(), check), {
+		seed: 5,
+		numRuns: 300,
+	});
 }
 
 describe("after any sequence of shuffle, move, remove, add and repeat", () => {
