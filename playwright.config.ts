@@ -16,6 +16,9 @@ export default defineConfig({
 		launchOptions: getLaunchOptions(),
 		actionTimeout: 20_000,
 		screenshot: "only-on-failure",
+		// Precaching and animations take a third of a test's CPU time. Specs that cover them turn them on.
+		serviceWorkers: "block",
+		reducedMotion: "reduce",
 	},
 	projects: [
 		{

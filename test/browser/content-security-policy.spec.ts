@@ -9,6 +9,7 @@ const FILE_NAME = "back-then-front.mp3";
 
 // With S3, audio comes from another origin, which the policy must allow.
 const test = baseTest.extend({
+	serviceWorkers: "allow",
 	server: [
 		async ({ entry }, use) => {
 			const environment = await createServerEnvironment(S3_VARIABLES);

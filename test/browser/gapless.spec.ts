@@ -7,6 +7,7 @@ import {
 	PART_DURATION_MS,
 } from "./support/encoded-audio";
 import { expect, test } from "./support/fixtures";
+import { waitForServiceWorker } from "./support/offline";
 import {
 	expectAudible,
 	expectSilence,
@@ -14,7 +15,7 @@ import {
 	getButton,
 	getPositionSeconds,
 	playInNowPlaying,
-	playTrack,
+	recordOutputs,
 	seekToSecond,
 } from "./support/player";
 import {
@@ -30,7 +31,9 @@ const LONG_PART_SECONDS = 33;
 /** Plays the queue from "Part 1" to its end, and expects one unbroken tone with nothing cut or added. */
 async function expectUnbrokenTone(page: Page, partCount: number) {
 	const { readSamples } = await startRecording(page);
-	await playTrack(page, "Part 1");
+	const { listOutputs } = await recordOutputs(page);
+	await getButton(page, /^Part 1, /).click();
+	await expect.poll(listOutputs).not.toEqual([]);
 	await expect(getButton(page, "Play")).toBeVisible({ timeout: 60_000 });
 
 	await expect
@@ -86,22 +89,29 @@ for (const extension of ["flac", "mp3"]) {
 	});
 }
 
-test("downloaded tracks play unbroken with no network", async ({
-	signedInPage: page,
-	context,
-	account,
-}) => {
-	await addParts(page, account, cutTone("flac", 2));
-	for (const title of ["Part 1", "Part 2"]) {
-		await getButton(page, `More options for ${title}`).click();
-		await page
-			.getByRole("menuitem", { name: "Download", exact: true })
-			.click();
-	}
-	await expect(page.getByRole("img", { name: "Downloaded" })).toHaveCount(2);
-	await context.setOffline(true);
+test.describe("with the service worker", () => {
+	test.use({ serviceWorkers: "allow" });
 
-	await expectUnbrokenTone(page, 2);
+	test("downloaded tracks play unbroken with no network", async ({
+		signedInPage: page,
+		context,
+		account,
+	}) => {
+		await addParts(page, account, cutTone("flac", 2));
+		for (const title of ["Part 1", "Part 2"]) {
+			await getButton(page, `More options for ${title}`).click();
+			await page
+				.getByRole("menuitem", { name: "Download", exact: true })
+				.click();
+		}
+		await expect(page.getByRole("img", { name: "Downloaded" })).toHaveCount(
+			2,
+		);
+		await waitForServiceWorker(page);
+		await context.setOffline(true);
+
+		await expectUnbrokenTone(page, 2);
+	});
 });
 
 test("repeat one loops a track without a gap", async ({
@@ -116,18 +126,18 @@ test("repeat one loops a track without a gap", async ({
 	await getButton(page, "Repeat off").click();
 	await getButton(page, "Repeat all").click();
 	await seekToSecond(page, 30);
+	// The element's time runs on across the loop, so a slow poll cannot miss it.
+	const getElementSeconds = async () =>
+		(await getAudibleOutput(page))?.currentTime ?? 0;
 	await expect
-		.poll(() => getPositionSeconds(page), { intervals: [50] })
-		.toBeGreaterThan(30);
+		.poll(getElementSeconds, { intervals: [50] })
+		.toBeGreaterThan(31);
 	const { length: startIndex } = await readSamples();
 
-	await expect.poll(() => getPositionSeconds(page)).toBeLessThan(30);
-	await expect.poll(() => getPositionSeconds(page)).toBeGreaterThan(0);
+	await expect.poll(getElementSeconds).toBeGreaterThan(LONG_PART_SECONDS + 1);
 	const samples = (await readSamples()).subarray(startIndex);
 	expect(measureSound(samples).longestSilenceMs).toBeLessThan(MAX_GAP_MS);
-	expect((await getAudibleOutput(page))?.currentTime).toBeGreaterThan(
-		LONG_PART_SECONDS,
-	);
+	await expect.poll(() => getPositionSeconds(page)).toBeLessThan(30);
 });
 
 test("a track removed from the queue after it was appended never sounds", async ({
@@ -183,15 +193,16 @@ test("each track gets its own gain, whether or not it is joined", async ({
 			]),
 		),
 	);
-	await playTrack(page, "Part 1");
+	const { listOutputs } = await recordOutputs(page);
+	await getButton(page, /^Part 1, /).click();
 
 	for (const [index, gainDb] of gainsDb.entries())
-		await expect
-			.poll(() => getAudibleOutput(page))
-			.toMatchObject({
+		await expect.poll(listOutputs).toContainEqual(
+			expect.objectContaining({
 				title: `Part ${index + 1}`,
 				volume: expect.closeTo(10 ** (gainDb / 20)),
-			});
+			}),
+		);
 });
 
 test("a track with another sample rate starts in its own element", async ({
@@ -202,9 +213,11 @@ test("a track with another sample rate starts in its own element", async ({
 		encodeAudio("Part 1.flac", "sine=d=4"),
 		encodeAudio("Part 2.flac", "sine=d=30:r=96000"),
 	]);
-	await playTrack(page, "Part 1");
-	const firstOutput = await getAudibleOutput(page);
+	const { listOutputs } = await recordOutputs(page);
+	await getButton(page, /^Part 1, /).click();
 
 	await expectAudible(page, "Part 2");
+	const [firstOutput] = await listOutputs();
+	expect(firstOutput?.title).toBe("Part 1");
 	expect((await getAudibleOutput(page))?.src).not.toBe(firstOutput?.src);
 });

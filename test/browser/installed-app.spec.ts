@@ -120,7 +120,6 @@ test("the app has a manifest, and starts offline on any link without caching the
 	context,
 }) => {
 	await addAlacAlbum(account);
-	await waitForServiceWorker(page);
 	const session = await context.newCDPSession(page);
 	const { errors, data = "" } = await session.send("Page.getAppManifest");
 	expect(errors).toEqual([]);
@@ -168,7 +167,6 @@ test("an update leaves playback and lazily loaded code alone until the user relo
 	network,
 }) => {
 	await addSongs(account, 2);
-	await waitForServiceWorker(page);
 	await playTrack(page, "Song 1");
 	const { src } = (await getAudibleOutput(page)) ?? {};
 
@@ -209,7 +207,6 @@ test("the cached page takes on a security policy that changed without a new buil
 	signedInPage: page,
 	network,
 }) => {
-	await waitForServiceWorker(page);
 	const header = "content-security-policy";
 	const getCachedPolicy = () =>
 		page.evaluate(

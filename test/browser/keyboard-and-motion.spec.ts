@@ -15,6 +15,8 @@ import {
 
 const MAX_TAB_COUNT = 40;
 
+test.use({ reducedMotion: "no-preference" });
+
 /** Presses Tab until `control` has the focus. */
 async function tabTo(control: Locator) {
 	for (let count = 0; count < MAX_TAB_COUNT; count++) {
@@ -135,7 +137,7 @@ async function countPositions(
 }
 
 test.describe("with reduced motion", () => {
-	test.use({ contextOptions: { reducedMotion: "reduce" } });
+	test.use({ reducedMotion: "reduce" });
 
 	test("a sheet, a toast and the player appear without sliding", async ({
 		signedInPage: page,

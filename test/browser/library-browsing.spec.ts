@@ -11,6 +11,8 @@ import {
 } from "./support/library";
 import { expect, test } from "./support/library-fixtures";
 
+test.use({ reducedMotion: "no-preference" });
+
 test("an album lists its discs in order, also after a reload", async ({
 	page,
 }) => {

@@ -12,6 +12,8 @@ import {
 } from "./support/uploads";
 
 test.use({ entry: "sandbox" });
+// One worker runs them all, because the sandbox server compiles its sources on each start.
+test.describe.configure({ mode: "default" });
 
 /** Pays at the sandbox store, without telling the API. */
 async function buyAtStore(request, { user }, productId) {
@@ -94,6 +96,15 @@ test("a lapse shows the overage banner, which leads to Plans above Account", asy
 	account,
 	request,
 }) => {
+	// Nothing notifies the device: the lapse arrives when its long poll times out.
+	await page.route(/[?&]wait=/, (route) =>
+		route.continue({
+			url: route
+				.request()
+				.url()
+				.replace(/wait=\d+/, "wait=1"),
+		}),
+	);
 	await seedTracks(server, account.user.id, 1, 1_250_000_000);
 	await account.api.account.submitReceipt(
 		await buyAtStore(request, account, "plus_month"),
@@ -105,10 +116,7 @@ test("a lapse shows the overage banner, which leads to Plans above Account", asy
 		"UPDATE subscriptions SET expires_at = now() WHERE user_id = $1",
 		[account.user.id],
 	);
-	// Nothing notifies the device: the lapse arrives when its long poll times out.
-	await expect(getVisibleText(page, "250 MB over your plan")).toBeVisible({
-		timeout: 60_000,
-	});
+	await expect(getVisibleText(page, "250 MB over your plan")).toBeVisible();
 
 	await getLink(page, "Upgrade").click();
 	await expect(getHeading(page, "Plans")).toBeVisible();

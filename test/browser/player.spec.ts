@@ -21,6 +21,8 @@ const TIMED_LYRICS = Array.from(
 		`[0${Math.floor(index / 6)}:${index % 6}0.00]Verse ${index + 1}`,
 ).join("\n");
 
+test.use({ reducedMotion: "no-preference" });
+
 test("Acceptance: the sleep timer fades at 5:00, pauses and clears", async ({
 	page,
 	server,

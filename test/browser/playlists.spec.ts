@@ -12,6 +12,8 @@ import { expect, test } from "./support/library-fixtures";
 import { dragBy } from "./support/player";
 import { signInOnPage } from "./support/sign-in";
 
+test.use({ reducedMotion: "no-preference" });
+
 async function openPlaylist(page: Page) {
 	await getLink(page, "Playlists").click();
 	await getLink(page, /^Road trip/).click();

@@ -14,6 +14,8 @@ import {
 
 const ROW_HEIGHT = 72;
 
+test.use({ reducedMotion: "no-preference" });
+
 /** The numbers in the titles of the queue's rendered rows, from the top. */
 function listQueue(page: Page) {
 	return getButton(page, /^Reorder /).evaluateAll((handles) =>

@@ -6,6 +6,7 @@ import {
 import { startServerProcess } from "../../support/server-process";
 import { test as baseTest } from "./fixtures";
 import { type NetworkProxy, startNetworkProxy } from "./network-proxy";
+import { waitForServiceWorker } from "./offline";
 
 interface Deployment {
 	environment: ServerEnvironment;
@@ -14,11 +15,12 @@ interface Deployment {
 	runWhileStopped(steps: () => Promise<void>): Promise<void>;
 }
 
-/** Runs the production build behind a NetworkProxy. */
+/** Runs the production build behind a NetworkProxy. `signedInPage` has an active service worker. */
 export const test = baseTest.extend<
 	{ network: NetworkProxy },
 	{ deployment: Deployment }
 >({
+	serviceWorkers: "allow",
 	deployment: [
 		async ({ entry }, use) => {
 			const environment = await createServerEnvironment();
@@ -59,4 +61,8 @@ export const test = baseTest.extend<
 		},
 		{ auto: true },
 	],
+	signedInPage: async ({ signedInPage }, use) => {
+		await waitForServiceWorker(signedInPage);
+		await use(signedInPage);
+	},
 });

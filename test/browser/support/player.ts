@@ -32,6 +32,24 @@ export function getAudibleOutput(page: Page) {
 	});
 }
 
+/** Records the output at each time update, for tracks that may end between two polls. */
+export async function recordOutputs(page: Page) {
+	const handle = await page.evaluateHandle(() => {
+		const outputs: { title?: string; volume: number; src: string }[] = [];
+		function recordOutput({ target }: Event) {
+			if (target instanceof HTMLAudioElement && !target.paused)
+				outputs.push({
+					title: navigator.mediaSession.metadata?.title,
+					volume: target.volume,
+					src: target.src,
+				});
+		}
+		addEventListener("timeupdate", recordOutput, true);
+		return outputs;
+	});
+	return { listOutputs: () => handle.jsonValue() };
+}
+
 export function expectAudible(page: Page, title: string) {
 	return expect.poll(() => getAudibleOutput(page)).toMatchObject({ title });
 }
