@@ -13,6 +13,8 @@ import { expect, test } from "./support/library-fixtures";
 
 test.use({ reducedMotion: "no-preference" });
 
+const ROW_HEIGHT = 72;
+
 test("an album lists its discs in order, also after a reload", async ({
 	page,
 }) => {
@@ -76,6 +78,24 @@ test("a jump to a letter holds while other screens are visited", async ({
 	await getLink(page, "Albums").click();
 	await getLink(page, "Songs").click();
 	await expect(getMenuButton(page, "Vacancy")).toBeInViewport();
+});
+
+test("a long list has rows wherever it is scrolled to", async ({
+	page,
+	server,
+	account,
+}) => {
+	await seedTracks(server, account.user.id, 200);
+	await page.reload();
+	await getMenuButton(page, "Title 1").hover();
+	let trackNumber = 1;
+	for (const rowCount of [8, 8, 150, -8, -100]) {
+		await page.mouse.wheel(0, rowCount * ROW_HEIGHT);
+		trackNumber += rowCount;
+		await expect(
+			getMenuButton(page, `Title ${trackNumber}`),
+		).toBeInViewport();
+	}
 });
 
 test("Back retraces sections, pages and sidebar links @desktop", async ({
