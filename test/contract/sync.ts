@@ -20,6 +20,18 @@ export function describeSync(server: ServerHandle): void {
 			});
 		});
 
+		it("sends the same tracks as objects by default and as columns to the client", async () => {
+			const account = await signUpWithTrack(server);
+			await account.library.editTrack(await uploadNoise(account), {
+				editedAt,
+				title: 'A "quoted", \\ 曲',
+				year: 1999,
+			});
+			const { body } = await account.http.get("/api/tracks");
+			expect(body.tracks).toHaveLength(2);
+			expect(await account.library.getChanges({})).toStrictEqual(body);
+		});
+
 		it("sends only what changed since a cursor", async () => {
 			const account = await signUpWithTrack(server);
 			const { library, trackId } = account;

@@ -2,15 +2,23 @@ import { z } from "zod";
 import { artworkSchema } from "./artwork";
 import { idSchema } from "./fields";
 import { playlistSchema } from "./playlist";
-import { trackSchema } from "./track";
+import { type Track, trackSchema } from "./track";
 import { userSchema } from "./user";
 
 export const MAX_SYNC_WAIT_SECONDS = 25;
+
+/** `columns` sends `tracks` as TrackColumns, which is faster to build, compress and parse. */
+const trackLayoutSchema = z.enum(["objects", "columns"]);
+export type TrackLayout = z.infer<typeof trackLayoutSchema>;
+
+/** One array per field of Track. The values at one index belong to one track. */
+export type TrackColumns = { [Name in keyof Track]: Track[Name][] };
 
 export const syncQuerySchema = z.object({
 	since: z.string().max(500).optional(),
 	/** Long poll: seconds to wait for a change when there is none. */
 	wait: z.coerce.number().int().min(0).max(MAX_SYNC_WAIT_SECONDS).optional(),
+	layout: trackLayoutSchema.optional(),
 });
 export type SyncQuery = z.infer<typeof syncQuerySchema>;
 
@@ -26,3 +34,7 @@ export const syncPageSchema = z.object({
 	hasMore: z.boolean(),
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;
+
+export type ColumnarSyncPage = Omit<SyncPage, "tracks"> & {
+	tracks: TrackColumns;
+};

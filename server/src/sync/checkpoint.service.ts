@@ -2,11 +2,28 @@ import { Injectable, type OnModuleInit } from "@nestjs/common";
 import { subDays } from "date-fns/subDays";
 import { and, eq, lt } from "drizzle-orm";
 import { Database } from "../database/database";
+import {
+	createPlaceholders,
+	definePreparedQuery,
+} from "../database/prepared-query";
 import { syncCheckpoints } from "../database/schema/sync";
 import { users } from "../database/schema/users";
 import { JobService } from "../jobs/job.service";
 
 const CHECKPOINT_RETENTION_DAYS = 90;
+
+const getUpsertQuery = definePreparedQuery((executor) =>
+	executor
+		.insert(syncCheckpoints)
+		.values(createPlaceholders(["userId", "revision"]))
+		// Unlike DO NOTHING, this update returns the existing row.
+		.onConflictDoUpdate({
+			target: [syncCheckpoints.userId, syncCheckpoints.revision],
+			set: createPlaceholders(["revision"]),
+		})
+		.returning({ id: syncCheckpoints.id })
+		.prepare("upsert_checkpoint"),
+);
 
 @Injectable()
 export class CheckpointService implements OnModuleInit {
@@ -28,15 +45,10 @@ export class CheckpointService implements OnModuleInit {
 		userId: string,
 		revision: number,
 	): Promise<string> {
-		const [checkpoint] = await this.database.orm
-			.insert(syncCheckpoints)
-			.values({ userId, revision })
-			// Unlike DO NOTHING, this update returns the existing row.
-			.onConflictDoUpdate({
-				target: [syncCheckpoints.userId, syncCheckpoints.revision],
-				set: { revision },
-			})
-			.returning({ id: syncCheckpoints.id });
+		const [checkpoint] = await getUpsertQuery(this.database.orm).execute({
+			userId,
+			revision,
+		});
 		if (!checkpoint)
 			throw new Error("The checkpoint upsert returned no row");
 		return checkpoint.id;

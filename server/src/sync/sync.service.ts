@@ -1,4 +1,4 @@
-import type { SyncPage, SyncQuery } from "@cratewell/models/sync";
+import type { SyncPage, SyncQuery, TrackLayout } from "@cratewell/models/sync";
 import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
 import { SignInRequiredException } from "../auth/auth.exceptions";
@@ -64,8 +64,12 @@ interface BuiltPage {
 	nextCursor?: SyncCursor;
 }
 
-function getPageKey(session: Session, cursor: SyncCursor): string {
-	return `${session.id}/${encodeCursor(cursor)}`;
+function getPageKey(
+	session: Session,
+	layout: TrackLayout,
+	cursor: SyncCursor,
+): string {
+	return `${session.id}/${layout}/${encodeCursor(cursor)}`;
 }
 
 @Injectable()
@@ -82,7 +86,7 @@ export class SyncService {
 	/** Returns a SyncPage as JSON text, or nothing if `signal` aborted the wait. */
 	async getChanges(
 		session: Session,
-		{ since, wait }: SyncQuery,
+		{ since, wait, layout = "objects" }: SyncQuery,
 		signal: AbortSignal,
 	): Promise<Buffer | undefined> {
 		const cursor = since ? decodeCursor(since) : undefined;
@@ -102,11 +106,13 @@ export class SyncService {
 		}
 		if (signal.aborted) return undefined;
 		const { json, nextCursor } =
-			(cursor && (await this.findPrefetchedPage(session, cursor))) ??
-			(await this.buildPage(session, cursor));
+			(cursor &&
+				(await this.findPrefetchedPage(session, layout, cursor))) ??
+			(await this.buildPage(session, layout, cursor));
 		if (nextCursor)
-			this.prefetcher.prefetchPage(getPageKey(session, nextCursor), () =>
-				this.buildPage(session, nextCursor),
+			this.prefetcher.prefetchPage(
+				getPageKey(session, layout, nextCursor),
+				() => this.buildPage(session, layout, nextCursor),
 			);
 		return json;
 	}
@@ -114,10 +120,11 @@ export class SyncService {
 	/** Discards a page that predates a write, which its client may expect to read back. */
 	private async findPrefetchedPage(
 		session: Session,
+		layout: TrackLayout,
 		cursor: SyncCursor,
 	): Promise<BuiltPage | undefined> {
 		const page = await this.prefetcher.takePage(
-			getPageKey(session, cursor),
+			getPageKey(session, layout, cursor),
 		);
 		if (!page) return undefined;
 		const { revision } = await readRevisions(
@@ -130,6 +137,7 @@ export class SyncService {
 
 	private async buildPage(
 		session: Session,
+		layout: TrackLayout,
 		cursor?: SyncCursor,
 	): Promise<BuiltPage> {
 		const {
@@ -139,7 +147,7 @@ export class SyncService {
 			tracksJson,
 			playlistsJson,
 			...records
-		} = await this.readSnapshot(session, cursor);
+		} = await this.readSnapshot(session, layout, cursor);
 		const checkpointId =
 			cursor && cursorRevision === revision
 				? cursor.checkpointId
@@ -162,22 +170,22 @@ export class SyncService {
 		};
 	}
 
-	private readSnapshot(session: Session, cursor?: SyncCursor) {
+	private readSnapshot(
+		session: Session,
+		layout: TrackLayout,
+		cursor?: SyncCursor,
+	) {
 		const { userId } = session;
 		return this.database.orm.transaction(
 			async (transaction) => {
-				const { revision, cursorRevision } = await readRevisions(
-					transaction,
-					session,
-					cursor,
-				);
-				const user = await this.userService.getUser(
-					userId,
-					transaction,
-				);
+				const [{ revision, cursorRevision }, user] = await Promise.all([
+					readRevisions(transaction, session, cursor),
+					this.userService.getUser(userId, transaction),
+				]);
 				const changes = await readChanges(
 					{ transaction, userId, revision },
 					cursor ?? getInitialPositions(revision),
+					layout,
 				);
 				return { ...changes, user, revision, cursorRevision };
 			},

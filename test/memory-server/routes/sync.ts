@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { type SyncPage, syncQuerySchema } from "@cratewell/models/sync";
+import { type Track, trackSchema } from "@cratewell/models/track";
 import type { FastifyInstance } from "fastify";
 import { parseInput, throwError } from "../http";
 import type { MemoryAccount } from "../memory-account";
@@ -88,13 +89,24 @@ function buildPage(
 	};
 }
 
+function convertToColumns(tracks: Track[]) {
+	const fieldNames = trackSchema.keyof().options;
+	return Object.fromEntries(
+		fieldNames.map((name) => [name, tracks.map((track) => track[name])]),
+	);
+}
+
 export function registerSyncRoutes(
 	api: FastifyInstance,
 	state: MemoryState,
 ): void {
 	api.get("/tracks", async (request, reply) => {
 		const { account } = state.getSession(request);
-		const { since, wait = 0 } = parseInput(syncQuerySchema, request.query);
+		const {
+			since,
+			wait = 0,
+			layout,
+		} = parseInput(syncQuerySchema, request.query);
 		const controller = new AbortController();
 		const timer = setTimeout(() => controller.abort(), wait * 1_000);
 		reply.raw.once("close", () => {
@@ -113,10 +125,13 @@ export function registerSyncRoutes(
 			// Throws if the session has ended meanwhile.
 			state.getSession(request);
 		}
-		return buildPage(
+		const page = buildPage(
 			account,
 			decodeCursor(account, since),
 			state.switches.syncPageSize,
 		);
+		return layout === "columns"
+			? { ...page, tracks: convertToColumns(page.tracks) }
+			: page;
 	});
 }

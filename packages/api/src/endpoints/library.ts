@@ -14,6 +14,7 @@ import type {
 	SearchEvent,
 } from "@cratewell/models/search-history";
 import {
+	type ColumnarSyncPage,
 	MAX_SYNC_WAIT_SECONDS,
 	type SyncPage,
 	type SyncQuery,
@@ -25,18 +26,29 @@ import type {
 } from "@cratewell/models/track";
 import type { TrackBatch, TrackBatchEdit } from "@cratewell/models/track-batch";
 import type { HttpClient } from "../http-client";
+import { convertToTracks } from "../track-columns";
 
 const SYNC_TIMEOUT_MS = (MAX_SYNC_WAIT_SECONDS + 15) * 1_000;
 const ARTWORK_TIMEOUT_MS = 300_000;
 
 export function createLibraryEndpoints(http: HttpClient) {
 	return {
-		getChanges: (params: SyncQuery, signal?: AbortSignal) =>
-			http.sendRequest<SyncPage>("GET", "/tracks", {
-				params,
-				signal,
-				timeout: SYNC_TIMEOUT_MS,
-			}),
+		async getChanges(
+			query: Omit<SyncQuery, "layout">,
+			signal?: AbortSignal,
+		): Promise<SyncPage> {
+			const params: SyncQuery = { ...query, layout: "columns" };
+			const page = await http.sendRequest<ColumnarSyncPage>(
+				"GET",
+				"/tracks",
+				{
+					params,
+					signal,
+					timeout: SYNC_TIMEOUT_MS,
+				},
+			);
+			return { ...page, tracks: convertToTracks(page.tracks) };
+		},
 		getTrack: (trackId: string) =>
 			http.sendRequest<TrackDetail>("GET", `/tracks/${trackId}`),
 		editTrack: (trackId: string, data: TrackEdit) =>
