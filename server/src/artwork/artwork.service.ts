@@ -1,5 +1,4 @@
-import { hash, randomUUID } from "node:crypto";
-import { artworkSizeSchema } from "@cratewell/models/artwork";
+import { randomUUID } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
 import pLimit from "p-limit";
@@ -12,9 +11,15 @@ import { getArtworkPrefix, getImageKey } from "../storage/storage-keys";
 import { AccountLockService } from "../user/account-lock.service";
 import { UnreadableImageException } from "./artwork.exceptions";
 
-const RENDER_TIMEOUT_MS = 45_000;
+export const RENDER_TIMEOUT_MS = 45_000;
 /** Each rendering holds a connection for its lock, and needs a free one for its row. */
 const MAX_RENDER_COUNT = 2;
+
+export interface ArtworkSource {
+	contentHash: string;
+	/** Called only if the account has no cover with `contentHash`. */
+	readImage(): Promise<Buffer>;
+}
 
 @Injectable()
 export class ArtworkService {
@@ -42,17 +47,16 @@ export class ArtworkService {
 	}
 
 	/** Returns the key of the account's cover with these bytes. A new cover is not yet counted in `usedBytes`. */
-	findOrCreateArtwork(userId: string, image: Buffer): Promise<string> {
-		const contentHash = hash("sha256", image);
+	findOrCreateArtwork(
+		userId: string,
+		source: ArtworkSource,
+	): Promise<string> {
+		const { contentHash } = source;
 		const pendingId = `${userId}/${contentHash}`;
 		const pendingKey =
 			this.pendingKeys.get(pendingId) ??
 			this.findArtwork(userId, contentHash)
-				.then(
-					(key) =>
-						key ??
-						this.createArtworkOnce(userId, contentHash, image),
-				)
+				.then((key) => key ?? this.createArtworkOnce(userId, source))
 				.finally(() => this.pendingKeys.delete(pendingId));
 		this.pendingKeys.set(pendingId, pendingKey);
 		return pendingKey;
@@ -76,8 +80,7 @@ export class ArtworkService {
 	/** An album's tracks reach several processes at once. One renders the cover, and the others wait for it. */
 	private createArtworkOnce(
 		userId: string,
-		contentHash: string,
-		image: Buffer,
+		{ contentHash, readImage }: ArtworkSource,
 	): Promise<string> {
 		return this.limitRenders(() =>
 			this.database.orm.transaction(async (transaction) => {
@@ -86,7 +89,7 @@ export class ArtworkService {
 				);
 				return (
 					(await this.findArtwork(userId, contentHash)) ??
-					this.createArtwork(userId, contentHash, image)
+					this.createArtwork(userId, contentHash, await readImage())
 				);
 			}),
 		);
@@ -97,7 +100,7 @@ export class ArtworkService {
 		contentHash: string,
 		image: Buffer,
 	): Promise<string> {
-		const { images, ...description } = await this.parserPool
+		const { smallImage, ...description } = await this.parserPool
 			.runTask("renderArtwork", [image], RENDER_TIMEOUT_MS)
 			.catch((error) => {
 				throw error instanceof ParserFailedException
@@ -109,13 +112,9 @@ export class ArtworkService {
 			getImageKey(userId, key, "original"),
 			image,
 		);
-		await Promise.all(
-			artworkSizeSchema.options.map((size) =>
-				this.storage.writeObject(
-					getImageKey(userId, key, size),
-					images[size],
-				),
-			),
+		await this.storage.writeObject(
+			getImageKey(userId, key, "small"),
+			smallImage,
 		);
 		return this.insertArtwork({
 			...description,

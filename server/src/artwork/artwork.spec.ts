@@ -11,9 +11,12 @@ import sharp from "sharp";
 import { afterEach, describe, expect, it, vi } from "vitest";
 import { ParserPool } from "../parser/parser-pool";
 import { AccountStatusService } from "../signed-url/account-status.service";
+import { Storage } from "../storage/storage";
+import { getImageKey } from "../storage/storage-keys";
 import { ArtworkModule } from "./artwork.module";
 import { ArtworkService } from "./artwork.service";
 import { ArtworkCleanupService } from "./artwork-cleanup.service";
+import { hashImage } from "./hash-image";
 
 const SAME_COVER_PATHS = [
 	"apev2-cover.mp3",
@@ -94,7 +97,10 @@ describe("an embedded cover", () => {
 		const runTask = vi.spyOn(server.app.get(ParserPool), "runTask");
 		await Promise.all(
 			services.map((service) =>
-				service.findOrCreateArtwork(user.id, image),
+				service.findOrCreateArtwork(user.id, {
+					contentHash: hashImage(image),
+					readImage: async () => image,
+				}),
 			),
 		);
 		expect(runTask).toHaveBeenCalledOnce();
@@ -240,6 +246,49 @@ describe("PUT /tracks/:id/artwork", () => {
 	});
 });
 
+describe("a size that is rendered on first view", () => {
+	it("is stored for later views", async () => {
+		const { http, user, track } = await createLibrary();
+		await http.get(`/api/artwork/${track.artworkKey}?size=large`);
+		expect(
+			await listStoredKeys(server, user.id, track.artworkKey),
+		).toContain(getImageKey(user.id, track.artworkKey, "large"));
+	});
+
+	it("does not count in usage", async () => {
+		const { http, track, getUsedBytes } = await createLibrary();
+		const usedBytes = await getUsedBytes();
+		await http
+			.get(`/api/artwork/${track.artworkKey}?size=large`)
+			.expect(200);
+		expect(await getUsedBytes()).toBe(usedBytes);
+	});
+
+	it("is served when the storage is full", async () => {
+		const { http, track } = await createLibrary();
+		vi.spyOn(server.app.get(Storage), "writeObject").mockRejectedValue(
+			new Error("ENOSPC"),
+		);
+		await http
+			.get(`/api/artwork/${track.artworkKey}?size=large`)
+			.expect(200);
+	});
+
+	it("leaves no file if the account is deleted during the rendering", async () => {
+		const { api, http, user, track } = await createLibrary();
+		vi.spyOn(server.app.get(ParserPool), "runTask").mockImplementation(
+			async () => {
+				await api.account.deleteAccount();
+				return createImage("red");
+			},
+		);
+		await http.get(`/api/artwork/${track.artworkKey}?size=large`);
+		expect(await listStoredKeys(server, user.id, track.artworkKey)).toEqual(
+			[],
+		);
+	});
+});
+
 describe("an artwork grant", () => {
 	it("reads a cover without a session", async () => {
 		const { createGrantedUrl } = await createLibrary();
@@ -295,7 +344,7 @@ describe("artwork cleanup", () => {
 		);
 		expect(
 			await listStoredKeys(server, user.id, body.artworkKey),
-		).toHaveLength(4);
+		).toHaveLength(2);
 	});
 
 	it("keeps the cover of a track in Recently deleted", async () => {

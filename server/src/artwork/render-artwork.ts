@@ -29,7 +29,7 @@ sharp.unblock({
 });
 
 interface RenderedArtwork extends Omit<Artwork, "key"> {
-	images: Record<ArtworkSize, Buffer>;
+	smallImage: Buffer;
 }
 
 function throwUnreadableImage(): never {
@@ -52,11 +52,18 @@ export async function readImageSize(image: Uint8Array) {
 	return autoOrient;
 }
 
-function resizeImage(image: Sharp, size: ArtworkSize): Sharp {
-	return image.resize(SIZE_PIXELS[size], SIZE_PIXELS[size], {
-		fit: "inside",
-		withoutEnlargement: true,
-	});
+function decodeImage(image: Uint8Array, size: ArtworkSize): Sharp {
+	// Taggers often cut the last bytes of a JPEG, which leaves a usable picture.
+	return sharp(image, { failOn: "none", autoOrient: true })
+		.flatten({ background: "white" })
+		.resize(SIZE_PIXELS[size], SIZE_PIXELS[size], {
+			fit: "inside",
+			withoutEnlargement: true,
+		});
+}
+
+function encodeWebp(image: Sharp): Promise<Buffer> {
+	return image.webp({ effort: 0 }).toBuffer();
 }
 
 /** A cover with fewer than five colours repeats them. */
@@ -98,16 +105,12 @@ async function describeImage(image: Sharp) {
 	};
 }
 
-/** Decodes `image` once, and derives the WebP sizes, the blurhash and the colours. */
+/** Decodes `image` once, and derives its small size, the blurhash and the colours. */
 export async function renderArtwork(
 	image: Uint8Array,
 ): Promise<RenderedArtwork> {
 	const { width, height } = await readImageSize(image);
-	// Taggers often cut the last bytes of a JPEG, which leaves a usable picture.
-	const source = sharp(image, { failOn: "none", autoOrient: true }).flatten({
-		background: "white",
-	});
-	const { data, info } = await resizeImage(source, "large")
+	const { data, info } = await decodeImage(image, "small")
 		.raw()
 		.toBuffer({ resolveWithObject: true })
 		.catch(throwUnreadableImage);
@@ -116,13 +119,17 @@ export async function renderArtwork(
 		height: info.height,
 		channels: info.channels,
 	};
-	const encodeSize = (size: ArtworkSize) =>
-		resizeImage(sharp(data, { raw }), size).webp({ effort: 0 }).toBuffer();
-	const [small, medium, large, description] = await Promise.all([
-		encodeSize("small"),
-		encodeSize("medium"),
-		encodeSize("large"),
+	const [smallImage, description] = await Promise.all([
+		encodeWebp(sharp(data, { raw })),
 		describeImage(sharp(data, { raw })),
 	]);
-	return { ...description, images: { small, medium, large }, width, height };
+	return { ...description, smallImage, width, height };
+}
+
+/** `image` must have passed `renderArtwork`, which checks the limits. */
+export function renderArtworkSize(
+	image: Uint8Array,
+	size: ArtworkSize,
+): Promise<Buffer> {
+	return encodeWebp(decodeImage(image, size));
 }

@@ -5,6 +5,7 @@ import { AccountStatusService } from "../signed-url/account-status.service";
 import { TrackService } from "../track/track.service";
 import { assertLiveTrack } from "../track/track-detail";
 import { ArtworkService } from "./artwork.service";
+import { hashImage } from "./hash-image";
 
 @Injectable()
 export class TrackArtworkService {
@@ -25,7 +26,7 @@ export class TrackArtworkService {
 		await assertLiveTrack(this.database.orm, userId, trackId);
 		const artworkKey = await this.artworkService.findOrCreateArtwork(
 			userId,
-			image,
+			{ contentHash: hashImage(image), readImage: async () => image },
 		);
 		const track = await this.trackService.editTrack(userId, trackId, {
 			artworkKey,

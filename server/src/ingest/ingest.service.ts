@@ -1,6 +1,6 @@
 import { BYTES_PER_MB } from "@cratewell/models/limits";
 import { Injectable, type OnModuleInit } from "@nestjs/common";
-import { ArtworkService } from "../artwork/artwork.service";
+import { ArtworkService, type ArtworkSource } from "../artwork/artwork.service";
 import { SignInRequiredException } from "../auth/auth.exceptions";
 import type { UploadRow } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
@@ -63,7 +63,7 @@ export class IngestService implements OnModuleInit {
 			BASE_READ_TIMEOUT_MS +
 			(sizeBytes / BYTES_PER_MB) * READ_TIMEOUT_MS_PER_MB;
 		const probeTimeoutMs = Math.round(timeoutMs * PROBE_TIMEOUT_SHARE);
-		const { fields, cover } = await this.parserPool.runTask(
+		const { fields, coverHash } = await this.parserPool.runTask(
 			"readAudioFile",
 			[path, fileName, probeTimeoutMs],
 			timeoutMs,
@@ -79,14 +79,20 @@ export class IngestService implements OnModuleInit {
 						},
 						signal,
 					);
-		const artworkKey = cover && (await this.storeCover(userId, cover));
+		const artworkKey =
+			coverHash &&
+			(await this.storeCover(userId, {
+				contentHash: coverHash,
+				readImage: () =>
+					this.parserPool.runTask("readCover", [path], timeoutMs),
+			}));
 		return { fields, artworkKey, playableCopy };
 	}
 
 	/** Returns null if the cover is refused, which does not fail its track. */
 	private async storeCover(
 		userId: string,
-		cover: Buffer,
+		cover: ArtworkSource,
 	): Promise<string | null> {
 		try {
 			return await this.artworkService.findOrCreateArtwork(userId, cover);

@@ -6,6 +6,7 @@ import { getFixturePath } from "@cratewell/test/support/fixtures";
 import fc from "fast-check";
 import { afterAll, afterEach, describe, expect, it, vi } from "vitest";
 import { readAudioFile } from "./read-audio-file";
+import { readCover } from "./read-cover";
 
 const directory = await mkdtemp(join(tmpdir(), "cratewell-"));
 afterAll(() => rm(directory, { recursive: true }));
@@ -89,7 +90,7 @@ describe("readAudioFile", () => {
 		"id3-unsynchronised.mp3",
 		"id3v24-plain-lengths.mp3",
 	])("reads the whole JPEG cover of %s", async (fileName) => {
-		const { cover } = await readFixture(fileName);
+		const cover = await readCover(getFixturePath(fileName));
 		expect(cover.toString("hex")).toMatch(/^ffd8.*ffd9$/);
 	});
 

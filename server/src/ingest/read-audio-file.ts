@@ -35,7 +35,7 @@ function cleanStream(stream: AudioStream): AudioStream {
 	};
 }
 
-/** Reads a track's fields and cover. Throws an ApiException if the file holds no supported audio. */
+/** Reads a track's fields and its cover's hash. Throws an ApiException if the file holds no supported audio. */
 export function readAudioFile(
 	path: string,
 	fileName: string,
@@ -64,7 +64,7 @@ export function readAudioFile(
 				...mapTags(tags, fileName),
 				chapters: selectChapters(chapterCandidates, stream.durationMs),
 			},
-			cover: await selectCover(rawTags),
+			coverHash: (await selectCover(rawTags))?.contentHash ?? null,
 		};
 	});
 }

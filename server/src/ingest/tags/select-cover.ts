@@ -1,4 +1,6 @@
+import { LRUCache } from "lru-cache";
 import { z } from "zod";
+import { hashImage } from "../../artwork/hash-image";
 import { readImageSize } from "../../artwork/render-artwork";
 import type { RawTag } from "./extract-tags";
 
@@ -11,6 +13,21 @@ const pictureSchema = z.object({
 	type: z.string().optional(),
 });
 
+interface Cover {
+	image: Uint8Array;
+	contentHash: string;
+}
+
+/** The tracks of an album embed the same image, so its header is checked once. */
+const usableHashes = new LRUCache<string, true>({ max: 100 });
+
+async function isUsableCover({ image, contentHash }: Cover): Promise<boolean> {
+	if (usableHashes.has(contentHash)) return true;
+	const size = await readImageSize(image).catch(() => null);
+	if (size) usableHashes.set(contentHash, true);
+	return size !== null;
+}
+
 /** `label` is the picture type, or the tag's key where that names it, as in APEv2. */
 function getPictureRank(label: string): number {
 	if (FRONT_COVER_LABEL.test(label)) return 0;
@@ -18,7 +35,7 @@ function getPictureRank(label: string): number {
 }
 
 /** Returns the most likely front cover among the pictures that can be shown. */
-export async function selectCover(rawTags: RawTag[]): Promise<Buffer | null> {
+export async function selectCover(rawTags: RawTag[]): Promise<Cover | null> {
 	const pictures = rawTags
 		.filter(({ value }) => typeof value === "object")
 		.flatMap(({ id, value }) => {
@@ -32,9 +49,8 @@ export async function selectCover(rawTags: RawTag[]): Promise<Buffer | null> {
 		})
 		.sort((left, right) => left.rank - right.rank);
 	for (const { image } of pictures) {
-		const size = await readImageSize(image).catch(() => null);
-		if (size)
-			return Buffer.from(image.buffer, image.byteOffset, image.length);
+		const cover = { image, contentHash: hashImage(image) };
+		if (await isUsableCover(cover)) return cover;
 	}
 	return null;
 }
