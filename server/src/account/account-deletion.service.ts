@@ -3,6 +3,7 @@ import { Injectable, Logger } from "@nestjs/common";
 import { addDays } from "date-fns/addDays";
 import { eq } from "drizzle-orm";
 import { SessionService } from "../auth/session.service";
+import { buildStatusNotification } from "../database/notification.service";
 import { signInCodes } from "../database/schema/auth";
 import { users } from "../database/schema/users";
 import { JobService } from "../jobs/job.service";
@@ -39,7 +40,12 @@ export class AccountDeletionService {
 					transaction,
 					userId,
 				);
-				await transaction.delete(users).where(eq(users.id, userId));
+				await transaction
+					.delete(users)
+					.where(eq(users.id, userId))
+					.returning({
+						notification: buildStatusNotification(userId),
+					});
 				await this.jobService.enqueueJob(transaction, deletePrefixJob, {
 					prefix,
 				});

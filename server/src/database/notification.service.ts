@@ -10,16 +10,23 @@ import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { Client } from "pg";
 import { SETTINGS, type Settings } from "../settings/settings";
 
-const CHANNEL = "account_changed";
+const CHANGE_CHANNEL = "account_changed";
+const STATUS_CHANNEL = "account_status_changed";
 const RECONNECT_DELAY_MS = 500;
 
 /** An SQL expression that notifies every server process when its transaction commits. */
 export function buildAccountNotification(userId: string | SQLWrapper): SQL {
-	return sql`pg_notify(${CHANNEL}, ${userId})`;
+	return sql`pg_notify(${CHANGE_CHANNEL}, ${userId})`;
+}
+
+/** Like `buildAccountNotification`, for an account that is suspended, reinstated or deleted. */
+export function buildStatusNotification(userId: string): SQL {
+	return sql`pg_notify(${STATUS_CHANNEL}, ${userId})`;
 }
 
 interface NotificationEvents {
 	accountChanged: [userId: string];
+	statusChanged: [userId: string];
 	/** The LISTEN connection opened or closed, so notifications may have been missed. */
 	connectionChanged: [isConnected: boolean];
 }
@@ -52,8 +59,11 @@ export class NotificationService implements OnModuleInit, OnModuleDestroy {
 			connectionTimeoutMillis: 10_000,
 		});
 		this.client = client;
-		client.on("notification", ({ payload = "" }) =>
-			this.events.emit("accountChanged", payload),
+		client.on("notification", ({ channel, payload = "" }) =>
+			this.events.emit(
+				channel === STATUS_CHANNEL ? "statusChanged" : "accountChanged",
+				payload,
+			),
 		);
 		client.on("error", (error) =>
 			this.logger.warn("LISTEN connection failed", error),
@@ -68,7 +78,9 @@ export class NotificationService implements OnModuleInit, OnModuleDestroy {
 		});
 		try {
 			await client.connect();
-			await client.query(`LISTEN ${CHANNEL}`);
+			await client.query(
+				`LISTEN ${CHANGE_CHANNEL}; LISTEN ${STATUS_CHANNEL}`,
+			);
 			this.events.emit("connectionChanged", true);
 		} catch (error) {
 			this.logger.warn("LISTEN connection could not be opened", error);

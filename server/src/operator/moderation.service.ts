@@ -1,6 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { Database } from "../database/database";
+import { buildStatusNotification } from "../database/notification.service";
 import { users } from "../database/schema/users";
 import { AccountStatusService } from "../signed-url/account-status.service";
 import { AccountLockService } from "../user/account-lock.service";
@@ -30,7 +31,8 @@ export class ModerationService {
 			transaction
 				.update(users)
 				.set({ suspendedAt: isSuspended ? new Date() : null })
-				.where(eq(users.id, userId)),
+				.where(eq(users.id, userId))
+				.returning({ notification: buildStatusNotification(userId) }),
 		);
 		this.accountStatusService.invalidateAccount(userId);
 	}

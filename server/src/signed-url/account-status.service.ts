@@ -22,7 +22,7 @@ const getStatusQuery = definePreparedQuery((executor) =>
 
 /**
  * Spares signed-URL routes a query per request. A transaction that suspends,
- * reinstates or deletes an account must notify, as `writeRevision` does.
+ * reinstates or deletes an account must run `buildStatusNotification`.
  */
 @Injectable()
 export class AccountStatusService {
@@ -38,7 +38,7 @@ export class AccountStatusService {
 		private readonly database: Database,
 		{ events }: NotificationService,
 	) {
-		events.on("accountChanged", (userId) => this.invalidateAccount(userId));
+		events.on("statusChanged", (userId) => this.invalidateAccount(userId));
 		events.on("connectionChanged", (isConnected) => {
 			this.isReceivingNotifications = isConnected;
 			this.statuses.clear();

@@ -74,9 +74,13 @@ export class DiskStorage implements Storage {
 		key: string,
 		readFile: (path: string) => Promise<Result>,
 	): Promise<Result> {
-		// Without its root, every file would be reported as deleted.
-		await this.checkAvailability();
-		return readFile(this.resolvePath(key));
+		try {
+			return await readFile(this.resolvePath(key));
+		} catch (error) {
+			// Without its root, every file would be reported as deleted.
+			await this.checkAvailability();
+			throw error;
+		}
 	}
 
 	async createDirectUrl(): Promise<null> {

@@ -7,7 +7,7 @@ import {
 import { Injectable } from "@nestjs/common";
 import { create as createContentDisposition } from "content-disposition";
 import { addSeconds } from "date-fns/addSeconds";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { Database } from "../database/database";
 import { tracks } from "../database/schema/tracks";
 import { users } from "../database/schema/users";
@@ -15,6 +15,7 @@ import { RecordNotFoundException } from "../exceptions/api.exception";
 import { AccountSuspendedException } from "../signed-url/signed-url.exceptions";
 import { SignedUrlService } from "../signed-url/signed-url.service";
 import { Storage } from "../storage/storage";
+import { isRequestedTrack } from "../track/track-detail";
 import { AudioCopyService } from "../transcode/audio-copy.service";
 
 const FILE_EXTENSION = /[^.]+$/;
@@ -33,13 +34,7 @@ export class StreamService {
 			.select({ track: tracks, suspendedAt: users.suspendedAt })
 			.from(tracks)
 			.innerJoin(users, eq(users.id, tracks.userId))
-			.where(
-				and(
-					eq(tracks.id, sql.placeholder("trackId")),
-					eq(tracks.userId, sql.placeholder("userId")),
-					isNull(tracks.deletedAt),
-				),
-			)
+			.where(isRequestedTrack)
 			.prepare("find_streamed_track");
 	}
 

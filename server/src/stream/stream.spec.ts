@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from "@cratewell/models/headers";
 import { signUp } from "@cratewell/test/support/accounts";
 import { getFixturePath, uploadTrack } from "@cratewell/test/support/fixtures";
 import { STORAGE_BACKENDS } from "@cratewell/test/support/storage";
@@ -8,8 +9,16 @@ import {
 } from "@cratewell/test/support/uploads";
 import { parse as parseContentDisposition } from "content-disposition";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { AccountDeletionService } from "../account/account-deletion.service";
+import { ModerationService } from "../operator/moderation.service";
+import { SETTINGS } from "../settings/settings";
+import { startApplicationContext } from "../start-server";
+import { Storage } from "../storage/storage";
 
 const content = createNoiseFile(10_000);
+
+/** More than the socket buffers hold, so the server must wait for its client. */
+const LARGE_FILE_BYTES = 20_000_000;
 
 async function fetchStatus(url) {
 	const response = await fetch(url);
@@ -22,9 +31,9 @@ describe.each(STORAGE_BACKENDS)(
 	({ name, variables }) => {
 		const server = useTestServer({ variables });
 
-		async function createLink() {
+		async function createLink(file = content) {
 			const account = await signUp(server);
-			const { id } = await uploadContent(account, content);
+			const { id } = await uploadContent(account, file);
 			return {
 				account,
 				id,
@@ -115,6 +124,60 @@ describe.each(STORAGE_BACKENDS)(
 		if (name !== "disk") return;
 
 		describe("through the server", () => {
+			it("keeps the bytes of a stalled response apart from a later one", async () => {
+				const files = [
+					createNoiseFile(LARGE_FILE_BYTES),
+					createNoiseFile(LARGE_FILE_BYTES),
+				];
+				const stalled = await fetch((await createLink(files[0])).url);
+				const later = await fetch((await createLink(files[1])).url);
+				expect(
+					files[1].equals(Buffer.from(await later.arrayBuffer())),
+				).toBe(true);
+				expect(
+					files[0].equals(Buffer.from(await stalled.arrayBuffer())),
+				).toBe(true);
+			});
+
+			it("releases the file when its client disconnects", async () => {
+				const { url } = await createLink(
+					createNoiseFile(LARGE_FILE_BYTES),
+				);
+				const withLocalFile = vi.spyOn(
+					server.app.get(Storage),
+					"withLocalFile",
+				);
+				onTestFinished(() => withLocalFile.mockRestore());
+				await (await fetch(url)).body.cancel();
+				await expect
+					.poll(() => withLocalFile, { timeout: 20_000 })
+					.toHaveResolved();
+			});
+
+			it("answers HEAD with the file's length", async () => {
+				const { headers } = await fetch((await createLink()).url, {
+					method: "HEAD",
+				});
+				expect(headers.get("content-length")).toBe("10000");
+			});
+
+			it("answers 304 to the file's own ETag", async () => {
+				const { account, url } = await createLink();
+				const { headers } = await fetch(url, { method: "HEAD" });
+				await account.http
+					.get(url.slice(server.url.length))
+					.set("if-none-match", headers.get("etag"))
+					.expect(304);
+			});
+
+			it.each([SERVER_TIME_HEADER, "x-content-type-options"])(
+				"sends %s with audio",
+				async (header) => {
+					const { headers } = await fetch((await createLink()).url);
+					expect(headers.has(header)).toBe(true);
+				},
+			);
+
 			it("refuses a link from its expiry on", async () => {
 				const { url, expiresAt } = await createLink();
 				vi.setSystemTime(expiresAt);
@@ -132,17 +195,32 @@ describe.each(STORAGE_BACKENDS)(
 			);
 
 			it.each([
-				["suspends", "UPDATE users SET suspended_at = now()"],
-				["deletes", "DELETE FROM users"],
+				[
+					"suspends",
+					(app, user) =>
+						app
+							.get(ModerationService)
+							.setSuspended(user.email, true),
+				],
+				[
+					"deletes",
+					(app, user) =>
+						app.get(AccountDeletionService).deleteAccount(user.id),
+				],
 			])(
-				"ends a link in use when another process %s the account",
-				async (_action, statement) => {
+				"ends a link in use when another server %s the account",
+				async (_action, changeStatus) => {
 					const { account, url } = await createLink();
+					const otherApp = await startApplicationContext({
+						settings: {
+							...server.app.get(SETTINGS),
+							SERVER_ROLE: "api",
+						},
+						receiptVerifiers: [],
+					});
+					onTestFinished(() => otherApp.close());
 					expect(await fetchStatus(url)).toBe(200);
-					await server.runQuery(
-						`${statement} WHERE id = $1 RETURNING pg_notify('account_changed', id::text)`,
-						[account.user.id],
-					);
+					await changeStatus(otherApp, account.user);
 					await expect
 						.poll(() => fetchStatus(url), { timeout: 20_000 })
 						.toBe(403);

@@ -9,6 +9,7 @@ import {
 	sql,
 } from "drizzle-orm";
 import type { QueryExecutor } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import { tracks } from "../database/schema/tracks";
 import { formatIsoTime, matchesAnyId } from "../database/sql-expressions";
 import { RecordNotFoundException } from "../exceptions/api.exception";
@@ -53,15 +54,27 @@ export function matchesLiveTracks(
 	);
 }
 
+/** Matches the track of the placeholders `trackId` and `userId`, unless it is deleted. */
+export const isRequestedTrack = and(
+	eq(tracks.id, sql.placeholder("trackId")),
+	eq(tracks.userId, sql.placeholder("userId")),
+	isNull(tracks.deletedAt),
+);
+
+const getDetailQuery = definePreparedQuery((executor) =>
+	executor
+		.select(TRACK_DETAIL_FIELDS)
+		.from(tracks)
+		.where(isRequestedTrack)
+		.prepare("find_track_detail"),
+);
+
 export async function getTrackDetail(
 	executor: QueryExecutor,
 	userId: string,
 	trackId: string,
 ): Promise<TrackDetail> {
-	const [track] = await executor
-		.select(TRACK_DETAIL_FIELDS)
-		.from(tracks)
-		.where(matchesLiveTracks(userId, [trackId]));
+	const [track] = await getDetailQuery(executor).execute({ userId, trackId });
 	if (!track) throw new RecordNotFoundException("Track");
 	return track;
 }

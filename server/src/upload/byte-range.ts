@@ -10,7 +10,12 @@ export interface ByteRange {
 	endOffset: number;
 }
 
-function parseContentRange(header: string, sizeBytes: number): ByteRange {
+/** Without a header, the range is the whole file. */
+export function parseContentRange(
+	header: string | undefined,
+	sizeBytes: number,
+): ByteRange {
+	if (!header) return { startOffset: 0, endOffset: sizeBytes };
 	const [, first, last, total] = CONTENT_RANGE.exec(header) ?? [];
 	const isOrdered =
 		Number(first) <= Number(last) && Number(last) < Number(total);
@@ -30,9 +35,7 @@ export function getBodyRange(
 ): ByteRange {
 	const { "content-range": contentRange, "content-length": contentLength } =
 		headers;
-	const range = contentRange
-		? parseContentRange(contentRange, sizeBytes)
-		: { startOffset: 0, endOffset: sizeBytes };
+	const range = parseContentRange(contentRange, sizeBytes);
 	if (
 		contentLength &&
 		Number(contentLength) !== range.endOffset - range.startOffset
