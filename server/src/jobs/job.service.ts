@@ -4,7 +4,7 @@ import {
 	type OnApplicationBootstrap,
 	type OnModuleDestroy,
 } from "@nestjs/common";
-import { type SQL, sql } from "drizzle-orm";
+import { type Placeholder, type SQL, sql } from "drizzle-orm";
 import { type CronItem, parseCronItems, type TaskList } from "graphile-worker";
 import { z } from "zod";
 import { Database, type QueryExecutor } from "../database/database";
@@ -14,13 +14,18 @@ import { SETTINGS, type Settings } from "../settings/settings";
 import type { JobDefinition, JobHandler } from "./job";
 import { JobRunner } from "./job-runner";
 
+interface EnqueueOptions {
+	payloadJson: string | Placeholder;
+	queueName?: string;
+	runAt?: Date;
+}
+
 /** An SQL function call that enqueues the job, for use inside a larger statement. */
 export function buildEnqueueCall<Payload>(
 	job: JobDefinition<Payload>,
-	payload: Payload,
-	runAt?: Date,
+	{ payloadJson, queueName, runAt }: EnqueueOptions,
 ): SQL {
-	return sql`graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, queue_name => ${job.getQueueName?.(payload) ?? null}, run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null})`;
+	return sql`graphile_worker.add_job(${job.name}, ${payloadJson}::json, queue_name => ${queueName ?? null}, run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null})`;
 }
 
 @Injectable()
@@ -41,9 +46,12 @@ export class JobService implements OnApplicationBootstrap, OnModuleDestroy {
 		payload: Payload,
 		runAt?: Date,
 	): Promise<void> {
-		await executor.execute(
-			sql`SELECT 1 FROM ${buildEnqueueCall(job, payload, runAt)}`,
-		);
+		const call = buildEnqueueCall(job, {
+			payloadJson: JSON.stringify(payload),
+			queueName: job.getQueueName?.(payload),
+			runAt,
+		});
+		await executor.execute(sql`SELECT 1 FROM ${call}`);
 	}
 
 	/** Call from `onModuleInit`. */

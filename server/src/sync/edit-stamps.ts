@@ -1,12 +1,26 @@
 import { hash } from "node:crypto";
 import { clampStamp } from "@cratewell/models/last-write-wins";
 import { subDays } from "date-fns/subDays";
-import { and, eq, lt } from "drizzle-orm";
+import { and, eq, lt, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import { clampedEdits } from "../database/schema/sync";
 import type { LockedAccount } from "../user/account-lock.service";
 
 const CLAMPED_EDIT_RETENTION_DAYS = 30;
+
+const getFirstArrivalQuery = definePreparedQuery((executor) =>
+	executor
+		.select({ stamp: clampedEdits.stamp })
+		.from(clampedEdits)
+		.where(
+			and(
+				eq(clampedEdits.userId, sql.placeholder("userId")),
+				eq(clampedEdits.editHash, sql.placeholder("editHash")),
+			),
+		)
+		.prepare("find_clamped_edit"),
+);
 
 /** Clamps `editedAt` to the edit's first arrival, so that a retry cannot beat the edits made in between. */
 export async function resolveEditStamp(
@@ -15,15 +29,10 @@ export async function resolveEditStamp(
 	edit: { editedAt: string },
 ): Promise<number> {
 	const editHash = hash("sha256", JSON.stringify([recordIds, edit]));
-	const [firstArrival] = await transaction
-		.select({ stamp: clampedEdits.stamp })
-		.from(clampedEdits)
-		.where(
-			and(
-				eq(clampedEdits.userId, account.id),
-				eq(clampedEdits.editHash, editHash),
-			),
-		);
+	const [firstArrival] = await getFirstArrivalQuery(transaction).execute({
+		userId: account.id,
+		editHash,
+	});
 	if (firstArrival) return firstArrival.stamp;
 	const stamp = clampStamp(edit.editedAt);
 	if (stamp < Date.parse(edit.editedAt))

@@ -40,7 +40,10 @@ export const getSameContentQuery = definePreparedQuery((executor) =>
 						eq(tracks.contentHash, sql.placeholder("contentHash")),
 						isNull(tracks.deletedAt),
 					),
-				),
+				)
+				// Only `tracks_hash_index` has this order. Before the first ANALYZE, the planner
+				// would otherwise read all of the account's tracks for each upload.
+				.orderBy(tracks.deletedAt),
 		)
 		.prepare("find_same_content"),
 );

@@ -1,7 +1,8 @@
 import type { ErrorBody } from "@cratewell/models/errors";
 import { Injectable } from "@nestjs/common";
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, lt, type Placeholder, sql } from "drizzle-orm";
 import { Database } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import {
 	type UploadPartRow,
 	type UploadRow,
@@ -13,9 +14,41 @@ import { buildEnqueueCall, JobService } from "../jobs/job.service";
 import { deletePrefixJob } from "../storage/delete-prefix.job";
 import { getTrackPrefix } from "../storage/storage-keys";
 
-function isUploading(uploadId: string) {
+function isUploading(uploadId: string | Placeholder) {
 	return and(eq(uploads.id, uploadId), eq(uploads.status, "uploading"));
 }
+
+/** One statement in place of a transaction, because every upload runs it. */
+const getMarkProcessingQuery = definePreparedQuery((orm) => {
+	const upload = orm.$with("upload").as(
+		orm
+			.update(uploads)
+			.set({
+				status: "processing",
+				receivedBytes: uploads.sizeBytes,
+				lastActiveAt: sql`now()`,
+			})
+			.where(isUploading(sql.placeholder("uploadId")))
+			.returning({ id: uploads.id }),
+	);
+	const parts = orm.$with("parts").as(
+		orm
+			.delete(uploadParts)
+			.where(eq(uploadParts.uploadId, orm.select().from(upload)))
+			.returning({ key: uploadParts.key }),
+	);
+	const job = buildEnqueueCall(ingestJob, {
+		payloadJson: sql.placeholder("payloadJson"),
+	});
+	return orm
+		.with(upload, parts)
+		.select({
+			partKeys: sql<string[]>`ARRAY(SELECT key FROM ${parts})`,
+			jobId: sql`(${job}).id`,
+		})
+		.from(upload)
+		.prepare("mark_upload_processing");
+});
 
 /** The row changes that a PUT causes. Each is conditional, because PUTs of one upload may race. */
 @Injectable()
@@ -69,18 +102,11 @@ export class UploadStateService {
 
 	/** Hands the upload to ingest. Returns the keys of its spent parts, or null if it was no longer uploading. */
 	async markProcessing(uploadId: string): Promise<string[] | null> {
-		// One statement in place of a transaction, because every upload passes here.
-		const { rows } = await this.database.orm.execute<{
-			keys: string[];
-		}>(sql`
-			WITH upload AS (
-				UPDATE ${uploads} SET status = 'processing', received_bytes = size_bytes, last_active_at = now()
-				WHERE ${isUploading(uploadId)} RETURNING id
-			), parts AS (
-				DELETE FROM ${uploadParts} WHERE upload_id = (SELECT id FROM upload) RETURNING key
-			)
-			SELECT ARRAY(SELECT key FROM parts) AS keys, (${buildEnqueueCall(ingestJob, { uploadId })}).id FROM upload`);
-		return rows[0]?.keys ?? null;
+		const [row] = await getMarkProcessingQuery(this.database.orm).execute({
+			uploadId,
+			payloadJson: JSON.stringify({ uploadId }),
+		});
+		return row?.partKeys ?? null;
 	}
 
 	/** Deletes the upload's files. Returns false if its status has changed since the row was read. */

@@ -33,6 +33,8 @@ interface AdmissionState {
 		offset: number;
 	}[];
 	usage: ReservedUsage;
+	/** The row that `prepareAdmission` inserted. */
+	newUploadId: string;
 }
 
 @Injectable()
@@ -54,7 +56,7 @@ export class UploadService {
 			(locked, state: AdmissionState) =>
 				this.admitUpload(locked, request, state),
 			(transaction) =>
-				this.readAdmissionState(transaction, userId, request),
+				this.prepareAdmission(transaction, userId, request),
 		);
 		const uploadUrl = this.signedUrlService.createUrl({
 			path: `/api/uploads/${id}/content`,
@@ -79,25 +81,36 @@ export class UploadService {
 		);
 	}
 
-	private async readAdmissionState(
+	/**
+	 * Reads the account's state and then inserts the upload, in one round trip, because other uploads
+	 * wait for the lock meanwhile. A refusal rolls the row back, and a resumed upload deletes it.
+	 */
+	private async prepareAdmission(
 		transaction: Transaction,
 		userId: string,
 		request: UploadRequest,
 	): Promise<AdmissionState> {
+		const newUploadId = randomUUID();
 		const [sameContent, usage] = await Promise.all([
 			getSameContentQuery(transaction).execute({
 				userId,
 				contentHash: request.contentHash,
 			}),
 			this.quotaService.getUsage(transaction, userId, request),
+			getInsertQuery(transaction).execute({
+				folder: null,
+				...request,
+				id: newUploadId,
+				userId,
+			}),
 		]);
-		return { sameContent, usage };
+		return { sameContent, usage, newUploadId };
 	}
 
 	private async admitUpload(
 		locked: LockedAccount,
 		request: UploadRequest,
-		{ sameContent, usage }: AdmissionState,
+		{ sameContent, usage, newUploadId }: AdmissionState,
 	): Promise<Pick<UploadTarget, "id" | "offset">> {
 		const { transaction, account } = locked;
 		const resumedUpload = sameContent.find(
@@ -118,24 +131,20 @@ export class UploadService {
 		});
 		if (refusal) throw new ApiException(refusal.code, refusal.message);
 
-		const upload = resumedUpload ?? { id: randomUUID(), offset: 0 };
-		if (resumedUpload)
+		if (resumedUpload) {
+			await transaction
+				.delete(uploads)
+				.where(eq(uploads.id, newUploadId));
 			await transaction
 				.update(uploads)
 				.set({ lastActiveAt: sql`now()` })
-				.where(eq(uploads.id, upload.id));
-		else
-			await getInsertQuery(transaction).execute({
-				folder: null,
-				...request,
-				id: upload.id,
-				userId: account.id,
-			});
+				.where(eq(uploads.id, resumedUpload.id));
+		}
 		await this.quotaService.releaseIdleReservations(
 			locked,
 			usage,
 			request.sizeBytes,
 		);
-		return upload;
+		return resumedUpload ?? { id: newUploadId, offset: 0 };
 	}
 }
