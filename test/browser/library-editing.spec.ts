@@ -1,5 +1,6 @@
 import type { FileChooser, Page, Route } from "@playwright/test";
 import { createStamp } from "../support/library";
+import { seedTracks } from "../support/seed-tracks";
 import {
 	chooseFromMenu,
 	expectTitles,
@@ -111,7 +112,14 @@ test("new artwork can go to the whole album", async ({ page, account }) => {
 		.toEqual(["Off Season", "Off Season", "Off Season"]);
 });
 
-test("an edit that the server refuses shows in a banner", async ({ page }) => {
+test("an edit that the server refuses shows in a banner, in place of the overage", async ({
+	page,
+	server,
+	account,
+}) => {
+	await seedTracks(server, account.user.id, 1, 1_250_000_000);
+	await page.reload();
+	await expect(getLink(page, "Upgrade")).toBeVisible();
 	await replaceArtwork(page, {
 		name: "cover.png",
 		mimeType: "image/png",
@@ -119,8 +127,10 @@ test("an edit that the server refuses shows in a banner", async ({ page }) => {
 	});
 	const banner = page.getByText("The artwork for 3 songs wasn't saved");
 	await expect(banner).toBeVisible();
+	await expect(getLink(page, "Upgrade")).toBeHidden();
 	await getButton(page, "Dismiss").click();
 	await expect(banner).toBeHidden();
+	await expect(getLink(page, "Upgrade")).toBeVisible();
 });
 
 test("deleting a song from its edit screen returns to the library", async ({

@@ -9,7 +9,7 @@ import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
 import { RADII, SIZES } from "~/theme/tokens";
 
-interface BannerProps {
+export interface BannerProps {
 	/** An icon or a small cover. */
 	leading: ReactNode;
 	title: string;

@@ -6,32 +6,25 @@ import { useCoverColors } from "~/hooks/use-cover-colors";
 import { useLayout } from "~/hooks/use-layout";
 import { Glass } from "~/primitives/glass";
 import { RADII } from "~/theme/tokens";
-import { ContinueBanner } from "./continue-banner";
 import { MiniPlayer } from "./mini-player";
-import { PlaybackBanner } from "./playback-banner";
 import { PlayerBar } from "./player-bar";
 
-/** The player's cards at the bottom of every tab. */
+/** The player's card at the bottom of every tab. */
 export function DockedPlayer() {
 	const { t } = useTranslation();
 	const track = useAtomValue(useAccount().player.currentTrackAtom);
 	const colors = useCoverColors(track?.id);
 	const Controls = useLayout().isWide ? PlayerBar : MiniPlayer;
+	if (!track) return null;
 	return (
-		<>
-			<ContinueBanner />
-			{track && <PlaybackBanner track={track} />}
-			{track && (
-				<Glass
-					role="region"
-					aria-label={t("player.region")}
-					tintColor={colors?.[0]}
-					style={styles.card}
-				>
-					<Controls track={track} />
-				</Glass>
-			)}
-		</>
+		<Glass
+			role="region"
+			aria-label={t("player.region")}
+			tintColor={colors?.[0]}
+			style={styles.card}
+		>
+			<Controls track={track} />
+		</Glass>
 	);
 }
 

@@ -1,46 +1,47 @@
-import type { Track } from "@cratewell/models/track";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "~/hooks/use-client";
 import { Icon } from "~/primitives/icon";
 import { formatClockTime, shortenTitle } from "~/translations/format";
-import { Banner } from "../banner";
+import { Banner, type BannerProps } from "../banner";
 
 /** Says why the current track stopped, or offers to resume a long recording. */
-export function PlaybackBanner({ track }: { track: Track }) {
+export function usePlaybackBanner(): BannerProps | null {
 	const { t } = useTranslation();
 	const { player } = useAccount();
+	const track = useAtomValue(player.currentTrackAtom);
 	const problem = useAtomValue(player.problemAtom);
 	const resumePositionMs = useAtomValue(player.resumeOfferMsAtom);
+	if (!track) return null;
 	if (problem && problem.kind !== "unavailableOffline")
-		return (
-			<Banner
-				leading={<Icon name="warning" color="error" />}
-				title={t("player.problem.title", {
-					title: shortenTitle(track.title),
-				})}
-				message={
-					problem.kind === "refused"
-						? problem.message
-						: t("player.problem.unplayable")
-				}
-				action={{
-					label: t("player.problem.skip"),
-					onPress: () => player.skipToNext(),
-				}}
-			/>
-		);
+		return {
+			leading: <Icon name="warning" color="error" />,
+			title: t("player.problem.title", {
+				title: shortenTitle(track.title),
+			}),
+			message:
+				problem.kind === "refused"
+					? problem.message
+					: t("player.problem.unplayable"),
+			action: {
+				label: t("player.problem.skip"),
+				onPress: () => player.skipToNext(),
+			},
+		};
 	if (resumePositionMs === null) return null;
-	return (
-		<Banner
-			leading={<Icon name="recent" />}
-			title={t("player.resume.title", {
-				position: formatClockTime(resumePositionMs),
-			})}
-			action={{
-				label: t("player.resume.action"),
-				onPress: () => player.playFrom(resumePositionMs),
-			}}
-		/>
-	);
+	return {
+		leading: <Icon name="recent" />,
+		title: t("player.resume.title", {
+			position: formatClockTime(resumePositionMs),
+		}),
+		action: {
+			label: t("player.resume.action"),
+			onPress: () => player.playFrom(resumePositionMs),
+		},
+	};
+}
+
+export function PlaybackBanner() {
+	const banner = usePlaybackBanner();
+	return banner && <Banner {...banner} />;
 }

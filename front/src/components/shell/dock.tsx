@@ -3,12 +3,10 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
+import { DockBanner } from "../dock-banner/dock-banner";
 import { OfflineBanner } from "../downloads/offline-banner";
 import { StorageFullAlert } from "../downloads/storage-full-alert";
-import { UpdateBanner } from "../downloads/update-banner";
-import { OverageBanner } from "../overage-banner";
 import { DockedPlayer } from "../player/docked-player";
-import { RefusedEditBanner } from "../refused-edit-banner";
 import { TabBar } from "./tab-bar";
 
 interface DockProps extends BottomTabBarProps {
@@ -36,9 +34,7 @@ export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 						: styles.cards(6, left, right, 0)
 				}
 			>
-				<UpdateBanner />
-				<OverageBanner />
-				<RefusedEditBanner />
+				<DockBanner />
 				<OfflineBanner />
 				<DockedPlayer />
 			</View>

@@ -36,7 +36,7 @@ export function WideControls({ track }: { track: Track }) {
 	return (
 		<View style={styles.strip(isShort)}>
 			<View style={styles.wideBanner}>
-				<PlaybackBanner track={track} />
+				<PlaybackBanner />
 			</View>
 			<CaptionedScrubber track={track} />
 			<View style={styles.stripRow}>
@@ -68,7 +68,7 @@ export function StackedControls({ track, hasHeading }: StackedControlsProps) {
 
 	const column = (
 		<View style={styles.column(isShort)}>
-			<PlaybackBanner track={track} />
+			<PlaybackBanner />
 			<View>
 				{hasHeading && <TrackHeading track={track} />}
 				<CaptionedScrubber track={track} />

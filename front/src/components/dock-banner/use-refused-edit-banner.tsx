@@ -6,7 +6,7 @@ import { runCommand } from "~/actions/action";
 import { useAccount } from "~/hooks/use-client";
 import { Icon } from "~/primitives/icon";
 import { shortenTitle } from "~/translations/format";
-import { Banner } from "./banner";
+import type { BannerProps } from "../banner";
 
 function describeRefusal(library: LibraryEngine, operation: Operation): string {
 	if ("playlistId" in operation) return t("editing.refusal.playlist");
@@ -22,18 +22,15 @@ function describeRefusal(library: LibraryEngine, operation: Operation): string {
 }
 
 /** Shows the oldest edit that the server refused, with its reason, until it is dismissed. */
-export function RefusedEditBanner() {
+export function useRefusedEditBanner(): BannerProps | null {
 	const { library } = useAccount();
 	const [edit] = useAtomValue(library.outbox.refusedEditsAtom);
 	if (!edit) return null;
-	return (
-		<Banner
-			leading={<Icon name="warning" color="error" />}
-			title={describeRefusal(library, edit.operation)}
-			message={edit.message}
-			onDismiss={() =>
-				runCommand(() => library.outbox.dismissRefusedEdit(edit.id))
-			}
-		/>
-	);
+	return {
+		leading: <Icon name="warning" color="error" />,
+		title: describeRefusal(library, edit.operation),
+		message: edit.message,
+		onDismiss: () =>
+			runCommand(() => library.outbox.dismissRefusedEdit(edit.id)),
+	};
 }

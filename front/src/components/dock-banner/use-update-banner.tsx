@@ -5,10 +5,10 @@ import { useAccount } from "~/hooks/use-client";
 import { pendingUpdateAtom } from "~/platform/installation/installation-state";
 import { Icon } from "~/primitives/icon";
 import { showToast } from "~/primitives/overlay/toast";
-import { Banner } from "../banner";
+import type { BannerProps } from "../banner";
 
 /** Offers a new version of the web app, but only while a reload would interrupt nothing. */
-export function UpdateBanner() {
+export function useUpdateBanner(): BannerProps | null {
 	const { t } = useTranslation();
 	const { player, uploads } = useAccount();
 	const [update, setUpdate] = useAtom(pendingUpdateAtom);
@@ -21,15 +21,13 @@ export function UpdateBanner() {
 			showToast(t("downloads.update.closeOtherTabs"));
 	}
 
-	return (
-		<Banner
-			leading={<Icon name="retry" size={22} />}
-			title={t("downloads.update.title")}
-			action={{
-				label: t("downloads.update.action"),
-				onPress: () => runCommand(applyUpdate),
-			}}
-			onDismiss={() => setUpdate(null)}
-		/>
-	);
+	return {
+		leading: <Icon name="retry" size={22} />,
+		title: t("downloads.update.title"),
+		action: {
+			label: t("downloads.update.action"),
+			onPress: () => runCommand(applyUpdate),
+		},
+		onDismiss: () => setUpdate(null),
+	};
 }
