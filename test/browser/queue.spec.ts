@@ -8,6 +8,7 @@ import {
 	getAudibleOutput,
 	getBox,
 	getButton,
+	getScrubber,
 	playInNowPlaying,
 	playTrack,
 } from "./support/player";
@@ -96,18 +97,26 @@ test("a swipe removes an entry without playing it, and a tap jumps @responsive",
 	await expectAudible(page, "Song 3");
 });
 
-test("the drag handle moves and removes an entry by keyboard @desktop", async ({
+test("the keyboard reaches, moves and removes an entry, and Tab leaves the queue @desktop", async ({
 	signedInPage: page,
 	account,
 }) => {
 	await addListedSongs(page, account, 4);
 	await playAndOpenQueue(page);
 
-	await getButton(page, "Reorder Song 2").press("ArrowDown");
+	await getButton(page, "Clear upcoming").focus();
+	for (const key of ["Tab", "ArrowDown", "Tab", "Tab"])
+		await page.keyboard.press(key);
+	await expect(getButton(page, "Reorder Song 2")).toBeFocused();
+	await page.keyboard.press("ArrowDown");
 	await page.keyboard.press("ArrowDown");
 	await expectQueue(page, [1, 3, 4, 2]);
 	await page.keyboard.press("Delete");
 	await expectQueue(page, [1, 3, 4]);
+	await expect(getButton(page, "Reorder Song 4")).toBeFocused();
+
+	await getButton(page, "Reorder Song 1").press("Tab");
+	await expect(getScrubber(page)).toBeFocused();
 });
 
 test("tracks queued from a menu are still there after a reload", async ({

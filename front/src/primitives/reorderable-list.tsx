@@ -6,6 +6,7 @@ import DraggableFlatList, {
 import { useSharedValue } from "react-native-reanimated";
 import { playHapticTick } from "~/platform/haptics";
 import { SIZES, TYPE_SCALE } from "~/theme/tokens";
+import { handleReorderableListKey } from "./list-navigation";
 import { ReorderableRow } from "./reorderable-row";
 
 interface ReorderableListProps<Item> {
@@ -43,10 +44,22 @@ const DROP_ANIMATION = {
 	energyThreshold: 1e-4,
 };
 const CONTAINER_STYLE = { flex: 1 };
-// The library needs row offsets that ignore scrolling. Browsers measure them so only if the scroller is no offset parent.
-const SCROLLER_STYLE = Platform.select({
-	web: { position: "static", transform: "none" } as const,
-});
+
+function getBrowserProps(scrollPaddingBottom: number): object | undefined {
+	return Platform.select({
+		web: {
+			onKeyDownCapture: handleReorderableListKey,
+			style: {
+				// The library needs row offsets that ignore scrolling. Browsers measure them so only if the scroller is no offset parent.
+				position: "static",
+				transform: "none",
+				// Scroll anchoring would follow a moved row.
+				overflowAnchor: "none",
+				scrollPaddingBottom,
+			},
+		},
+	});
+}
 
 /** A long list whose rows are dragged by a handle and swiped away, or moved and removed by keyboard. */
 export function ReorderableList<Item>({
@@ -138,7 +151,7 @@ export function ReorderableList<Item>({
 			}
 			ListEmptyComponent={empty}
 			containerStyle={CONTAINER_STYLE}
-			style={SCROLLER_STYLE}
+			{...getBrowserProps(paddingBottom)}
 			contentContainerStyle={{
 				flexGrow: 1,
 				paddingHorizontal,

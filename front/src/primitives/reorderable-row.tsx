@@ -98,7 +98,10 @@ export function ReorderableRow({
 			onSwipeableWillClose={() => setIsSwiping(false)}
 			onSwipeableWillOpen={handleProps.onRemove}
 		>
-			<View style={[styles.row(height), isDragged && styles.draggedRow]}>
+			<View
+				role="group"
+				style={[styles.row(height), isDragged && styles.draggedRow]}
+			>
 				<View style={styles.content}>{children}</View>
 				<DragHandle {...handleProps} />
 				{isSwiping && <View style={styles.clickShield} />}
