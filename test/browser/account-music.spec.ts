@@ -48,14 +48,15 @@ test("the library's export unzips to the uploaded files", async ({
 	});
 });
 
-test("a song's menu saves its original file", async ({
+test("a song's edit screen saves its original file", async ({
 	signedInPage: page,
 	account,
 }) => {
 	const { title } = await uploadTrack(account, FILE_PATH);
+	await chooseFromMenu(page, title, "Edit");
 	expect(
 		await captureDownload(page, () =>
-			chooseFromMenu(page, title, "Save original file"),
+			getButton(page, "Save original file").click(),
 		),
 	).toEqual({
 		fileName: FILE_NAME,

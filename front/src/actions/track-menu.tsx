@@ -13,7 +13,6 @@ import { createFavoriteAction } from "./favorite";
 import { createGoToArtistAction } from "./go-to-artist";
 import { createAddToQueueAction, createPlayNextAction } from "./playback";
 import { createAddToPlaylistAction } from "./playlist";
-import { createSaveTrackAction } from "./save-originals";
 import { createDeleteAction, createEditAction } from "./track-editing";
 
 interface TrackMenuOptions {
@@ -53,10 +52,10 @@ export function openTrackMenu(
 			title: track.title,
 			subtitle: track.artist,
 			cover: <TrackCover trackId={trackId} size={SIZES.rowArtwork} />,
+			titleAction: createFavoriteAction(account, trackIds),
 			shortcuts: [...queueActions, createAddToPlaylistAction(trackIds)],
 			groups: [
 				[
-					createFavoriteAction(account, trackIds),
 					createDownloadAction(account, { trackIds }),
 					albumId !== options.currentAlbumId && {
 						label: t("library.goToAlbum"),
@@ -75,7 +74,6 @@ export function openTrackMenu(
 						run: onSelect,
 					},
 					createEditAction(account, trackIds),
-					createSaveTrackAction(account, trackId),
 					...listActions,
 				],
 			],

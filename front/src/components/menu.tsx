@@ -3,6 +3,7 @@ import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { type Action, runCommand } from "~/actions/action";
 import { Icon } from "~/primitives/icon";
+import { ICON_BUTTON_STYLE } from "~/primitives/icon-button";
 import { createKeyProps } from "~/primitives/key-handlers";
 import { closeSheet, openSheet } from "~/primitives/overlay/sheet-store";
 import { Text } from "~/primitives/text";
@@ -14,6 +15,8 @@ interface Menu {
 	title: string;
 	subtitle?: string;
 	cover?: ReactNode;
+	/** An icon beside the title, such as a track's heart. */
+	titleAction?: Action;
 	/** Up to three actions with short labels, side by side above the groups. */
 	shortcuts?: Action[];
 	/** Separated by dividers. Delete goes last. False entries are left out. */
@@ -22,10 +25,11 @@ interface Menu {
 
 interface MenuItemProps extends Pick<TouchableProps, "ref" | "onFocus"> {
 	action: Action;
-	isShortcut: boolean;
+	variant: "icon" | "shortcut" | "row";
 }
 
-function MenuItem({ action, isShortcut, ...props }: MenuItemProps) {
+function MenuItem({ action, variant, ...props }: MenuItemProps) {
+	const isShortcut = variant === "shortcut";
 	const color = action.isDestructive ? "error" : "text";
 	function runAction() {
 		closeSheet();
@@ -40,7 +44,7 @@ function MenuItem({ action, isShortcut, ...props }: MenuItemProps) {
 			label={action.label}
 			onPress={runAction}
 			feedback={isShortcut ? "dim" : "highlight"}
-			style={isShortcut ? styles.shortcut : styles.item}
+			style={styles[variant]}
 		>
 			<Icon
 				name={action.icon}
@@ -48,32 +52,41 @@ function MenuItem({ action, isShortcut, ...props }: MenuItemProps) {
 				color={color}
 				isFilled={action.isIconFilled}
 			/>
-			<Text
-				variant={isShortcut ? "caption" : "label"}
-				align={isShortcut ? "center" : "left"}
-				color={color}
-				numberOfLines={2}
-				style={styles.label}
-			>
-				{action.label}
-			</Text>
+			{variant !== "icon" && (
+				<Text
+					variant={isShortcut ? "caption" : "label"}
+					align={isShortcut ? "center" : "left"}
+					color={color}
+					numberOfLines={2}
+					style={styles.label}
+				>
+					{action.label}
+				</Text>
+			)}
 		</Touchable>
 	);
 }
 
-function MenuContent({ title, shortcuts = [], groups }: Menu) {
+function MenuContent({
+	title,
+	subtitle,
+	cover,
+	titleAction,
+	shortcuts = [],
+	groups,
+}: Menu) {
 	const itemRefs = useRef<(View | null)[]>([]);
 	const focusedIndexRef = useRef(0);
 	const actionGroups = groups
 		.map((group) => group.filter((action) => action !== false))
 		.filter((group) => group.length > 0);
-	const actions = shortcuts.concat(...actionGroups);
+	const actions = [titleAction ?? [], shortcuts, ...actionGroups].flat();
 
 	function focusItem(index: number) {
 		itemRefs.current.at(index % actions.length)?.focus();
 	}
 
-	function renderItem(action: Action) {
+	function renderItem(action: Action, variant: MenuItemProps["variant"]) {
 		const index = actions.indexOf(action);
 		return (
 			<MenuItem
@@ -85,7 +98,7 @@ function MenuContent({ title, shortcuts = [], groups }: Menu) {
 					focusedIndexRef.current = index;
 				}}
 				action={action}
-				isShortcut={index < shortcuts.length}
+				variant={variant}
 			/>
 		);
 	}
@@ -101,9 +114,13 @@ function MenuContent({ title, shortcuts = [], groups }: Menu) {
 				End: () => focusItem(-1),
 			})}
 		>
+			<View style={styles.header}>
+				<RowContent leading={cover} title={title} subtitle={subtitle} />
+				{titleAction && renderItem(titleAction, "icon")}
+			</View>
 			{shortcuts.length > 0 && (
 				<View style={styles.shortcuts}>
-					{shortcuts.map(renderItem)}
+					{shortcuts.map((action) => renderItem(action, "shortcut"))}
 				</View>
 			)}
 			{actionGroups.map((group, index) => (
@@ -114,7 +131,7 @@ function MenuContent({ title, shortcuts = [], groups }: Menu) {
 						styles.dividedGroup
 					}
 				>
-					{group.map(renderItem)}
+					{group.map((action) => renderItem(action, "row"))}
 				</View>
 			))}
 		</View>
@@ -123,17 +140,12 @@ function MenuContent({ title, shortcuts = [], groups }: Menu) {
 
 /** Opens the context menu: a sheet on phones, and a popover at the pointer on wide screens. */
 export function openMenu(menu: Menu, event?: GestureResponderEvent): void {
-	const { title, subtitle, cover } = menu;
 	const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
 	openSheet({
-		title,
+		title: menu.title,
 		// A key press has no position, so it opens a centred dialog.
 		anchor: x && y ? { x, y } : undefined,
-		header: (
-			<View style={styles.header}>
-				<RowContent leading={cover} title={title} subtitle={subtitle} />
-			</View>
-		),
+		header: null,
 		content: <MenuContent {...menu} />,
 	});
 }
@@ -167,7 +179,8 @@ const styles = StyleSheet.create((theme) => ({
 		borderTopWidth: 1,
 		borderTopColor: theme.colors.divider,
 	},
-	item: {
+	icon: { ...ICON_BUTTON_STYLE, marginHorizontal: -8 },
+	row: {
 		minHeight: SIZES.touchTarget,
 		flexDirection: "row",
 		alignItems: "center",

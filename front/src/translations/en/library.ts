@@ -41,7 +41,7 @@ export const library = {
 			title: "Favorites",
 			emptyTitle: "No favorites yet",
 			emptyMessage:
-				"Choose Add to Favorites in a song's menu, and it shows up here.",
+				"Press the heart in a song's menu, and the song shows up here.",
 		},
 		mostPlayed: {
 			title: "Most Played",
