@@ -76,24 +76,19 @@ export function PlayerLayout() {
 						/>
 					</View>
 				</GestureDetector>
-				{!track && isRestored && (
-					<EmptyState
-						icon="song"
-						title={t("player.empty.title")}
-						message={t("player.empty.message")}
-						action={{
-							label: t("player.empty.action"),
-							onPress: minimizePlayer,
-						}}
-					/>
-				)}
-				<View
-					style={[
-						styles.body(arrangement, bottom),
-						!track && styles.hidden,
-					]}
-				>
+				<View style={styles.body(arrangement, bottom)}>
 					<View style={styles.stage}>
+						{!track && isRestored && (
+							<EmptyState
+								icon="song"
+								title={t("player.empty.title")}
+								message={t("player.empty.message")}
+								action={{
+									label: t("player.empty.action"),
+									onPress: minimizePlayer,
+								}}
+							/>
+						)}
 						{track && (isWide || !isPanelOpen) && (
 							<GestureDetector gesture={createSwipe()}>
 								<View
@@ -107,11 +102,13 @@ export function PlayerLayout() {
 						<View
 							style={[
 								styles.panel(isWide),
-								!isPanelOpen && styles.hidden,
+								!(track && isPanelOpen) && styles.hidden,
 							]}
 						>
 							<Slot />
 						</View>
+						{/* Toasts sit at the bottom of their parent, which here is clear of the controls. */}
+						<OverlayHost />
 					</View>
 					{track && isWide && <WideControls track={track} />}
 					{track && !isWide && (
@@ -122,7 +119,6 @@ export function PlayerLayout() {
 					)}
 				</View>
 			</Screen>
-			<OverlayHost />
 		</Animated.View>
 	);
 }
