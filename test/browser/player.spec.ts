@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import { addSongs, addTrack, createToneFile } from "./support/generated-audio";
 import {
@@ -110,6 +111,29 @@ test("Acceptance: Next on the lock screen plays the next track and updates its m
 			return [metadata?.artist, metadata?.album, playbackState];
 		}),
 	).toEqual(["Tones", "Test Tones", "playing"]);
+});
+
+test("a press on Pause counts although the track starts during it", async ({
+	signedInPage: page,
+	account,
+	context,
+}) => {
+	await addSongs(account, 1);
+	const pauseButton = getButton(page, "Pause");
+	const linkRoutes: Route[] = [];
+	await context.route("**/stream?*", (route) => {
+		linkRoutes.push(route);
+	});
+	await getButton(page, /^Song 1, /).click();
+	await expect(pauseButton).toHaveAttribute("aria-busy", "true");
+	await expect.poll(() => linkRoutes.length).toBe(1);
+
+	await pauseButton.hover();
+	await page.mouse.down();
+	await linkRoutes[0].continue();
+	await expect(pauseButton).toHaveAttribute("aria-busy", "false");
+	await page.mouse.up();
+	await expectSilence(page);
 });
 
 test("a swipe down minimizes to a mini player that shows on every tab", async ({

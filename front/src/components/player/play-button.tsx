@@ -1,5 +1,4 @@
 import { useAtomValue } from "jotai";
-
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -29,6 +28,8 @@ export function PlayButton({ discSize }: { discSize?: number }) {
 		<Touchable
 			label={t(`player.${command}`)}
 			aria-busy={isStalled}
+			// A browser drops a click whose target, such as the spinner, unmounts during the press.
+			pointerEvents="box-only"
 			feedback={discSize ? "dim" : "highlight"}
 			onPress={() => player.togglePlayback()}
 			style={styles.button(discSize)}
