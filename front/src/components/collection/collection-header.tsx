@@ -45,6 +45,7 @@ export function CollectionHeader({
 			windowHeight * 0.3,
 		),
 	);
+	const isTitleLong = title.length > MAX_SHORT_TITLE_LENGTH;
 	const [shortVariant, longVariant] = isSideBySide
 		? (["display", "title"] as const)
 		: (["title", "heading"] as const);
@@ -57,13 +58,10 @@ export function CollectionHeader({
 				<Text
 					role="heading"
 					aria-level={1}
-					variant={
-						title.length > MAX_SHORT_TITLE_LENGTH
-							? longVariant
-							: shortVariant
-					}
+					variant={isTitleLong ? longVariant : shortVariant}
 					align={align}
-					numberOfLines={3}
+					// In browsers, a line limit also clips deep descenders, as in Arabic.
+					numberOfLines={isTitleLong ? 3 : undefined}
 					style={styles.title}
 				>
 					{title}

@@ -32,13 +32,7 @@ export function AccountSummary() {
 					shape="circle"
 				/>
 				<View style={styles.names}>
-					<Text
-						variant="item"
-						numberOfLines={1}
-						ellipsizeMode="middle"
-					>
-						{email}
-					</Text>
+					<Text variant="item">{email}</Text>
 					<Text color="secondary">
 						{t("account.planName", {
 							plan: t(`account.plans.names.${plan}`),

@@ -26,11 +26,12 @@ function CaptionedButton({
 	icon,
 	caption,
 	isActive,
+	style,
 	...props
 }: CaptionedButtonProps) {
 	const color = isActive ? "text" : "secondary";
 	return (
-		<Touchable {...props} style={styles.button}>
+		<Touchable {...props} style={[styles.button, style]}>
 			<Icon name={icon} size={22} color={color} isFilled={isActive} />
 			<Text
 				variant="caption"
@@ -73,6 +74,7 @@ function SleepTimerButton() {
 			caption={status ?? title}
 			isActive={status !== null}
 			onPress={openSleepTimerSheet}
+			style={styles.sleepButton}
 		/>
 	);
 }
@@ -103,4 +105,6 @@ const styles = StyleSheet.create({
 		gap: 3,
 		borderRadius: RADII.card,
 	},
+	// Its captions are the longest.
+	sleepButton: { flexShrink: 0 },
 });

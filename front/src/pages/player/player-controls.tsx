@@ -59,7 +59,6 @@ export function WideControls({ track }: { track: Track }) {
 
 interface StackedControlsProps {
 	track: Track;
-
 	hasHeading: boolean;
 }
 
@@ -73,10 +72,12 @@ export function StackedControls({ track, hasHeading }: StackedControlsProps) {
 				{hasHeading && <TrackHeading track={track} />}
 				<CaptionedScrubber track={track} />
 			</View>
-			<View style={styles.stackedTransport}>
+			<View style={styles.buttonRow}>
 				<TransportControls size={isShort ? "medium" : "large"} />
 			</View>
-			<PanelButtons track={track} />
+			<View style={styles.buttonRow}>
+				<PanelButtons track={track} />
+			</View>
 		</View>
 	);
 	if (arrangement === "portrait") return column;
@@ -114,5 +115,5 @@ const styles = StyleSheet.create({
 		paddingBottom: isShort ? 8 : 16,
 	}),
 	// Lines the outer glyphs up with the ends of the scrubber.
-	stackedTransport: { marginHorizontal: -12 },
+	buttonRow: { marginHorizontal: -12 },
 });

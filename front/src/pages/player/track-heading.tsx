@@ -1,11 +1,9 @@
 import type { Track } from "@cratewell/models/track";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-
 import { FavoriteButton } from "~/components/player/favorite-button";
 import { useChapters } from "~/components/player/use-chapters";
 import { Text } from "~/primitives/text";
-
 import { formatFacts } from "~/translations/format";
 import { useActiveIndex } from "./use-active-index";
 import { usePlayerLayout } from "./use-player-layout";
@@ -19,6 +17,7 @@ export function TrackHeading({ track }: { track: Track }) {
 	const { isShort } = usePlayerLayout();
 	const isTitleLarge =
 		!isShort && track.title.length <= MAX_LARGE_TITLE_LENGTH;
+	const maxTitleLineCount = isShort ? 1 : 2;
 	return (
 		<View style={styles.row}>
 			<View style={styles.text}>
@@ -26,7 +25,7 @@ export function TrackHeading({ track }: { track: Track }) {
 					role="heading"
 					aria-level={2}
 					variant={isTitleLarge ? "title" : "heading"}
-					numberOfLines={isShort ? 1 : 2}
+					numberOfLines={isTitleLarge ? undefined : maxTitleLineCount}
 				>
 					{track.title}
 				</Text>

@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Cover } from "~/components/cover";
-import { RowContent } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
 import { Text } from "~/primitives/text";
 import { RADII } from "~/theme/tokens";
@@ -26,20 +25,17 @@ function AlbumPreview({
 		useAccount().library.covers.listMosaicKeys(trackIds);
 	return (
 		<View style={styles.album}>
-			<RowContent
-				leading={
-					<Cover
-						artworkKey={artworkKey}
-						name={title}
-						size={COVER_SIZE}
-					/>
-				}
-				title={title}
-				subtitle={formatFacts(
-					artist,
-					t("common.songCount", { count: trackIds.length }),
-				)}
-			/>
+			<Cover artworkKey={artworkKey} name={title} size={COVER_SIZE} />
+			{/* The names wrap, because the albums often differ only at the end. */}
+			<View style={styles.names}>
+				<Text variant="item">{title}</Text>
+				<Text color="secondary">
+					{formatFacts(
+						t("common.songCount", { count: trackIds.length }),
+						artist,
+					)}
+				</Text>
+			</View>
 		</View>
 	);
 }
@@ -105,6 +101,7 @@ const styles = StyleSheet.create((theme) => ({
 	comparison: { flexDirection: "row", flexWrap: "wrap", gap: 16 },
 	side: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: 8 },
 	album: { flexDirection: "row", alignItems: "center", gap: 12 },
+	names: { flex: 1 },
 	buttons: {
 		flexDirection: "row",
 		alignItems: "center",
