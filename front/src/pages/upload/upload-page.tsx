@@ -104,8 +104,10 @@ const SidePanel = memo(function SidePanel({
 	);
 });
 
-function UploadBody({ queue }: { queue: UploadQueue }) {
+function UploadBody() {
 	const { contentWidth } = useLayout();
+	const queue = useAtomValue(useAccount().uploads.queueAtom);
+	if (!queue) return <ListSkeleton />;
 	const hasJobs = queue.jobs.length > 0;
 	const isMainAction = !queue.counts.overQuota && !queue.counts.needsFile;
 	if (contentWidth >= SIZES.twoColumns)
@@ -148,12 +150,11 @@ function UploadBody({ queue }: { queue: UploadQueue }) {
 
 export function UploadPage() {
 	const { t } = useTranslation();
-	const queue = useAtomValue(useAccount().uploads.queueAtom);
 	const title = t("common.navigation.upload");
 	return (
 		<Screen title={title}>
 			<ScreenHeader title={title} />
-			{queue ? <UploadBody queue={queue} /> : <ListSkeleton />}
+			<UploadBody />
 		</Screen>
 	);
 }

@@ -1,4 +1,8 @@
+import { splitIntoBatches } from "@cratewell/state/sync/split-into-batches";
 import type { PickedFile } from "@cratewell/state/uploads/upload-platform";
+
+/** Opening a file or reading its size waits for the disk, so the UI thread gets a turn after this many. */
+export const FILES_PER_TURN = 50;
 
 /**
  * The files that this tab can read, by `localUri`. A File is only a reference to the disk, but
@@ -22,4 +26,19 @@ export function createPickedFile(path: string, file: File | null): PickedFile {
 			return localUri;
 		},
 	};
+}
+
+export async function createPickedFiles(
+	files: readonly File[],
+): Promise<PickedFile[]> {
+	const pickedFiles: PickedFile[] = [];
+	for (const batch of splitIntoBatches(files, FILES_PER_TURN)) {
+		if (pickedFiles.length > 0)
+			await new Promise((resolve) => setTimeout(resolve));
+		for (const file of batch)
+			pickedFiles.push(
+				createPickedFile(file.webkitRelativePath || file.name, file),
+			);
+	}
+	return pickedFiles;
 }

@@ -1,5 +1,15 @@
 import type { PickedFile } from "@cratewell/state/uploads/upload-platform";
-import { createPickedFile } from "./browser-files";
+import {
+	createPickedFile,
+	createPickedFiles,
+	FILES_PER_TURN,
+} from "./browser-files";
+
+function isDirectoryEntry(
+	entry: FileSystemEntry | null,
+): entry is FileSystemDirectoryEntry {
+	return Boolean(entry?.isDirectory);
+}
 
 async function listChildren(
 	directory: FileSystemDirectoryEntry,
@@ -15,15 +25,28 @@ async function listChildren(
 	}
 }
 
-async function readEntry(entry: FileSystemEntry): Promise<PickedFile[]> {
-	if (entry.isDirectory) {
-		const children = await listChildren(entry as FileSystemDirectoryEntry);
-		return (await Promise.all(children.map(readEntry))).flat();
-	}
+async function readFile(entry: FileSystemFileEntry): Promise<PickedFile> {
 	const file = await new Promise<File | null>((resolve) =>
-		(entry as FileSystemFileEntry).file(resolve, () => resolve(null)),
+		entry.file(resolve, () => resolve(null)),
 	);
-	return [createPickedFile(entry.fullPath, file)];
+	return createPickedFile(entry.fullPath, file);
+}
+
+/** Keeps few requests in flight, because Chromium handles all the replies that are waiting in one task. */
+async function readDirectories(
+	directories: FileSystemDirectoryEntry[],
+): Promise<PickedFile[]> {
+	const files: PickedFile[] = [];
+	const unreadEntries: FileSystemEntry[] = [...directories];
+	async function readEntry(entry: FileSystemEntry): Promise<void> {
+		if (isDirectoryEntry(entry))
+			for (const child of await listChildren(entry))
+				unreadEntries.push(child);
+		else files.push(await readFile(entry as FileSystemFileEntry));
+	}
+	while (unreadEntries.length > 0)
+		await Promise.all(unreadEntries.splice(-FILES_PER_TURN).map(readEntry));
+	return files;
 }
 
 /**
@@ -33,11 +56,16 @@ async function readEntry(entry: FileSystemEntry): Promise<PickedFile[]> {
  * "Why?.mp3" and "R.E.M.".
  */
 export async function readDrop({ items }: DataTransfer): Promise<PickedFile[]> {
-	const reads = Array.from(items, (item) => {
+	const directories: FileSystemDirectoryEntry[] = [];
+	const files: File[] = [];
+	for (const item of items) {
 		const entry = item.webkitGetAsEntry();
-		if (entry?.isDirectory) return readEntry(entry);
 		const file = item.getAsFile();
-		return file ? [createPickedFile(file.name, file)] : [];
-	});
-	return (await Promise.all(reads)).flat();
+		if (isDirectoryEntry(entry)) directories.push(entry);
+		else if (file) files.push(file);
+	}
+	return [
+		...(await createPickedFiles(files)),
+		...(await readDirectories(directories)),
+	];
 }
