@@ -2,7 +2,11 @@ import { randomBytes } from "node:crypto";
 import { readFile, stat, writeFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import type { TestAccount } from "../support/accounts";
-import { addParts, encodeAudio } from "./support/encoded-audio";
+import {
+	addParts,
+	encodeAudio,
+	measureDurationSeconds,
+} from "./support/encoded-audio";
 import { expect, test } from "./support/fixtures";
 import { measureFirstPitch } from "./support/pitch";
 import {
@@ -39,6 +43,44 @@ function appendApeCover(content: Buffer) {
 	footer.writeUInt32LE(itemHeader.length + cover.length + footer.length, 12);
 	footer.writeUInt32LE(1, 16);
 	return Buffer.concat([content, itemHeader, cover, footer]);
+}
+
+/**
+ * Joins 90 minutes of noise, a tone and 90 minutes of silence, which takes far fewer bytes.
+ * The tone's pitch is 300 Hz at `middleSecond`, and 100 Hz more for each second of distance from it.
+ */
+async function createThreeHourMp3() {
+	const options = "-ar 8000 -q:a 6 -write_xing 0 -id3v2_version 0".split(" ");
+	const repeatCount = 90;
+	const noisePath = await encodeAudio("noise.mp3", "anoisesrc=d=60", options);
+	const silencePath = await encodeAudio(
+		"silence.mp3",
+		"anullsrc=d=60:cl=mono",
+		options,
+	);
+	const toneStartSeconds =
+		repeatCount * (await measureDurationSeconds(noisePath));
+	const middleSecond = Math.round(toneStartSeconds) + 10;
+	const tonePath = await encodeAudio(
+		"tone.mp3",
+		`aevalsrc=0.5*sin(2*PI*(300+100*abs(round(t+${toneStartSeconds})-${middleSecond}))*t):d=20`,
+		options,
+	);
+	const path = test.info().outputPath("Part 1.mp3");
+	await writeFile(path, [
+		...Array(repeatCount).fill(await readFile(noisePath)),
+		await readFile(tonePath),
+		...Array(repeatCount).fill(await readFile(silencePath)),
+	]);
+	return { path, middleSecond };
+}
+
+function waitUntilBuffered(page: Page) {
+	return page.waitForFunction(
+		() =>
+			document.querySelector("audio")?.readyState ===
+			HTMLMediaElement.HAVE_ENOUGH_DATA,
+	);
 }
 
 async function playHighResolutionTrack(page: Page, account: TestAccount) {
@@ -87,11 +129,7 @@ for (const { description, fileName, options, edit } of [
 		await getButton(page, "Minimize player").hover();
 		await getButton(page, "Pause").click();
 		await seekToSecond(page, 60);
-		await page.waitForFunction(
-			() =>
-				document.querySelector("audio")?.readyState ===
-				HTMLMediaElement.HAVE_ENOUGH_DATA,
-		);
+		await waitUntilBuffered(page);
 
 		const pitch = await measureFirstPitch(page, () =>
 			getButton(page, "Play").click(),
@@ -100,6 +138,29 @@ for (const { description, fileName, options, edit } of [
 		expect((await getAudibleOutput(page))?.src).toMatch(/^blob:/);
 	});
 }
+
+test("a three-hour VBR MP3 with no Xing header seeks to the exact second", async ({
+	signedInPage: page,
+	account,
+}) => {
+	const { path, middleSecond } = await createThreeHourMp3();
+	await addParts(page, account, [path]);
+	await playInNowPlaying(page, "Part 1");
+	await getButton(page, "Pause").click();
+	await getScrubber(page).click();
+	await expect.poll(() => getPositionSeconds(page)).toBeGreaterThan(3_600);
+	const distanceSeconds = middleSecond - (await getPositionSeconds(page));
+	for (let count = 0; count < Math.abs(distanceSeconds); count++)
+		await getScrubber(page).press(
+			distanceSeconds > 0 ? "ArrowRight" : "ArrowLeft",
+		);
+	await waitUntilBuffered(page);
+
+	const pitch = await measureFirstPitch(page, () =>
+		getButton(page, "Play").click(),
+	);
+	expect(Math.abs(pitch - 300)).toBeLessThan(50);
+});
 
 test("a far seek in a 24/96 FLAC skips the bytes between, and the next track still joins", async ({
 	signedInPage: page,

@@ -20,6 +20,14 @@ export type AudioCopy = z.infer<typeof audioCopySchema>;
 
 export const STREAM_LINK_LIFETIME_SECONDS = 3_600;
 
+export const SEEK_TABLE_INTERVAL_SECONDS = 5;
+/** A seek table ends here, which bounds the size of a stream link. */
+export const MAX_SEEK_TABLE_SECONDS = 8 * 3_600;
+
+/** Entry `n` is the byte offset of the MP3 frame that starts at `n + 1` times SEEK_TABLE_INTERVAL_SECONDS. */
+const seekTableSchema = z.array(byteCountSchema);
+export type SeekTable = z.infer<typeof seekTableSchema>;
+
 export const streamQuerySchema = z.object({
 	copy: audioCopySchema.default("playable"),
 	/** Makes a browser save the file under the name that it was uploaded with. */
@@ -27,12 +35,14 @@ export const streamQuerySchema = z.object({
 });
 export type StreamQuery = z.infer<typeof streamQuerySchema>;
 
-/** `format`, `sizeBytes` and `contentHash` describe the bytes at `url`. */
+/** The fields from `format` on describe the bytes at `url`. */
 export const streamLinkSchema = z.object({
 	url: z.url(),
 	expiresAt: timestampSchema,
 	format: audioFormatSchema,
 	sizeBytes: byteCountSchema,
 	contentHash: sha256Schema,
+	/** Only for an MP3 that is longer than one interval. */
+	seekTable: seekTableSchema.optional(),
 });
 export type StreamLink = z.infer<typeof streamLinkSchema>;

@@ -30,6 +30,7 @@ const INSERTED_COLUMNS = [
 	"bitDepth",
 	"channelCount",
 	"bitrate",
+	"seekTable",
 	"replayGain",
 	"sizeBytes",
 	"fileKey",

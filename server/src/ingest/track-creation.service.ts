@@ -62,6 +62,7 @@ export class TrackCreationService {
 				contentHash,
 				artworkKey,
 				albumKey: getAlbumKey(fields),
+				seekTable: fields.seekTable ?? null,
 				fileKey: getAudioKey(userId, id, "original"),
 			});
 		return this.accountLockService.writeRevision(

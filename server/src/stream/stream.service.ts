@@ -51,10 +51,10 @@ export class StreamService {
 		const { key, format, sizeBytes, contentHash } =
 			await this.audioCopyService.getCopy(track, copy);
 		const { contentType, extension } = AUDIO_FILE_TYPES[format];
-		const fileName =
-			key === track.fileKey
-				? track.fileName
-				: track.fileName.replace(FILE_EXTENSION, extension);
+		const isOriginal = key === track.fileKey;
+		const fileName = isOriginal
+			? track.fileName
+			: track.fileName.replace(FILE_EXTENSION, extension);
 		const headers = {
 			contentType,
 			...(attachment && {
@@ -80,6 +80,7 @@ export class StreamService {
 			format,
 			sizeBytes,
 			contentHash,
+			seekTable: isOriginal ? (track.seekTable ?? undefined) : undefined,
 		};
 	}
 }

@@ -18,6 +18,7 @@ const {
 	revision: _revision,
 	fieldStamps: _fieldStamps,
 	deletedAt: _deletedAt,
+	seekTable: _seekTable,
 	lyrics,
 	lyricTimings,
 	chapters,

@@ -27,6 +27,15 @@ export async function encodeAudio(
 	return path;
 }
 
+/** Adds up the frames, so the result holds without a length in the file's header. */
+export async function measureDurationSeconds(path: string) {
+	const { stdout } = await promisify(execFile)("ffprobe", [
+		...["-show_entries", "packet=duration_time", "-of", "csv=p=0"],
+		path,
+	]);
+	return stdout.split("\n").reduce((total, line) => total + Number(line), 0);
+}
+
 /** Uploads files named "Part N", and waits until the page lists them. */
 export async function addParts(
 	page: Page,

@@ -1,3 +1,4 @@
+import type { SeekTable } from "@cratewell/models/stream";
 import type { AudioFormat } from "@cratewell/models/track";
 import type { Unsubscribe } from "../platform";
 
@@ -16,9 +17,10 @@ export interface AudioSource {
 	/** A signed URL, or the URI of a downloaded file. It never holds the session token. */
 	uri: string;
 	isLocal: boolean;
-	/** `format` and `sizeBytes` describe the bytes at `uri`, which may be a converted copy. */
+	/** `format`, `sizeBytes` and `seekTable` describe the bytes at `uri`, which may be a converted copy. */
 	format: AudioFormat;
 	sizeBytes: number;
+	seekTable?: SeekTable;
 	durationMs: number;
 	/** Volume levelling factor from 0 to 1. The output plays at `gain` times its volume. */
 	gain: number;

@@ -2,7 +2,7 @@ import type { Atom } from "jotai/vanilla";
 import type { AudioSource } from "./audio-output";
 
 export interface LocalFile
-	extends Pick<AudioSource, "uri" | "format" | "sizeBytes"> {
+	extends Pick<AudioSource, "uri" | "format" | "sizeBytes" | "seekTable"> {
 	/** Called once, when the player no longer needs `uri`. */
 	release(): void;
 }

@@ -96,7 +96,7 @@ export class SourceResolver {
 
 	private createSource(
 		track: Track,
-		{ uri, format, sizeBytes }: Omit<LocalFile, "release">,
+		{ uri, format, sizeBytes, seekTable }: Omit<LocalFile, "release">,
 		isLocal: boolean,
 	): AudioSource {
 		return {
@@ -106,6 +106,7 @@ export class SourceResolver {
 			isLocal,
 			format,
 			sizeBytes,
+			seekTable,
 			durationMs: track.durationMs,
 			...this.describeTrack(track),
 		};

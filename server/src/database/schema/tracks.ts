@@ -40,6 +40,7 @@ export const tracks = pgTable(
 		bitDepth: integer(),
 		channelCount: integer(),
 		bitrate: integer(),
+		seekTable: integer().array(),
 		replayGain: jsonb().$type<ReplayGain>(),
 		sizeBytes: createBigintColumn().notNull(),
 		fileKey: text().notNull(),

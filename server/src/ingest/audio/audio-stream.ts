@@ -1,3 +1,4 @@
+import type { SeekTable } from "@cratewell/models/stream";
 import type { Track } from "@cratewell/models/track";
 
 /** The fields of a track that describe its audio. */
@@ -11,4 +12,4 @@ export type AudioStream = Pick<
 	| "bitDepth"
 	| "channelCount"
 	| "bitrate"
->;
+> & { seekTable?: SeekTable };

@@ -1,3 +1,8 @@
+import {
+	MAX_SEEK_TABLE_SECONDS,
+	SEEK_TABLE_INTERVAL_SECONDS,
+	type SeekTable,
+} from "@cratewell/models/stream";
 import { UnsupportedFormatException } from "../ingest.exceptions";
 import type { AudioStream } from "./audio-stream";
 import { type FileReader, readBytes } from "./file-reader";
@@ -40,6 +45,11 @@ function startsFrameSequence(
 	return true;
 }
 
+function needsSeekPoint(seekTable: SeekTable, timeSeconds: number): boolean {
+	const nextSeconds = (seekTable.length + 1) * SEEK_TABLE_INTERVAL_SECONDS;
+	return nextSeconds <= Math.min(timeSeconds, MAX_SEEK_TABLE_SECONDS);
+}
+
 /**
  * Describes an MP3 or raw AAC file by counting its frames. music-metadata finds a stream in any
  * data, and its duration is wrong where the Xing header is missing, or stale after a cut or a join.
@@ -48,6 +58,7 @@ export async function scanFrames(
 	reader: FileReader,
 	startOffset: number,
 ): Promise<AudioStream> {
+	const seekTable: SeekTable = [];
 	let lastFrame: FrameHeader | null = null;
 	let durationSeconds = 0;
 	let silentSeconds = 0;
@@ -76,6 +87,8 @@ export async function scanFrames(
 						countSilentSamples(frame, block.subarray(offset)) /
 						frame.sampleRate;
 				}
+				if (needsSeekPoint(seekTable, durationSeconds))
+					seekTable.push(position + offset);
 				lastFrame = frame;
 				durationSeconds += frame.sampleCount / frame.sampleRate;
 				audioBytes += frame.byteLength;
@@ -93,15 +106,18 @@ export async function scanFrames(
 			"this file holds no MP3, AAC, ALAC, FLAC, WAV or AIFF audio",
 		);
 	const { format, sampleRate, channelCount } = lastFrame;
+	const playableFormat =
+		leadingBytes < MAX_PLAYABLE_LEADING_BYTES ? format : "flac";
+	const hasSeekTable = playableFormat === "mp3" && seekTable.length > 0;
 	return {
 		format,
-		playableFormat:
-			leadingBytes < MAX_PLAYABLE_LEADING_BYTES ? format : "flac",
+		playableFormat,
 		codec: format.toUpperCase(),
 		durationMs: (durationSeconds - silentSeconds) * 1000,
 		sampleRate,
 		bitDepth: null,
 		channelCount,
 		bitrate: (audioBytes * 8) / durationSeconds,
+		seekTable: hasSeekTable ? seekTable : undefined,
 	};
 }

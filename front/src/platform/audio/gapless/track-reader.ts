@@ -1,3 +1,7 @@
+import {
+	MAX_SEEK_TABLE_SECONDS,
+	type SeekTable,
+} from "@cratewell/models/stream";
 import type { AudioFormat } from "@cratewell/models/track";
 import type { AudioSource } from "@cratewell/state/player/audio-output";
 import type { FileLayout } from "./file-layout";
@@ -8,24 +12,22 @@ import type { Segment } from "./segment-buffer";
 
 interface GaplessFormat {
 	mimeType: string;
-	/** The demuxer keeps a record of every frame that it has read. This bounds them to about 300,000. */
-	maxDurationMs: number;
 	readLayout(
 		reader: RangeReader,
 		durationSeconds: number,
+		seekTable?: SeekTable,
 	): Promise<FileLayout>;
 }
 
-const HOUR_MS = 3_600_000;
+/** It also bounds the demuxer's memory, which keeps a record of every frame since the last seek. */
+const MAX_DURATION_MS = MAX_SEEK_TABLE_SECONDS * 1_000;
 const GAPLESS_FORMATS: Partial<Record<AudioFormat, GaplessFormat>> = {
 	flac: {
 		mimeType: 'audio/mp4; codecs="flac"',
-		maxDurationMs: 8 * HOUR_MS,
 		readLayout: readFlacLayout,
 	},
 	mp3: {
 		mimeType: "audio/mpeg",
-		maxDurationMs: 2 * HOUR_MS,
 		readLayout: readMp3Layout,
 	},
 };
@@ -43,7 +45,7 @@ export function createTrackReader(source: AudioSource): TrackReader | null {
 	const format = GAPLESS_FORMATS[source.format];
 	const isSupported =
 		format &&
-		source.durationMs <= format.maxDurationMs &&
+		source.durationMs <= MAX_DURATION_MS &&
 		window.MediaSource?.isTypeSupported(format.mimeType);
 	return isSupported ? new TrackReader(source, format) : null;
 }
@@ -70,7 +72,8 @@ export class TrackReader {
 		const { source, format, durationSeconds } = this;
 		const file = new RangeReader(source.uri, source.sizeBytes, options);
 		const [layout, { createSegments }] = await Promise.all([
-			this.layout ?? format.readLayout(file, durationSeconds),
+			this.layout ??
+				format.readLayout(file, durationSeconds, source.seekTable),
 			loadSegmenter(),
 		]);
 		this.layout = layout;

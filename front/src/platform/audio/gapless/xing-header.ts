@@ -2,7 +2,7 @@ import { createView, decodeLatin1 } from "./file-layout";
 
 /** The header is in the first frame, which a tagger's stray padding may precede. */
 export const XING_SEARCH_BYTES = 4_096;
-/** The frame count, the byte count and the seek table. */
+/** The frame count, the byte count and the table of contents, which precede LAME's extension. */
 const REQUIRED_FLAGS = 0b111;
 /** MPEG-2 halves both the rate and the frame, so its frames last as long as these of MPEG-1. */
 const MPEG1_SAMPLE_RATES = [44_100, 48_000, 32_000];
@@ -11,16 +11,11 @@ const MPEG1_SAMPLES_PER_FRAME = 1_152;
 const FIELD_OFFSETS = {
 	flags: 4,
 	frameCount: 8,
-	audioBytes: 12,
-	seekTable: 16,
 	encoder: 120,
 	delayAndPadding: 141,
 };
 
 export interface XingHeader {
-	audioBytes: number;
-	/** For each percent of the duration, its offset in 256ths of `audioBytes`. Null at a constant bitrate. */
-	seekTable: Uint8Array | null;
 	delaySeconds: number;
 	paddingSeconds: number;
 }
@@ -54,12 +49,7 @@ export function parseXingHeader(
 	const delayAndPadding = hasExtension
 		? fields.getUint32(FIELD_OFFSETS.delayAndPadding) >>> 8
 		: 0;
-	const tableIndex = index + FIELD_OFFSETS.seekTable;
 	return {
-		audioBytes: fields.getUint32(FIELD_OFFSETS.audioBytes),
-		seekTable: text.startsWith("Xing", index)
-			? bytes.slice(tableIndex, tableIndex + 100)
-			: null,
 		delaySeconds: (delayAndPadding >> 12) / sampleRate,
 		paddingSeconds: (delayAndPadding & 0xfff) / sampleRate,
 	};

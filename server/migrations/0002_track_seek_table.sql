@@ -1,0 +1,1 @@
+ALTER TABLE "tracks" ADD COLUMN "seek_table" integer[];
