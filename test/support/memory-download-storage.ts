@@ -54,10 +54,12 @@ export function createMemoryDownloadStorage() {
 					throw new Error("The connection was cut");
 			},
 			hashFile: async (fileName) => hash("sha256", readFile(fileName)),
-			openFile: async (fileName) =>
-				files.has(fileName)
+			async openFile(fileName) {
+				storage.openedFileNames.push(fileName);
+				return files.has(fileName)
 					? { uri: `file:///${fileName}`, release() {} }
-					: null,
+					: null;
+			},
 			deleteFile: async (fileName) => void files.delete(fileName),
 		};
 	}
@@ -65,6 +67,7 @@ export function createMemoryDownloadStorage() {
 	const storage = {
 		capacityBytes: Number.POSITIVE_INFINITY,
 		audioTransfers: [] as TransferRequest[],
+		openedFileNames: [] as string[],
 		/** Replace it to delay, corrupt or cut a response. A shorter result fails the transfer after it is written. */
 		receiveAudio: (
 			body: Buffer,

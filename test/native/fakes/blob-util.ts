@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 /** The library takes plain paths, and `content://` URIs on Android. */
@@ -15,6 +15,8 @@ export const blobUtilModule = {
 			createHash(algorithm)
 				.update(new File(convertToUri(path)).bytesSync())
 				.digest("hex"),
+		ls: async (path: string) =>
+			new Directory(convertToUri(path)).list().map(({ name }) => name),
 		async slice(
 			source: string,
 			target: string,

@@ -8,12 +8,15 @@ import {
 	SettingsSection,
 } from "~/components/settings";
 import { useAccount, usePreference } from "~/hooks/use-client";
+import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 import { installOfferAtom } from "~/platform/installation/installation-state";
 import { formatBytes } from "~/translations/format";
 
 export function DownloadSettings() {
 	const { t } = useTranslation();
-	const usedBytes = useAtomValue(useAccount().downloads.lists.usedBytesAtom);
+	const usedBytes = useFocusedAtomValue(
+		useAccount().downloads.lists.usedBytesAtom,
+	);
 	const installOffer = useAtomValue(installOfferAtom);
 	const [isWifiOnly, setIsWifiOnly] = usePreference(WIFI_ONLY_DOWNLOADS);
 	return (

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -6,6 +5,7 @@ import { PlayButtons } from "~/components/collection/play-buttons";
 import { Mosaic } from "~/components/mosaic";
 import { ROW_PADDING } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
+import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 import { Text } from "~/primitives/text";
 import { formatBytes } from "~/translations/format";
 import { EvictionCard, QueueCard } from "./queue-card";
@@ -20,8 +20,8 @@ interface DownloadsHeaderProps {
 function Summary({ trackIds, isSpacious }: DownloadsHeaderProps) {
 	const { t } = useTranslation();
 	const { downloads } = useAccount();
-	const usedBytes = useAtomValue(downloads.lists.usedBytesAtom);
-	const count = useAtomValue(downloads.downloadedIdsAtom).size;
+	const usedBytes = useFocusedAtomValue(downloads.lists.usedBytesAtom);
+	const count = useFocusedAtomValue(downloads.downloadedIdsAtom).size;
 	return (
 		<View style={isSpacious ? styles.row : styles.column}>
 			<View style={[styles.row, isSpacious && styles.fill]}>
@@ -47,7 +47,7 @@ function Summary({ trackIds, isSpacious }: DownloadsHeaderProps) {
 
 export function DownloadsHeader(props: DownloadsHeaderProps) {
 	const { t } = useTranslation();
-	const count = useAtomValue(
+	const count = useFocusedAtomValue(
 		useAccount().downloads.lists.onlyCopiesAtom,
 	).length;
 	return (

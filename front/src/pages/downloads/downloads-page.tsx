@@ -11,6 +11,7 @@ import { Screen, ScreenHeader } from "~/components/screen";
 import { ListSkeleton } from "~/components/skeleton";
 import { useAccount } from "~/hooks/use-client";
 import { useCoverColors } from "~/hooks/use-cover-colors";
+import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 import { useLayout } from "~/hooks/use-layout";
 import { Chip } from "~/primitives/chip";
 import { EmptyState } from "~/primitives/empty-state";
@@ -36,7 +37,7 @@ function getItemHeight({ kind }: ListItem): number {
 function buildItems(
 	onlyCopies: readonly Download[],
 	downloaded: readonly Download[],
-	pendingIds: ReadonlySet<string>,
+	pendingIds: Iterable<string>,
 ): ListItem[] {
 	const convertDownloads = (
 		kind: "onlyCopies" | "downloaded",
@@ -86,9 +87,9 @@ export function DownloadsPage() {
 	const account = useAccount();
 	const { downloads, player } = account;
 	const { gutter, contentWidth } = useLayout();
-	const downloaded = useAtomValue(downloads.lists.inLibraryAtom);
-	const onlyCopies = useAtomValue(downloads.lists.onlyCopiesAtom);
-	const pendingIds = useAtomValue(downloads.progress.pendingIdsAtom);
+	const downloaded = useFocusedAtomValue(downloads.lists.inLibraryAtom);
+	const onlyCopies = useFocusedAtomValue(downloads.lists.onlyCopiesAtom);
+	const pendingIds = useFocusedAtomValue(downloads.progress.pendingIdsAtom);
 	const items = useMemo(
 		() => buildItems(onlyCopies, downloaded, pendingIds),
 		[onlyCopies, downloaded, pendingIds],

@@ -70,8 +70,11 @@ function openDirectory(userId: string): DownloadDirectory {
 		return file.exists ? file : null;
 	};
 	return {
+		// Directory.list is synchronous, and creates a native object for each file.
 		listFileNames: async () =>
-			directory.exists ? directory.list().map(({ name }) => name) : [],
+			directory.exists
+				? BlobUtil.fs.ls(convertToBlobUtilPath(directory.uri))
+				: [],
 		getFileSize: async (fileName) => findFile(fileName)?.size ?? 0,
 		getAvailableBytes: async () => Paths.availableDiskSpace,
 		async transferFile(request) {
@@ -85,6 +88,7 @@ function openDirectory(userId: string): DownloadDirectory {
 			const file = findFile(fileName);
 			return file && { uri: file.uri, release() {} };
 		},
+		getFileUri: (fileName) => new File(directory, fileName).uri,
 		deleteFile: async (fileName) => findFile(fileName)?.delete(),
 	};
 }

@@ -70,6 +70,21 @@ describe("a finished download", () => {
 		await app.waitForDownloads(app.trackIds);
 	});
 
+	it("costs no pass over the other requests", async () => {
+		const app = await launchSeededDownloads(server, Array(20).fill({}));
+		const finishedIds = app.trackIds.slice(0, 10);
+		const lastId = app.trackIds.at(-1);
+		const getTrack = vi.spyOn(app.library, "getTrack");
+		app.storage.receiveAudio = (body, request) =>
+			finishedIds.some((id) => request.fileName.startsWith(id))
+				? body
+				: stallUntilAborted(body, request);
+		await app.downloads.requestDownload({ trackIds: app.trackIds });
+		await app.waitForDownloads(finishedIds);
+		const lookups = getTrack.mock.calls.filter(([id]) => id === lastId);
+		expect(lookups.length).toBeLessThan(finishedIds.length);
+	});
+
 	it("is deleted when another device deletes its track", async () => {
 		const app = await launchSeededDownloads(server, [{}, {}]);
 		const [deletedId, keptId] = app.trackIds;
@@ -93,6 +108,21 @@ describe("covers", () => {
 		await waitForAssertion(() =>
 			expect(getCoverUri(app, artworkKey)).toMatch(/^file:/),
 		);
+	});
+
+	it("are opened only when a screen requests them", async () => {
+		const app = await launchSeededDownloads(server, [{}, {}]);
+		const artworkKey = await setCover(app, [app.trackIds[0]], "red");
+		await setCover(app, [app.trackIds[1]], "blue");
+		await app.downloadTarget({ trackIds: app.trackIds });
+		app.stop();
+		const nextLaunch = await launchDownloads(app.device);
+		await waitForAssertion(() =>
+			expect(getCoverUri(nextLaunch, artworkKey)).toMatch(/^file:/),
+		);
+		expect(app.storage.openedFileNames).toEqual([
+			`${artworkKey}.large.webp`,
+		]);
 	});
 
 	it("count towards the space used", async () => {

@@ -4,8 +4,9 @@ import type { LibraryEngine } from "../library/library-engine";
 import { memoizeByKey } from "../library/memoize-by-key";
 import type { LocalFile, LocalFiles } from "../player/local-files";
 import type { AccountContext } from "../session/account-context";
-import { unsubscribeOnAbort } from "../store";
+import { unsubscribeOnAbort, waitForDelay } from "../store";
 import { reportUnexpectedError } from "../sync/background-task";
+import { createCoverResolverAtom } from "./cover-resolver";
 import { type Download, DownloadIndex } from "./download-index";
 import { DownloadLists } from "./download-lists";
 import { DownloadProgress } from "./download-progress";
@@ -14,13 +15,18 @@ import { DownloadRequests, type DownloadTarget } from "./download-requests";
 import type { DownloadDirectory } from "./download-storage";
 import { LocalCovers } from "./local-covers";
 import { createIsOfflineAtom } from "./offline-mode";
+import { createPendingIdsAtom } from "./pending-ids";
 import { StorageAlert } from "./storage-alert";
+import type { MapView } from "./stored-map";
 import { TrackDownloader } from "./track-downloader";
+
+/** Comparing the files with the records takes a pass over both, which must not compete with the launch. */
+const FILE_CHECK_DELAY_MS = 2_000;
 
 /** One account's downloads. It works through the user's requests until `context.signal` aborts. */
 export class DownloadEngine implements LocalFiles {
 	/** Whole, verified files by track id. A track may be missing from the library. */
-	readonly downloadedIdsAtom: Atom<ReadonlyMap<string, Download>>;
+	readonly downloadedIdsAtom: Atom<MapView<Download>>;
 	readonly isLoadedAtom = atom(false);
 	/** The number of downloads that this instance found deleted by the system. Reset it once the user has been told. */
 	readonly evictedCountAtom = atom(0);
@@ -47,16 +53,12 @@ export class DownloadEngine implements LocalFiles {
 	) {
 		const index = new DownloadIndex(context, directory);
 		const requests = new DownloadRequests(context, library);
-		const pendingIdsAtom = atom((get) => {
-			// A requested track can leave the library and return.
-			get(library.songs.countAtom);
-			const downloads = get(index.downloads.entriesAtom);
-			return new Set(
-				[...get(requests.trackIdsAtom)].filter(
-					(id) => !downloads.has(id) && library.getTrack(id),
-				),
-			);
-		});
+		const pendingIdsAtom = createPendingIdsAtom(
+			context.store,
+			library,
+			index,
+			requests,
+		);
 		this.context = context;
 		this.library = library;
 		this.index = index;
@@ -83,7 +85,7 @@ export class DownloadEngine implements LocalFiles {
 		this.storageAlert = new StorageAlert(context, this.progress);
 		this.downloadedIdsAtom = index.downloads.entriesAtom;
 		this.lists = new DownloadLists(library, index);
-		this.coverUriResolverAtom = this.covers.uriResolverAtom;
+		this.coverUriResolverAtom = createCoverResolverAtom(context, index);
 		this.isOfflineAtom = createIsOfflineAtom(context);
 		this.getIsUnavailableAtom = memoizeByKey((trackId) =>
 			atom(
@@ -129,7 +131,7 @@ export class DownloadEngine implements LocalFiles {
 	/** Also stops following the lists that are not whole yet. */
 	async cancelPendingDownloads(): Promise<void> {
 		const { store } = this.context;
-		const pendingIds = store.get(this.progress.pendingIdsAtom);
+		const pendingIds = new Set(store.get(this.progress.pendingIdsAtom));
 		for (const [listId, trackIds] of store.get(this.requests.listsAtom))
 			if (trackIds.some((id) => pendingIds.has(id)))
 				await this.requests.removeTarget({ listId, trackIds: [] });
@@ -155,12 +157,16 @@ export class DownloadEngine implements LocalFiles {
 		await this.loading;
 		const download = this.index.downloads.entries.get(trackId);
 		if (!download) return null;
-		const file = await this.index.directory.openFile(download.localPath);
+		const [file, seekTable] = await Promise.all([
+			this.index.directory.openFile(download.localPath),
+			this.index.readSeekTable(trackId),
+		]);
 		if (file)
 			return {
 				...file,
 				format: download.format,
 				sizeBytes: download.sizeBytes,
+				seekTable,
 			};
 		await this.detectEvictedFiles();
 		return null;
@@ -180,6 +186,7 @@ export class DownloadEngine implements LocalFiles {
 		await this.loading;
 		store.set(this.isLoadedAtom, true);
 		this.queue.startQueue();
+		this.covers.watchLibrary();
 		unsubscribeOnAbort(
 			signal,
 			platform.onForeground(() => {
@@ -187,6 +194,8 @@ export class DownloadEngine implements LocalFiles {
 				this.runInBackground(this.detectEvictedFiles());
 			}),
 		);
+		await waitForDelay(FILE_CHECK_DELAY_MS, signal);
+		if (signal.aborted) return;
 		await this.detectEvictedFiles();
 		await this.cleanUpFiles();
 	}
@@ -206,7 +215,7 @@ export class DownloadEngine implements LocalFiles {
 		trackIds: readonly string[],
 	): Promise<void> {
 		const requestedIds = this.context.store.get(this.requests.trackIdsAtom);
-		await this.index.downloads.deleteEntries(
+		await this.index.deleteDownloads(
 			trackIds.filter((id) => !requestedIds.has(id)),
 		);
 		await this.cleanUpFiles();

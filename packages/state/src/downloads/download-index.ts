@@ -1,7 +1,11 @@
+import type { SeekTable } from "@cratewell/models/stream";
 import type { AudioFormat, Track } from "@cratewell/models/track";
 import type { AccountContext } from "../session/account-context";
 import type { DownloadDirectory } from "./download-storage";
 import { StoredMap } from "./stored-map";
+
+/** Seek tables are stored apart from the records, because a launch reads every record. */
+const SEEK_TABLE_PREFIX = "downloads:seek-table:";
 
 /** A whole, verified audio file. It keeps the track's names in case the library loses the track. */
 export interface Download
@@ -45,6 +49,31 @@ export class DownloadIndex {
 		]);
 	}
 
+	async saveDownload(
+		download: Download,
+		seekTable?: SeekTable,
+	): Promise<void> {
+		const { trackId } = download;
+		if (seekTable)
+			await this.context.storage.writeEntries([
+				[SEEK_TABLE_PREFIX + trackId, seekTable],
+			]);
+		await this.downloads.saveEntry(trackId, download);
+	}
+
+	readSeekTable(trackId: string): Promise<SeekTable | undefined> {
+		return this.context.storage.readValue(SEEK_TABLE_PREFIX + trackId);
+	}
+
+	/** Deletes the records, which leaves their files to `deleteUnrecordedFiles`. */
+	async deleteDownloads(trackIds: readonly string[]): Promise<void> {
+		if (trackIds.length === 0) return;
+		await this.downloads.deleteEntries(trackIds);
+		await this.context.storage.writeEntries(
+			trackIds.map((id) => [SEEK_TABLE_PREFIX + id, undefined]),
+		);
+	}
+
 	/** Runs `task` while no instance writes or deletes the files of `ownerId`. Skips it once the session has ended. */
 	runLocked(ownerId: string, task: () => Promise<void>): Promise<void> {
 		const { platform, signal } = this.context;
@@ -75,17 +104,16 @@ export class DownloadIndex {
 					this.downloads.entries.get(download.trackId) === download,
 			)
 			.map(({ trackId }) => trackId);
-		await this.downloads.deleteEntries(trackIds);
+		await this.deleteDownloads(trackIds);
 		return trackIds;
 	}
 
 	/** Deletes the files that have no record, except the partial files of `pendingIds`. */
-	async deleteUnrecordedFiles(
-		pendingIds: ReadonlySet<string>,
-	): Promise<void> {
+	async deleteUnrecordedFiles(pendingIds: Iterable<string>): Promise<void> {
+		const keptIds = new Set(pendingIds);
 		for (const fileName of await this.directory.listFileNames()) {
 			const ownerId = getOwnerId(fileName);
-			if (pendingIds.has(ownerId) || this.isRecorded(fileName)) continue;
+			if (keptIds.has(ownerId) || this.isRecorded(fileName)) continue;
 			await this.runLocked(ownerId, async () => {
 				await this.downloads.readStoredValue(ownerId);
 				await this.covers.readStoredValue(ownerId);

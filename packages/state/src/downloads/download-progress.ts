@@ -5,6 +5,7 @@ import { memoizeByKey } from "../library/memoize-by-key";
 import type { DownloadIndex } from "./download-index";
 import type { DownloadQueue, PauseReason } from "./download-queue";
 import type { DownloadRequests, DownloadTarget } from "./download-requests";
+import type { PendingIds } from "./pending-ids";
 
 export interface Progress {
 	/** `none` also covers a target of which only some tracks were requested. */
@@ -13,10 +14,12 @@ export interface Progress {
 	fraction: number;
 }
 
+const NOT_REQUESTED: Progress = { status: "none", fraction: 0 };
+
 /** What screens show of the queue. */
 export class DownloadProgress {
 	/** The library's requested tracks that are not downloaded yet, in download order. Failed ones are included. */
-	readonly pendingIdsAtom: Atom<ReadonlySet<string>>;
+	readonly pendingIdsAtom: Atom<PendingIds>;
 	readonly failuresAtom: Atom<ReadonlyMap<string, unknown>>;
 	readonly pauseReasonAtom: Atom<PauseReason | null>;
 	/** The finished share of the downloads since the queue was last empty. */
@@ -32,7 +35,7 @@ export class DownloadProgress {
 		index: DownloadIndex,
 		requests: DownloadRequests,
 		queue: DownloadQueue,
-		pendingIdsAtom: Atom<ReadonlySet<string>>,
+		pendingIdsAtom: Atom<PendingIds>,
 	) {
 		this.index = index;
 		this.requests = requests;
@@ -56,26 +59,33 @@ export class DownloadProgress {
 	}
 
 	createTargetAtom({ trackIds, listId }: DownloadTarget): Atom<Progress> {
-		const progressAtom = atom((get): Progress => {
+		const targetIds = new Set(trackIds);
+		const uniqueIds = [...targetIds];
+		// Separate from progressAtom, so that a transfer's progress costs no pass over `trackIds`.
+		const tracksAtom = atom((get) => {
 			const downloads = get(this.index.downloads.entriesAtom);
 			const allPendingIds = get(this.pendingIdsAtom);
-			const pendingIds = trackIds.filter((id) => allPendingIds.has(id));
-			const downloadedCount = trackIds.filter((id) =>
-				downloads.has(id),
-			).length;
+			const pendingIds = uniqueIds.filter((id) => allPendingIds.has(id));
+			const downloadedIds = uniqueIds.filter((id) => downloads.has(id));
+			return { pendingIds, downloadedCount: downloadedIds.length };
+		});
+		const progressAtom = atom((get): Progress => {
+			if (listId && !get(this.requests.listsAtom).has(listId))
+				return NOT_REQUESTED;
+			const { pendingIds, downloadedCount } = get(tracksAtom);
 			const requestedCount = downloadedCount + pendingIds.length;
-			const isRequested = listId
-				? get(this.requests.listsAtom).has(listId)
-				: requestedCount > 0 && requestedCount === trackIds.length;
-			if (!isRequested) return { status: "none", fraction: 0 };
+			const hasEveryTrack =
+				requestedCount > 0 && requestedCount === targetIds.size;
+			if (!listId && !hasEveryTrack) return NOT_REQUESTED;
 			if (pendingIds.length === 0)
 				return { status: "downloaded", fraction: 1 };
 			const failures = get(this.failuresAtom);
-			const fractions = get(this.queue.fractionsAtom);
-			const finishedCount = pendingIds.reduce(
-				(sum, id) => sum + (fractions[id] ?? 0),
-				downloadedCount,
-			);
+			const finishedCount = Object.entries(get(this.queue.fractionsAtom))
+				.filter(
+					([id]) =>
+						targetIds.has(id) && get(this.pendingIdsAtom).has(id),
+				)
+				.reduce((sum, [, fraction]) => sum + fraction, downloadedCount);
 			return {
 				status: pendingIds.every((id) => failures.has(id))
 					? "failed"

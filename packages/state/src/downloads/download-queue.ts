@@ -4,6 +4,7 @@ import type { LibraryEngine } from "../library/library-engine";
 import type { AccountContext } from "../session/account-context";
 import { unsubscribeOnAbort } from "../store";
 import { reportUnexpectedError } from "../sync/background-task";
+import type { PendingIds } from "./pending-ids";
 import type { DownloadJob, TrackDownloader } from "./track-downloader";
 import { isStorageFullError } from "./transfer-file";
 
@@ -30,7 +31,7 @@ export class DownloadQueue {
 	private readonly context: AccountContext;
 	private readonly library: LibraryEngine;
 	private readonly downloader: TrackDownloader;
-	private readonly pendingIdsAtom: Atom<ReadonlySet<string>>;
+	private readonly pendingIdsAtom: Atom<PendingIds>;
 	private readonly isWaitingForWifiAtom: Atom<boolean>;
 	private readonly activeJobs = new Map<string, AbortController>();
 
@@ -38,7 +39,7 @@ export class DownloadQueue {
 		context: AccountContext,
 		library: LibraryEngine,
 		downloader: TrackDownloader,
-		pendingIdsAtom: Atom<ReadonlySet<string>>,
+		pendingIdsAtom: Atom<PendingIds>,
 	) {
 		const { connectivity, preferences } = context;
 		this.context = context;

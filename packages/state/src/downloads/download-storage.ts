@@ -25,6 +25,8 @@ export interface DownloadDirectory {
 	hashFile(fileName: string): Promise<string>;
 	/** Resolves to null for a missing file. */
 	openFile(fileName: string): Promise<OpenedFile | null>;
+	/** Only on a platform where a file has a URI without being opened. */
+	getFileUri?(fileName: string): string;
 	/** Does nothing for a missing file. */
 	deleteFile(fileName: string): Promise<void>;
 }

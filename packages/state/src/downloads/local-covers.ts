@@ -1,76 +1,61 @@
 import type { ArtworkSize } from "@cratewell/models/artwork";
-import { type Atom, atom } from "jotai/vanilla";
-import type { ArtworkUriResolver } from "../artwork/artwork-engine";
+import type { Atom } from "jotai/vanilla";
 import { getAlbumId } from "../library/albums";
 import type { LibraryEngine } from "../library/library-engine";
 import type { AccountContext } from "../session/account-context";
-import { unsubscribeOnAbort, waitForDelay } from "../store";
+import { unsubscribeOnAbort } from "../store";
 import { BackgroundTask } from "../sync/background-task";
-import { splitIntoBatches } from "../sync/split-into-batches";
 import type { DownloadIndex } from "./download-index";
-import type { OpenedFile } from "./download-storage";
+import type { PendingIds } from "./pending-ids";
 import { isStorageFullError, transferFile } from "./transfer-file";
 
-const STORED_SIZES = ["medium", "large"] as const;
-/** Every visible cover renders again after each batch. */
-const OPEN_BATCH_SIZE = 200;
+export const STORED_SIZES = ["medium", "large"] as const;
 
-function getCoverFileName(artworkKey: string, size: ArtworkSize): string {
+export function getCoverFileName(
+	artworkKey: string,
+	size: ArtworkSize,
+): string {
 	return `${artworkKey}.${size === "small" ? "medium" : size}.webp`;
 }
 
 /** Keeps the covers of the downloaded tracks on the device, each one once. */
 export class LocalCovers {
-	/** The resolver returns null for a cover that is not stored. */
-	readonly uriResolverAtom: Atom<ArtworkUriResolver>;
 	/** Stores the missing covers and deletes the unused ones. */
 	readonly updateTask: BackgroundTask;
 	private readonly context: AccountContext;
 	private readonly library: LibraryEngine;
 	private readonly index: DownloadIndex;
-	private readonly pendingIdsAtom: Atom<ReadonlySet<string>>;
-	private readonly openedFilesAtom = atom<ReadonlyMap<string, OpenedFile>>(
-		new Map(),
-	);
+	private readonly pendingIdsAtom: Atom<PendingIds>;
 
 	constructor(
 		context: AccountContext,
 		library: LibraryEngine,
 		index: DownloadIndex,
-		pendingIdsAtom: Atom<ReadonlySet<string>>,
+		pendingIdsAtom: Atom<PendingIds>,
 	) {
-		const { store, signal, connectivity } = context;
 		this.context = context;
 		this.library = library;
 		this.index = index;
 		this.pendingIdsAtom = pendingIdsAtom;
-		this.uriResolverAtom = atom((get): ArtworkUriResolver => {
-			const files = get(this.openedFilesAtom);
-			return (artworkKey, size) =>
-				files.get(getCoverFileName(artworkKey, size))?.uri ?? null;
-		});
 		this.updateTask = new BackgroundTask(
 			context,
 			"downloads-update-covers",
 			() => this.updateCovers(),
 		);
-		const openTask = new BackgroundTask(
-			context,
-			"downloads-open-covers",
-			() => this.openStoredFiles(),
-		);
+	}
+
+	/** Runs `updateTask` when the library's covers change or the connection returns. */
+	watchLibrary(): void {
+		const { connectivity, signal, store } = this.context;
 		const suggestUpdate = () => {
-			if (index.downloads.entries.size > 0) this.updateTask.suggestRun();
+			if (this.index.downloads.entries.size > 0)
+				this.updateTask.suggestRun();
 		};
-		const subscriptions = [
-			store.sub(index.covers.entriesAtom, () => openTask.requestRun()),
-			store.sub(connectivity.isOnlineAtom, suggestUpdate),
-			store.sub(library.covers.versionAtom, suggestUpdate),
-		];
-		unsubscribeOnAbort(signal, () => {
-			for (const unsubscribe of subscriptions) unsubscribe();
-			this.releaseFilesExcept(new Set());
-		});
+		for (const inputAtom of [
+			connectivity.isOnlineAtom,
+			this.library.covers.versionAtom,
+		])
+			unsubscribeOnAbort(signal, store.sub(inputAtom, suggestUpdate));
 	}
 
 	/** Resolves to false if a cover failed. It never rejects, so that a cover cannot block the audio. */
@@ -142,44 +127,5 @@ export class LocalCovers {
 			}
 			await covers.saveEntry(artworkKey, cover);
 		});
-	}
-
-	private async openStoredFiles(): Promise<void> {
-		const { store, signal } = this.context;
-		const { covers, directory } = this.index;
-		const fileNames = [...covers.entries.values()].flatMap(
-			({ localPaths }) => localPaths,
-		);
-		this.releaseFilesExcept(new Set(fileNames));
-		const unopenedNames = fileNames.filter(
-			(fileName) => !store.get(this.openedFilesAtom).has(fileName),
-		);
-		for (const batch of splitIntoBatches(unopenedNames, OPEN_BATCH_SIZE)) {
-			const files = new Map(store.get(this.openedFilesAtom));
-			await Promise.all(
-				batch.map(async (fileName) => {
-					const file = await directory.openFile(fileName);
-					if (file) files.set(fileName, file);
-				}),
-			);
-			store.set(this.openedFilesAtom, files);
-			// Phones open files synchronously, so the screens get a turn between batches.
-			if (batch.length === OPEN_BATCH_SIZE) await waitForDelay(0, signal);
-		}
-		if (signal.aborted) this.releaseFilesExcept(new Set());
-	}
-
-	private releaseFilesExcept(keptNames: ReadonlySet<string>): void {
-		const { store } = this.context;
-		const files = [...store.get(this.openedFilesAtom)];
-		const releasedFiles = files.filter(
-			([fileName]) => !keptNames.has(fileName),
-		);
-		if (releasedFiles.length === 0) return;
-		store.set(
-			this.openedFilesAtom,
-			new Map(files.filter(([fileName]) => keptNames.has(fileName))),
-		);
-		for (const [, file] of releasedFiles) file.release();
 	}
 }

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { signUp } from "@cratewell/test/support/accounts";
 import {
 	createDownloadDevice,
@@ -5,6 +6,7 @@ import {
 } from "@cratewell/test/support/download-app";
 import { getFixturePath, uploadTrack } from "@cratewell/test/support/fixtures";
 import { useTestServer } from "@cratewell/test/support/test-server";
+import { uploadContent } from "@cratewell/test/support/uploads";
 import { describe, expect, it, vi } from "vitest";
 import { DATA_SAVER } from "../player/data-saver";
 
@@ -49,6 +51,44 @@ describe("the downloaded copy of an ALAC track", () => {
 		vi.spyOn(playback, "getStreamLink").mockResolvedValueOnce(playableLink);
 		expect((await app.downloadTrack("always")).format).toBe("m4a");
 		expect(app.storage.audioTransfers).toHaveLength(1);
+	});
+});
+
+describe("the seek table of a downloaded MP3", () => {
+	async function launchWithDownloadedMp3() {
+		const account = await signUp(server);
+		const part = await readFile(getFixturePath("stream-capture.mp3"));
+		const { id } = await uploadContent(
+			account,
+			Buffer.concat(Array(10).fill(part)),
+		);
+		const app = await launchDownloads(
+			createDownloadDevice(server, account),
+		);
+		await app.downloadTarget({ trackIds: [id] });
+		return { ...app, trackId: id };
+	}
+
+	it("is the stream link's, also after a restart", async () => {
+		const { account, trackId, ...app } = await launchWithDownloadedMp3();
+		const link = await account.api.playback.getStreamLink(
+			trackId,
+			"playable",
+		);
+		app.stop();
+		const { downloads } = await launchDownloads(app.device);
+		expect(link.seekTable.length).toBeGreaterThan(0);
+		expect((await downloads.openFile(trackId)).seekTable).toEqual(
+			link.seekTable,
+		);
+	});
+
+	it("is deleted with the download", async () => {
+		const { context, downloads } = await launchWithDownloadedMp3();
+		await downloads.removeAllDownloads();
+		expect(
+			await context.storage.readEntries("downloads:seek-table:"),
+		).toEqual(new Map());
 	});
 });
 

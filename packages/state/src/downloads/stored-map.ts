@@ -5,14 +5,32 @@ import { unsubscribeOnAbort } from "../store";
 /** An undefined value deletes the entry. */
 type Change<Value> = readonly [id: string, value: Value | undefined];
 
+/** Reads a map that changes in place. Each change makes a new view, since a copy would cost O(size). */
+export type MapView<Value> = Pick<
+	ReadonlyMap<string, Value>,
+	"size" | "has" | "get" | "keys" | "values"
+>;
+
+function createView<Value>(map: ReadonlyMap<string, Value>): MapView<Value> {
+	return {
+		size: map.size,
+		has: (id) => map.has(id),
+		get: (id) => map.get(id),
+		keys: () => map.keys(),
+		values: () => map.values(),
+	};
+}
+
 /** The account's stored entries under one key prefix, mirrored in an atom in every instance. */
 export class StoredMap<Value> {
-	readonly entriesAtom: Atom<ReadonlyMap<string, Value>>;
+	readonly entriesAtom: Atom<MapView<Value>>;
 	private readonly context: AccountContext;
 	private readonly prefix: string;
 	/** Names both the lock and the message topic. */
 	private readonly channelName: string;
-	private readonly writableAtom = atom<ReadonlyMap<string, Value>>(new Map());
+	private readonly valuesById = new Map<string, Value>();
+	private readonly writableAtom = atom(createView(this.valuesById));
+	private readonly listeners: ((changes: Change<Value>[]) => void)[] = [];
 
 	constructor(context: AccountContext, prefix: string) {
 		const { platform, signal, userId, reportError } = context;
@@ -29,7 +47,12 @@ export class StoredMap<Value> {
 	}
 
 	get entries(): ReadonlyMap<string, Value> {
-		return this.context.store.get(this.entriesAtom);
+		return this.valuesById;
+	}
+
+	/** Calls `listener` after `entries` has changed, and before `entriesAtom` does. */
+	onChange(listener: (changes: Change<Value>[]) => void): void {
+		this.listeners.push(listener);
 	}
 
 	loadEntries(): Promise<void> {
@@ -90,12 +113,12 @@ export class StoredMap<Value> {
 				([id, value]) => value !== this.entries.get(id),
 			);
 			if (changes.length === 0) return;
-			const entries = new Map(this.entries);
 			for (const [id, value] of changes) {
-				if (value === undefined) entries.delete(id);
-				else entries.set(id, value);
+				if (value === undefined) this.valuesById.delete(id);
+				else this.valuesById.set(id, value);
 			}
-			store.set(this.writableAtom, entries);
+			for (const listener of this.listeners) listener(changes);
+			store.set(this.writableAtom, createView(this.valuesById));
 		});
 	}
 }

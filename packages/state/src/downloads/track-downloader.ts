@@ -106,7 +106,7 @@ export class TrackDownloader {
 		const localPath = getAudioFileName(trackId, link);
 		await this.storeAudio(job, link, localPath);
 		if (job.signal.aborted) return;
-		await downloads.saveEntry(trackId, {
+		const download = {
 			trackId,
 			title,
 			artist,
@@ -116,7 +116,8 @@ export class TrackDownloader {
 			format: link.format,
 			sizeBytes: link.sizeBytes,
 			downloadedAt: new Date().toISOString(),
-		});
+		};
+		await this.index.saveDownload(download, link.seekTable);
 		if (!hasCovers) this.covers.updateTask.suggestRun();
 	}
 
