@@ -1,15 +1,19 @@
-import { useIsFocused } from "expo-router";
-import { type Atom, atom, useAtomValue, useStore } from "jotai";
-import { useMemo } from "react";
+import { useFocusEffect } from "expo-router";
+import { type Atom, useStore } from "jotai";
+import { useCallback, useState } from "react";
 
-/** Keeps the last value while the screen is behind another, so that a costly atom is not recomputed there. */
-export function useFocusedAtomValue<Value>(valueAtom: Atom<Value>) {
+/** Ignores changes while the screen is behind another, so that a costly atom is not recomputed there. */
+export function useFocusedAtomValue<Value>(valueAtom: Atom<Value>): Value {
 	const store = useStore();
-	const isFocused = useIsFocused();
-	return useAtomValue(
-		useMemo(
-			() => (isFocused ? valueAtom : atom(store.get(valueAtom))),
-			[isFocused, store, valueAtom],
-		),
+	const value = store.get(valueAtom);
+	// Unlike `useIsFocused`, this renders nothing on a focus change that finds the same value.
+	const [, setRenderedValue] = useState(value);
+	useFocusEffect(
+		useCallback(() => {
+			const renderValue = () => setRenderedValue(store.get(valueAtom));
+			renderValue();
+			return store.sub(valueAtom, renderValue);
+		}, [store, valueAtom]),
 	);
+	return value;
 }

@@ -1,11 +1,11 @@
 import type { Preference } from "@cratewell/state/device/preferences";
 import type { AlbumSort } from "@cratewell/state/library/albums";
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { AlbumItem } from "~/components/items/album-item";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
+import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 import { RepairLink } from "../repair/repair-link";
 import { EmptyLibrary } from "./empty-library";
 import { useSectionBackdrop } from "./section-backdrop";
@@ -23,7 +23,7 @@ export function AlbumsSection() {
 	const { t } = useTranslation();
 	const { albums } = useAccount().library;
 	const [order, setOrder] = usePreference(ALBUM_ORDER);
-	const fullList = useAtomValue(
+	const fullList = useFocusedAtomValue(
 		albums.getListAtom(order.sort, order.isReversed),
 	);
 	const list = useAvailableList(fullList, "albums");

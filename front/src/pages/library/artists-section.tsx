@@ -1,12 +1,12 @@
 import type { Preference } from "@cratewell/state/device/preferences";
 import type { ArtistSort } from "@cratewell/state/library/artists";
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { ArtistItem } from "~/components/items/artist-item";
 import { ROW_PADDING } from "~/components/row";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
+import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 import { useLayout } from "~/hooks/use-layout";
 import { VirtualList } from "~/primitives/virtual-list";
 import { BREAKPOINTS, SIZES } from "~/theme/tokens";
@@ -28,7 +28,7 @@ export function ArtistsSection() {
 	const isGrid = contentWidth >= BREAKPOINTS.sm;
 	const { artists } = useAccount().library;
 	const [order, setOrder] = usePreference(ARTIST_ORDER);
-	const fullList = useAtomValue(
+	const fullList = useFocusedAtomValue(
 		artists.getListAtom(order.sort, order.isReversed),
 	);
 	const list = useAvailableList(fullList, "artists");

@@ -1,6 +1,5 @@
 import type { Preference } from "@cratewell/state/device/preferences";
 import type { SongSort } from "@cratewell/state/library/songs";
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -12,6 +11,7 @@ import { ROW_PADDING } from "~/components/row";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
+import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 import { useLayout } from "~/hooks/use-layout";
 import { EmptyLibrary } from "./empty-library";
 import { useSectionBackdrop } from "./section-backdrop";
@@ -40,7 +40,7 @@ export function SongsSection() {
 	const { t } = useTranslation();
 	const account = useAccount();
 	const [order, setOrder] = usePreference(SONG_ORDER);
-	const fullList = useAtomValue(
+	const fullList = useFocusedAtomValue(
 		account.library.songs.getListAtom(order.sort, order.isReversed),
 	);
 	const list = useAvailableList(fullList, "songs");
