@@ -22,6 +22,11 @@
 	user-select: none;
 }
 
+/* Browsers drop a click whose pressed element is replaced before the release, as a cover can be. */
+.touchable > * {
+	pointer-events: none;
+}
+
 .touchable:active {
 	opacity: 0.6;
 }
