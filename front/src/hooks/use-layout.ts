@@ -6,6 +6,7 @@ import { BREAKPOINTS, SIZES } from "~/theme/tokens";
 /** Below this height, as on a phone in landscape, the sidebar does not fit. */
 const MIN_WIDE_HEIGHT = 480;
 const MIN_REGULAR_WIDTH = 370;
+const MIN_LANDSCAPE_WIDTH = 640;
 
 /** Height of the bars that float over the bottom of a screen. Null outside the shell. */
 export const DockHeightContext = createContext<number | null>(null);
@@ -19,6 +20,8 @@ export function useLayout() {
 		isWide,
 		/** True on the smallest phones, where rows of controls fit only in smaller type. */
 		isCompact: width < MIN_REGULAR_WIDTH,
+		/** True on a phone in landscape, where bars share a line to leave room for content. */
+		isShort: width >= MIN_LANDSCAPE_WIDTH && height < MIN_WIDE_HEIGHT,
 		contentWidth:
 			width - insets.left - insets.right - (isWide ? SIZES.sidebar : 0),
 		/** Space between a screen's edge and its content. */

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useLayout } from "~/hooks/use-layout";
 import { Glass } from "~/primitives/glass";
 import { Icon } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
@@ -12,6 +13,7 @@ import { LIBRARY_TAB, OTHER_TABS } from "./destinations";
 export function TabBar({ state, navigation }: BottomTabBarProps) {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
+	const { isShort } = useLayout();
 	return (
 		<Glass
 			role="navigation"
@@ -42,7 +44,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 						aria-current={isActive && "page"}
 						accessibilityState={{ selected: isActive }}
 						feedback="dim"
-						style={styles.tab(insets.bottom)}
+						style={[
+							styles.tab(insets.bottom),
+							isShort && styles.shortTab,
+						]}
 					>
 						<Icon name={icon} color={color} isFilled={isActive} />
 						<Text
@@ -74,4 +79,5 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: 4,
 	}),
+	shortTab: { height: SIZES.touchTarget, flexDirection: "row", gap: 8 },
 });

@@ -11,6 +11,7 @@ import { Button } from "~/primitives/button";
 import { SearchField } from "~/primitives/search-field";
 import { Text } from "~/primitives/text";
 import { SearchQueryContext } from "../search/search-query";
+import { SectionTabs } from "./section-tabs";
 
 function LibrarySearchField({ isSearching }: { isSearching: boolean }) {
 	const { t } = useTranslation();
@@ -44,16 +45,20 @@ function LibrarySearchField({ isSearching }: { isSearching: boolean }) {
 	);
 }
 
-export function LibraryHeader({
-	title,
-	isSearching,
-}: {
+interface LibraryHeaderProps {
 	title: string;
-	isSearching: boolean;
-}) {
+	/** The section that shows. Undefined while searching. */
+	activeHref?: string;
+}
+
+export function LibraryHeader({ title, activeHref }: LibraryHeaderProps) {
 	const { t } = useTranslation();
-	const { isWide, gutter, headerHeight } = useLayout();
+	const { isWide, isShort, gutter, headerHeight } = useLayout();
+	const isSearching = !activeHref;
 	const isFieldExpanded = isSearching && !isWide;
+	const tabs = activeHref && !isWide && (
+		<SectionTabs activeHref={activeHref} />
+	);
 
 	function cancelSearch() {
 		Keyboard.dismiss();
@@ -61,30 +66,36 @@ export function LibraryHeader({
 	}
 
 	return (
-		<View style={styles.header(gutter, headerHeight)}>
-			{!isFieldExpanded && (
-				<Text
-					role="heading"
-					aria-level={1}
-					variant="title"
-					maxFontSizeMultiplier={1.3}
-					style={styles.title}
-				>
-					{title}
-				</Text>
-			)}
-			<View style={styles.field(isFieldExpanded)}>
-				<LibrarySearchField isSearching={isSearching} />
+		<>
+			<View style={styles.header(gutter, headerHeight)}>
+				{isShort && tabs && (
+					<View style={styles.inlineTabs}>{tabs}</View>
+				)}
+				{!isFieldExpanded && !isShort && (
+					<Text
+						role="heading"
+						aria-level={1}
+						variant="title"
+						maxFontSizeMultiplier={1.3}
+						style={styles.title}
+					>
+						{title}
+					</Text>
+				)}
+				<View style={styles.field(isFieldExpanded)}>
+					<LibrarySearchField isSearching={isSearching} />
+				</View>
+				{isFieldExpanded && (
+					<Button
+						variant="text"
+						label={t("common.cancel")}
+						onPress={cancelSearch}
+						style={styles.cancelButton}
+					/>
+				)}
 			</View>
-			{isFieldExpanded && (
-				<Button
-					variant="text"
-					label={t("common.cancel")}
-					onPress={cancelSearch}
-					style={styles.cancelButton}
-				/>
-			)}
-		</View>
+			{!isShort && tabs}
+		</>
 	);
 }
 
@@ -97,6 +108,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal,
 	}),
 	title: { marginRight: 20 },
+	inlineTabs: { flex: 2, maxWidth: 480, marginLeft: -16, marginRight: 20 },
 	field: (isExpanded: boolean) => ({
 		flex: 1,
 		maxWidth: isExpanded ? "100%" : 360,

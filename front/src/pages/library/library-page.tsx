@@ -9,7 +9,6 @@ import { useLayout } from "~/hooks/use-layout";
 import { SearchQueryContext } from "../search/search-query";
 import { LibraryHeader } from "./library-header";
 import { sectionColorsAtom } from "./section-backdrop";
-import { SectionTabs } from "./section-tabs";
 import { useIdleGrouping } from "./use-idle-grouping";
 
 /** What stays in place around the five sections and Search. */
@@ -32,9 +31,8 @@ function LibraryFrame({
 		<Screen title={title} backdropColors={hasColors ? colors : undefined}>
 			<LibraryHeader
 				title={isWide ? title : t("common.navigation.library")}
-				isSearching={!section}
+				activeHref={section?.href}
 			/>
-			{section && !isWide && <SectionTabs activeHref={href} />}
 			{children}
 		</Screen>
 	);
