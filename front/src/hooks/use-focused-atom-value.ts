@@ -7,7 +7,8 @@ export function useFocusedAtomValue<Value>(valueAtom: Atom<Value>): Value {
 	const store = useStore();
 	const value = store.get(valueAtom);
 	// Unlike `useIsFocused`, this renders nothing on a focus change that finds the same value.
-	const [, setRenderedValue] = useState(value);
+	const [renderedValue, setRenderedValue] = useState(value);
+	if (!Object.is(renderedValue, value)) setRenderedValue(value);
 	useFocusEffect(
 		useCallback(() => {
 			const renderValue = () => setRenderedValue(store.get(valueAtom));
