@@ -1,7 +1,6 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-// The working directory is the project root, so dev/front can share this file.
-const config = getDefaultConfig(process.cwd());
+const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("woff2");
 
 module.exports = config;

@@ -9,8 +9,12 @@ const { android, ios, name } = releaseConfig;
 const config: ExpoConfig = {
 	...releaseConfig,
 	name: `${name} Dev`,
-	// `npm run dev` overrides it with EXPO_PUBLIC_SERVER_URL.
-	extra: { serverUrl: "http://localhost:4000" },
+	extra: {
+		// `npm run dev` overrides it with EXPO_PUBLIC_SERVER_URL.
+		serverUrl: "http://localhost:4000",
+		// Part of Metro's cache keys, so it must equal the root that Expo detects in front.
+		router: { root: "src/app" },
+	},
 	ios: { ...ios, bundleIdentifier: `${ios?.bundleIdentifier}.dev` },
 	android: { ...android, package: `${android?.package}.dev` },
 };

@@ -1,4 +1,1 @@
-module.exports = {
-	presets: ["babel-preset-expo"],
-	plugins: [["react-native-unistyles/plugin", { root: "../../front/src" }]],
-};
+module.exports = require("@cratewell/front/babel.config");
