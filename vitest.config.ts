@@ -12,6 +12,8 @@ export default defineConfig({
 		setupFiles: ["test/support/register-loader.ts"],
 		// Importing the server again for each file would take longer than the tests.
 		isolate: false,
+		// Keeps two cores busy. More servers at once could exceed PostgreSQL's default of 100 connections.
+		maxWorkers: 3,
 		expect: { poll: { timeout: 20_000 } },
 		testTimeout: 60_000,
 		hookTimeout: 90_000,
