@@ -25,6 +25,7 @@ function getMargin({ minOffset, maxOffset }: ScrollRange, offset: number) {
 export function useScrollRange() {
 	const [range, setRange] = useState(INITIAL_RANGE);
 	const requestedRangeRef = useRef(range);
+	const previousOffsetRef = useRef(Number.NEGATIVE_INFINITY);
 
 	function requestRange(nextRange: ScrollRange) {
 		requestedRangeRef.current = nextRange;
@@ -39,20 +40,15 @@ export function useScrollRange() {
 					maxOffset: offset + 2 * URGENT_MARGIN,
 				}),
 			);
-		const { minOffset, maxOffset } = requestedRangeRef.current;
-		const isLowAbove = offset - minOffset < REFILL_MARGIN;
-		const isLowBelow = maxOffset - offset < REFILL_MARGIN;
-		if (isLowAbove || isLowBelow)
+		const isUpward = offset < previousOffsetRef.current;
+		previousOffsetRef.current = offset;
+		if (getMargin(requestedRangeRef.current, offset) < REFILL_MARGIN)
 			startTransition(() =>
 				requestRange({
 					minOffset:
-						offset -
-						REFILL_MARGIN -
-						(isLowBelow ? 0 : BATCH_HEIGHT),
+						offset - REFILL_MARGIN - (isUpward ? BATCH_HEIGHT : 0),
 					maxOffset:
-						offset +
-						REFILL_MARGIN +
-						(isLowBelow ? BATCH_HEIGHT : 0),
+						offset + REFILL_MARGIN + (isUpward ? 0 : BATCH_HEIGHT),
 				}),
 			);
 	}

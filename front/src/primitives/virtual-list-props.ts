@@ -23,6 +23,8 @@ export interface VirtualListProps<Item> {
 	paddingHorizontal?: number;
 	/** Extra space to the right of the rows, for a control that floats over the list. */
 	trailingInset?: number;
+	/** Keeps the rows as wide without a scroll bar as with one. Browsers only. */
+	reservesScrollBar?: boolean;
 	/** The list returns to its start whenever this changes. */
 	scrollResetKey?: string;
 	onScroll?(offset: number): void;
@@ -37,6 +39,7 @@ export type ListFrameProps = Pick<
 	| "footer"
 	| "empty"
 	| "trailingInset"
+	| "reservesScrollBar"
 	| "scrollResetKey"
 	| "onScroll"
 	| "ref"

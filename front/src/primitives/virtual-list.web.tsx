@@ -25,7 +25,6 @@ const SCROLLER_STYLE: CSSProperties = {
 	flex: "1 1 0",
 	position: "relative",
 	overflow: "hidden auto",
-	scrollbarGutter: "stable",
 	contain: "strict",
 	// Browsers repaint a transparent scroller on every frame unless it has its own layer.
 	willChange: "scroll-position",
@@ -50,6 +49,7 @@ export function VirtualList<Item>({
 	empty,
 	paddingHorizontal,
 	trailingInset,
+	reservesScrollBar,
 	scrollResetKey,
 	onScroll,
 	ref,
@@ -123,6 +123,7 @@ export function VirtualList<Item>({
 				paddingBottom,
 				paddingInline: paddingHorizontal,
 				scrollPaddingBottom: paddingBottom,
+				scrollbarGutter: reservesScrollBar ? "stable" : undefined,
 			}}
 			onScroll={followScroll}
 		>

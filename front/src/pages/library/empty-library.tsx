@@ -6,6 +6,7 @@ import { GridSkeleton, ListSkeleton } from "~/components/skeleton";
 import { useAccount } from "~/hooks/use-client";
 import { useIsOffline } from "~/hooks/use-downloads";
 import { EmptyState } from "~/primitives/empty-state";
+import { SectionHeader } from "./section-header";
 
 export function EmptyLibrary({ isGrid = false }: { isGrid?: boolean }) {
 	const { t } = useTranslation();
@@ -13,7 +14,13 @@ export function EmptyLibrary({ isGrid = false }: { isGrid?: boolean }) {
 	const isLoaded = useAtomValue(library.isLoadedAtom);
 	const hasSynced = useAtomValue(library.hasSyncedAtom);
 	if (useIsOffline() && isLoaded) return <OfflineEmptyState />;
-	if (!hasSynced) return isGrid ? <GridSkeleton /> : <ListSkeleton />;
+	if (!hasSynced)
+		return (
+			<>
+				<SectionHeader summary={t("common.loading")} />
+				{isGrid ? <GridSkeleton /> : <ListSkeleton />}
+			</>
+		);
 	return (
 		<EmptyState
 			icon="library"

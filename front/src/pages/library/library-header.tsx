@@ -71,13 +71,15 @@ export function LibraryHeader({ title, activeHref }: LibraryHeaderProps) {
 				{isShort && tabs && (
 					<View style={styles.inlineTabs}>{tabs}</View>
 				)}
-				{!isFieldExpanded && !isShort && (
+				{!isFieldExpanded && (
 					<Text
 						role="heading"
 						aria-level={1}
 						variant="title"
 						maxFontSizeMultiplier={1.3}
-						style={styles.title}
+						style={
+							isShort ? styles.screenReaderTitle : styles.title
+						}
 					>
 						{title}
 					</Text>
@@ -108,6 +110,12 @@ const styles = StyleSheet.create({
 		paddingHorizontal,
 	}),
 	title: { marginRight: 20 },
+	screenReaderTitle: {
+		position: "absolute",
+		width: 1,
+		height: 1,
+		overflow: "hidden",
+	},
 	inlineTabs: { flex: 2, maxWidth: 480, marginLeft: -16, marginRight: 20 },
 	field: (isExpanded: boolean) => ({
 		flex: 1,

@@ -104,6 +104,7 @@ export function SongsSection() {
 				rowLayout={rowLayout}
 				trackIds={ids}
 				header={isHeaderFixed ? null : header}
+				reservesScrollBar={isHeaderFixed}
 				scrollResetKey={`${order.sort} ${order.isReversed}`}
 				empty={<EmptyLibrary />}
 			/>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useAtom } from "jotai";
 import { Activity, use, useEffect, useState } from "react";
+import { useTypedText } from "~/platform/typed-text";
 import { SearchHistory } from "./search-history";
 import { SearchQueryContext } from "./search-query";
 import { SearchResults } from "./search-results";
@@ -13,7 +14,7 @@ export function SearchSection() {
 	useEffect(() => {
 		if (initialQuery) setText(String(initialQuery));
 	}, [initialQuery, setText]);
-	const query = text.trim();
+	const query = useTypedText(text.trim());
 	// Both lists stay mounted, so that the first keystroke costs no more than the others.
 	return (
 		<>

@@ -15,13 +15,13 @@ export function ItemView({ style, children }: ItemViewProps) {
 	return <View style={style}>{children}</View>;
 }
 
-/** One line, cut off with an ellipsis. */
+/** One line, cut off with an ellipsis. A heading wraps in large text. */
 export function ItemText({ isHeading, ...props }: ItemTextProps) {
 	return (
 		<Text
 			{...props}
 			role={isHeading ? "heading" : undefined}
-			numberOfLines={1}
+			numberOfLines={isHeading ? undefined : 1}
 		/>
 	);
 }
