@@ -1,6 +1,7 @@
 import type {
 	AudioOutput,
 	AudioOutputEvent,
+	AudioSource,
 } from "@cratewell/state/player/audio-output";
 import { ElementPlayer } from "./element-player";
 import { loadSegmenter } from "./gapless/track-reader";
@@ -19,6 +20,8 @@ export function createAudioOutput(): AudioOutput {
 	const { onEvent, emitEvent } = createOutputEvents();
 	let current = createPlayer();
 	let next = createPlayer();
+	/** The next source, until the current one can play. Loading it sooner would delay the first sound. */
+	let deferredSource: AudioSource | null = null;
 	let volume = 1;
 	connectMediaSession(emitEvent);
 	// Loads before the first play, but not with the first screen. Playback handles a failed load.
@@ -32,7 +35,16 @@ export function createAudioOutput(): AudioOutput {
 		const player = new ElementPlayer((event) => {
 			if (player === current) handleEvent(event);
 		});
+		player.onCanPlay(() => {
+			if (player === current && deferredSource) loadNextSource(deferredSource);
+		});
 		return player;
+	}
+
+	function loadNextSource(source: AudioSource | null): void {
+		deferredSource = null;
+		next.loadSource(source);
+		current.joinSourceOf(next);
 	}
 
 	function handleEvent(event: AudioOutputEvent): void {
@@ -53,7 +65,7 @@ export function createAudioOutput(): AudioOutput {
 	}
 
 	function activateCurrent(): void {
-		next.loadSource(null);
+		loadNextSource(null);
 		current.setVolume(volume);
 		publishMetadata(current.source);
 		publishState();
@@ -74,10 +86,11 @@ export function createAudioOutput(): AudioOutput {
 			activateCurrent();
 		},
 		setNextSource(source) {
-			next.loadSource(source);
-			current.joinSourceOf(next);
+			loadNextSource(current.canPlay ? source : null);
+			if (!current.canPlay) deferredSource = source;
 		},
 		updateSource(source) {
+			if (deferredSource?.id === source.id) deferredSource = source;
 			if (next.source?.id === source.id) next.source = source;
 			if (current.source?.id === source.id) {
 				current.source = source;
@@ -104,7 +117,7 @@ export function createAudioOutput(): AudioOutput {
 		},
 		unloadSources() {
 			current.loadSource(null);
-			next.loadSource(null);
+			loadNextSource(null);
 			publishMetadata(null);
 		},
 	};

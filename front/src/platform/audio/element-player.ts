@@ -53,6 +53,15 @@ export class ElementPlayer {
 		return this.element.error !== null;
 	}
 
+	get canPlay(): boolean {
+		return this.element.readyState >= HTMLMediaElement.HAVE_FUTURE_DATA;
+	}
+
+	/** Calls `listener` each time that `canPlay` becomes true. */
+	onCanPlay(listener: () => void): void {
+		this.element.addEventListener("canplay", listener);
+	}
+
 	/** With null, frees the element's connection and buffer. */
 	loadSource(source: AudioSource | null, positionMs = 0): void {
 		this.shouldPlay = false;

@@ -26,20 +26,25 @@ function getDirectoryName(userId: string): string {
 /** Keeps the files in the origin private file system. */
 function openDirectory(userId: string): DownloadDirectory {
 	let hasRequestedPersistence = false;
+	/** Saves two round trips to the browser process for each file that is read. */
+	let lastHandle: FileSystemDirectoryHandle | undefined;
 
 	async function getDirectoryHandle(create = false) {
 		const root = await navigator.storage.getDirectory();
-		return root.getDirectoryHandle(getDirectoryName(userId), { create });
+		lastHandle = await root.getDirectoryHandle(getDirectoryName(userId), { create });
+		return lastHandle;
 	}
 
-	async function getFileHandle(fileName: string, create = false) {
-		return (await getDirectoryHandle(create)).getFileHandle(fileName, {
-			create,
-		});
+	/** Never uses `lastHandle`, because the browser may have evicted the directory. */
+	async function createFile(fileName: string) {
+		const directory = await getDirectoryHandle(true);
+		return directory.getFileHandle(fileName, { create: true });
 	}
 
-	const readFile = async (fileName: string) =>
-		(await getFileHandle(fileName)).getFile();
+	async function readFile(fileName: string) {
+		const directory = lastHandle ?? (await getDirectoryHandle());
+		return (await directory.getFileHandle(fileName)).getFile();
+	}
 
 	return {
 		async listFileNames() {
@@ -63,7 +68,7 @@ function openDirectory(userId: string): DownloadDirectory {
 				{ mode: "shared" },
 				() =>
 					fetchToFile(request, () =>
-						getFileHandle(request.fileName, true),
+						createFile(request.fileName),
 					),
 			);
 		},

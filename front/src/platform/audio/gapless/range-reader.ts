@@ -21,12 +21,12 @@ export class RangeReader {
 		this.sizeBytes = sizeBytes;
 	}
 
-	/** Returns from `minLength` to BLOCK_BYTES bytes, or fewer at the end of the file. */
+	/** Returns at least `minLength` bytes, or fewer at the end of the file. */
 	async readBlock(offset: number, minLength: number): Promise<Uint8Array> {
 		const cachedBytes = this.getCachedBytes(offset);
 		if (cachedBytes.length >= Math.min(minLength, this.sizeBytes - offset))
 			return cachedBytes;
-		const body = await this.fetchRange(offset, BLOCK_BYTES);
+		const body = await this.fetchRange(offset, Math.max(minLength, BLOCK_BYTES));
 		const bytes = new Uint8Array(await new Response(body).arrayBuffer());
 		this.lastBlock = { offset, bytes };
 		return bytes;

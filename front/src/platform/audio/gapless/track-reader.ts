@@ -31,6 +31,8 @@ const GAPLESS_FORMATS: Partial<Record<AudioFormat, GaplessFormat>> = {
 		readLayout: readMp3Layout,
 	},
 };
+/** Holds most files' tags and cover. From the disk, reading past them is faster than a second request. */
+const LOCAL_HEAD_BYTES = 512 * 1_024;
 /** The demuxer stops without an error at damage. More than both of these left over reveals it. */
 const MAX_UNREAD_SECONDS = 1;
 const MAX_UNREAD_BYTES = 4_096;
@@ -71,6 +73,7 @@ export class TrackReader {
 	): AsyncGenerator<Segment> {
 		const { source, format, durationSeconds } = this;
 		const file = new RangeReader(source.uri, source.sizeBytes, options);
+		if (source.isLocal && !this.layout) await file.readBlock(0, LOCAL_HEAD_BYTES);
 		const [layout, { createSegments }] = await Promise.all([
 			this.layout ??
 				format.readLayout(file, durationSeconds, source.seekTable),
