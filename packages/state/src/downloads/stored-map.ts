@@ -1,9 +1,16 @@
 import { type Atom, atom } from "jotai/vanilla";
+import { groupBy } from "../group-by";
 import type { AccountContext } from "../session/account-context";
 import { unsubscribeOnAbort } from "../store";
 
 /** An undefined value deletes the entry. */
 type Change<Value> = readonly [id: string, value: Value | undefined];
+
+/** One stored value. A launch reads a few hundred of them much faster than a value for each entry. */
+type Bucket<Value> = Record<string, Value>;
+
+/** Spreads UUIDs over 256 buckets. */
+const BUCKET_NAME_LENGTH = 2;
 
 /** Reads a map that changes in place. Each change makes a new view, since a copy would cost O(size). */
 export type MapView<Value> = Pick<
@@ -19,6 +26,16 @@ function createView<Value>(map: ReadonlyMap<string, Value>): MapView<Value> {
 		keys: () => map.keys(),
 		values: () => map.values(),
 	};
+}
+
+function updateMap<Value>(
+	map: Map<string, Value>,
+	changes: Change<Value>[],
+): void {
+	for (const [id, value] of changes) {
+		if (value === undefined) map.delete(id);
+		else map.set(id, value);
+	}
 }
 
 /** The account's stored entries under one key prefix, mirrored in an atom in every instance. */
@@ -57,13 +74,12 @@ export class StoredMap<Value> {
 
 	loadEntries(): Promise<void> {
 		return this.applyChanges(async () => {
-			const entries = await this.context.storage.readEntries<Value>(
-				this.prefix,
+			const buckets = await this.context.storage.readEntries<
+				Bucket<Value>
+			>(this.prefix);
+			return [...buckets.values()].flatMap((bucket) =>
+				Object.entries(bucket),
 			);
-			return [...entries].map(([key, value]) => [
-				key.slice(this.prefix.length),
-				value,
-			]);
 		});
 	}
 
@@ -85,9 +101,15 @@ export class StoredMap<Value> {
 		if (changes.length === 0) return;
 		const { platform, storage } = this.context;
 		await this.applyChanges(async () => {
-			await storage.writeEntries(
-				changes.map(([id, value]) => [this.prefix + id, value]),
-			);
+			const groups = groupBy(changes, ([id]) => this.getBucketKey(id));
+			const updates = [...groups].map(async ([key, bucketChanges]) => {
+				const bucket = await this.readBucket(key);
+				updateMap(bucket, bucketChanges);
+				const value =
+					bucket.size > 0 ? Object.fromEntries(bucket) : undefined;
+				return [key, value] as const;
+			});
+			await storage.writeEntries(await Promise.all(updates));
 			return changes;
 		});
 		platform.instances.broadcastMessage(
@@ -97,13 +119,28 @@ export class StoredMap<Value> {
 	}
 
 	private reloadEntries(ids: string[]): Promise<void> {
-		const readChange = async (id: string): Promise<Change<Value>> => [
-			id,
-			await this.context.storage.readValue<Value>(this.prefix + id),
-		];
-		return this.applyChanges(() => Promise.all(ids.map(readChange)));
+		return this.applyChanges(async () => {
+			const groups = groupBy(ids, (id) => this.getBucketKey(id));
+			const reads = [...groups].map(async ([key, bucketIds]) => {
+				const bucket = await this.readBucket(key);
+				return bucketIds.map(
+					(id): Change<Value> => [id, bucket.get(id)],
+				);
+			});
+			return (await Promise.all(reads)).flat();
+		});
 	}
 
+	private getBucketKey(id: string): string {
+		return this.prefix + id.slice(0, BUCKET_NAME_LENGTH);
+	}
+
+	private async readBucket(key: string): Promise<Map<string, Value>> {
+		const bucket = await this.context.storage.readValue<Bucket<Value>>(key);
+		return new Map(Object.entries(bucket ?? {}));
+	}
+
+	/** The lock keeps two instances from overwriting each other's changes to a bucket. */
 	private applyChanges(
 		getChanges: () => Promise<Change<Value>[]>,
 	): Promise<void> {
@@ -113,10 +150,7 @@ export class StoredMap<Value> {
 				([id, value]) => value !== this.entries.get(id),
 			);
 			if (changes.length === 0) return;
-			for (const [id, value] of changes) {
-				if (value === undefined) this.valuesById.delete(id);
-				else this.valuesById.set(id, value);
-			}
+			updateMap(this.valuesById, changes);
 			for (const listener of this.listeners) listener(changes);
 			store.set(this.writableAtom, createView(this.valuesById));
 		});
