@@ -7,7 +7,8 @@ import {
 	runExpoTool,
 } from "./expo-cli";
 
-const EXPORT_TIMEOUT_MS = 900_000;
+/** A cold export takes about six CPU-minutes, on cores that other suites share. */
+const EXPORT_TIMEOUT_MS = 2_400_000;
 /** React Native ships no Hermes compiler for Linux on Arm. */
 const hasHermesCompiler =
 	process.platform !== "linux" || process.arch === "x64";
