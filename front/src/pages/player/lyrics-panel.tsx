@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
 			maskImage: "linear-gradient(transparent, black 24px)",
 		},
 	},
-	plainText: { lineHeight: 34 },
+	// Browsers would give every line the direction of the first.
+	plainText: { lineHeight: 34, _web: { unicodeBidi: "plaintext" } },
 });

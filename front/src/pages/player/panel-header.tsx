@@ -14,12 +14,12 @@ export function PanelHeader({
 }: PropsWithChildren<{ title: string; detail: string }>) {
 	return (
 		<View style={styles.header}>
-			<Text role="heading" aria-level={2} variant="item">
-				{title}
-			</Text>
-			<Text color="secondary" numberOfLines={1} style={styles.detail}>
-				{detail}
-			</Text>
+			<View style={styles.text}>
+				<Text role="heading" aria-level={2} variant="item">
+					{title}
+				</Text>
+				<Text color="secondary">{detail}</Text>
+			</View>
 			{children}
 		</View>
 	);
@@ -33,5 +33,12 @@ const styles = StyleSheet.create({
 		gap: 8,
 		paddingHorizontal: PANEL_GUTTER,
 	},
-	detail: { flex: 1 },
+	// A long detail moves under the title.
+	text: {
+		flex: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: 8,
+	},
 });

@@ -11,7 +11,7 @@ export const common = {
 	songCount_other: "{{count, number}} songs",
 	albumCount_one: "{{count, number}} album",
 	albumCount_other: "{{count, number}} albums",
-	hours: "{{value}} hr",
+	hours: "{{value, number}} hr",
 	minutes: "{{value}} min",
 	seconds: "{{value}} sec",
 	storage: "Storage",
