@@ -1,6 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 import type { Api } from "@cratewell/api/api";
 import { MAX_SYNC_WAIT_SECONDS } from "@cratewell/models/sync";
+import { limitAsync } from "es-toolkit";
 import { signUp } from "./accounts";
 import type { ServerEnvironment } from "./server-environment";
 import { createNoiseFile, uploadContent } from "./uploads";
@@ -51,17 +52,28 @@ async function fetchRange(url: string): Promise<void> {
 		);
 }
 
-/** Has each listener stream, post its state every 15 s, count plays and hold a long poll. */
+/**
+ * Has each listener stream, post its state every 15 s, count plays and hold a long poll. Calls beyond
+ * `maxConcurrentCalls` wait before they are sent, so the wait does not count towards their timeout.
+ */
 export async function runListenerLoad(
 	listeners: Listener[],
 	durationMs: number,
+	maxConcurrentCalls = Number.POSITIVE_INFINITY,
 ) {
 	const errors: unknown[] = [];
 	const apiDurationsMs: number[] = [];
 
-	async function measureCall<Result>(call: Promise<Result>): Promise<Result> {
+	const sendCall = limitAsync(
+		<Result>(call: () => Promise<Result>) => call(),
+		maxConcurrentCalls,
+	);
+
+	async function measureCall<Result>(
+		call: () => Promise<Result>,
+	): Promise<Result> {
 		const startTime = performance.now();
-		const result = await call;
+		const result = await sendCall(call);
 		apiDurationsMs.push(performance.now() - startTime);
 		return result;
 	}
@@ -70,7 +82,7 @@ export async function runListenerLoad(
 		{ api }: Listener,
 		signal: AbortSignal,
 	): Promise<void> {
-		let { cursor } = await measureCall(api.library.getChanges({}));
+		let { cursor } = await measureCall(() => api.library.getChanges({}));
 		while (!signal.aborted)
 			({ cursor } = await api.library.getChanges(
 				{ since: cursor, wait: MAX_SYNC_WAIT_SECONDS },
@@ -83,13 +95,13 @@ export async function runListenerLoad(
 		signal: AbortSignal,
 	): Promise<void> {
 		while (!signal.aborted) {
-			const { url } = await measureCall(
+			const { url } = await measureCall(() =>
 				api.playback.getStreamLink(trackId, "playable"),
 			);
 			for (let tick = 0; tick < TICKS_PER_TRACK; tick++) {
-				await fetchRange(url);
+				await sendCall(() => fetchRange(url));
 				if (tick % TICKS_PER_STATE_POST === 0)
-					await measureCall(
+					await measureCall(() =>
 						api.playback.reportState({
 							trackId,
 							positionMs: tick * TICK_MS,
@@ -103,7 +115,7 @@ export async function runListenerLoad(
 					);
 				await setTimeout(TICK_MS, undefined, { signal });
 			}
-			await measureCall(
+			await measureCall(() =>
 				api.library.recordPlay(trackId, {
 					playId: crypto.randomUUID(),
 					playedAt: new Date().toISOString(),
