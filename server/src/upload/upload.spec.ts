@@ -136,6 +136,20 @@ describe("duplicates", () => {
 		});
 	});
 
+	it("keeps one reservation for an upload that is posted twice", async () => {
+		const account = await signUp(server);
+		const contentHash = randomBytes(32).toString("hex");
+		await reserveMegabytes(account, 400, contentHash).expect(201);
+		await reserveMegabytes(account, 400, contentHash).expect(201);
+		await reserveMegabytes(account, 600).expect(201);
+	});
+
+	it("keeps no reservation for a refused upload", async () => {
+		const account = await signUp(server);
+		await reserveMegabytes(account, 1_001).expect(413);
+		await reserveMegabytes(account, 1_000).expect(201);
+	});
+
 	it("reports a duplicate on a full account as already in the library", async () => {
 		const account = await signUp(server);
 		const content = createNoiseFile();
