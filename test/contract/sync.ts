@@ -20,15 +20,17 @@ export function describeSync(server: ServerHandle): void {
 			});
 		});
 
-		it("sends the same tracks as objects by default and as columns to the client", async () => {
+		it("sends the same tracks as objects by default and as groups to the client", async () => {
 			const account = await signUpWithTrack(server);
+			await uploadNoise(account);
 			await account.library.editTrack(await uploadNoise(account), {
 				editedAt,
 				title: 'A "quoted", \\ 曲',
-				year: 1999,
+				album: "Another group",
+				trackNo: 7,
 			});
 			const { body } = await account.http.get("/api/tracks");
-			expect(body.tracks).toHaveLength(2);
+			expect(body.tracks).toHaveLength(3);
 			expect(await account.library.getChanges({})).toStrictEqual(body);
 		});
 

@@ -2,17 +2,15 @@ import { z } from "zod";
 import { artworkSchema } from "./artwork";
 import { idSchema } from "./fields";
 import { playlistSchema } from "./playlist";
-import { type Track, trackSchema } from "./track";
+import { trackSchema } from "./track";
+import type { TrackGroup } from "./track-group";
 import { userSchema } from "./user";
 
 export const MAX_SYNC_WAIT_SECONDS = 25;
 
-/** `columns` sends `tracks` as TrackColumns, which is faster to build, compress and parse. */
-const trackLayoutSchema = z.enum(["objects", "columns"]);
+/** `groups` makes each item of a page's `tracks` a TrackGroup. */
+const trackLayoutSchema = z.enum(["objects", "groups"]);
 export type TrackLayout = z.infer<typeof trackLayoutSchema>;
-
-/** One array per field of Track. The values at one index belong to one track. */
-export type TrackColumns = { [Name in keyof Track]: Track[Name][] };
 
 export const syncQuerySchema = z.object({
 	since: z.string().max(500).optional(),
@@ -35,6 +33,6 @@ export const syncPageSchema = z.object({
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;
 
-export type ColumnarSyncPage = Omit<SyncPage, "tracks"> & {
-	tracks: TrackColumns;
+export type GroupedSyncPage = Omit<SyncPage, "tracks"> & {
+	tracks: TrackGroup[];
 };

@@ -9,8 +9,3 @@ export function matchesAnyId(column: SQLWrapper, ids: readonly string[]): SQL {
 export function formatIsoTime(timestamp: SQLWrapper): SQL<string> {
 	return sql`to_char(${timestamp} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
-
-/** Like `json_agg`, but returns an empty array for no rows. */
-export function aggregateJsonArray<Value>(value: SQLWrapper): SQL<Value[]> {
-	return sql`coalesce(json_agg(${value}), '[]')`;
-}

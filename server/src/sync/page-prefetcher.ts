@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 
-/** A full page takes about 5 MB. */
+/** A full page takes up to about 5 MB. */
 const MAX_PAGE_COUNT = 4;
 const PAGE_TTL_MS = 10_000;
 

@@ -1,24 +1,25 @@
 import { LIMITS } from "@cratewell/models/limits";
 import type { TrackLayout } from "@cratewell/models/sync";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Transaction } from "../database/database";
-import { definePreparedQuery } from "../database/prepared-query";
 import { artworks } from "../database/schema/artworks";
 import { playlists } from "../database/schema/playlists";
-import { type RecordType, tombstones } from "../database/schema/sync";
-import { tracks } from "../database/schema/tracks";
-import { aggregateJsonArray, matchesAnyId } from "../database/sql-expressions";
+import type { RecordType } from "../database/schema/sync";
+import { matchesAnyId } from "../database/sql-expressions";
 import { PLAYLIST_JSON } from "../playlist/playlist-json";
+import {
+	getPlaylistIdsQuery,
+	getTombstonesQuery,
+	getTrackBoundaryQuery,
+	PAGE_SIZE,
+	TRACK_QUERY_GETTERS,
+} from "./page-queries";
 import {
 	getEndPosition,
 	hasReachedRevision,
 	type Position,
 	type Positions,
 } from "./sync-cursor";
-import { EMPTY_TRACKS_JSON, TRACKS_JSON } from "./tracks-json";
-
-/** Rows of each table in one page. */
-export const PAGE_SIZE = 5_000;
 
 /** One account's data as of `revision`. */
 interface Snapshot {
@@ -26,73 +27,6 @@ interface Snapshot {
 	userId: string;
 	revision: number;
 }
-
-/** Its placeholders are `userId` and the fields of a Position. */
-function matchesRowsAfter(
-	table: typeof tracks | typeof playlists | typeof tombstones,
-) {
-	return and(
-		eq(table.userId, sql.placeholder("userId")),
-		sql`(${table.revision}, ${table.id}) > (${sql.placeholder("revision")}, ${sql.placeholder("id")})`,
-	);
-}
-
-/** PostgreSQL builds the JSON, because Drizzle's mapping of rows is too slow for a first sync. */
-function defineTracksQuery(layout: TrackLayout) {
-	return definePreparedQuery((executor) => {
-		const page = executor
-			.select()
-			.from(tracks)
-			.where(and(matchesRowsAfter(tracks), isNull(tracks.deletedAt)))
-			.orderBy(tracks.revision, tracks.id)
-			.limit(PAGE_SIZE)
-			.as("tracks");
-		return executor
-			.select({
-				json: TRACKS_JSON[layout],
-				artworkKeys: aggregateJsonArray<string | null>(page.artworkKey),
-				isFull: sql<boolean>`count(*) = ${PAGE_SIZE}`,
-				lastRow: {
-					revision:
-						sql`(array_agg(${page.revision}))[count(*)]`.mapWith(
-							Number,
-						),
-					id: sql<string>`(array_agg(${page.id}))[count(*)]`,
-				},
-			})
-			.from(page)
-			.prepare(`read_track_${layout}`);
-	});
-}
-
-const tracksQueryGetters = {
-	objects: defineTracksQuery("objects"),
-	columns: defineTracksQuery("columns"),
-};
-
-const getPlaylistIdsQuery = definePreparedQuery((executor) =>
-	executor
-		.select({
-			id: playlists.id,
-			revision: playlists.revision,
-			entryCount: playlists.entryCount,
-		})
-		.from(playlists)
-		.where(matchesRowsAfter(playlists))
-		.orderBy(playlists.revision, playlists.id)
-		.limit(PAGE_SIZE + 1)
-		.prepare("read_playlist_ids"),
-);
-
-const getTombstonesQuery = definePreparedQuery((executor) =>
-	executor
-		.select()
-		.from(tombstones)
-		.where(matchesRowsAfter(tombstones))
-		.orderBy(tombstones.revision, tombstones.id)
-		.limit(PAGE_SIZE + 1)
-		.prepare("read_tombstones"),
-);
 
 /** Splits off the first `rowCount` rows. Queries read one row more, to learn if the table has more. */
 function takePage<Row extends Position>(
@@ -110,21 +44,19 @@ function takePage<Row extends Position>(
 	};
 }
 
-/** A full page is followed by another, which may be empty. */
 async function readTracks(
-	{ transaction, userId, revision }: Snapshot,
+	snapshot: Snapshot,
 	after: Position,
 	layout: TrackLayout,
 ) {
-	const getQuery = tracksQueryGetters[layout];
-	const [page] = await getQuery(transaction).execute({ userId, ...after });
-	if (!page) throw new Error("The aggregate of tracks returned no row");
-	return {
-		json: page.json,
-		artworkKeys: page.artworkKeys.filter((key) => key !== null),
-		hasMore: page.isFull,
-		position: page.isFull ? page.lastRow : getEndPosition(revision),
-	};
+	const { transaction, userId } = snapshot;
+	const getTracksQuery = TRACK_QUERY_GETTERS[layout];
+	const [rows, boundaryRows] = await Promise.all([
+		getTracksQuery(transaction).execute({ userId, ...after }),
+		getTrackBoundaryQuery(transaction).execute({ userId, ...after }),
+	]);
+	const { hasMore, position } = takePage(snapshot, boundaryRows, 1);
+	return { rows, hasMore, position };
 }
 
 async function readArtworks({ transaction }: Snapshot, keys: string[]) {
@@ -181,7 +113,7 @@ export async function readChanges(
 	// Most long polls end this way.
 	if (hasReachedRevision(after, snapshot.revision))
 		return {
-			tracksJson: EMPTY_TRACKS_JSON[layout],
+			tracksJson: "[]",
 			playlistsJson: "[]",
 			artworks: [],
 			deletedTrackIds: [],
@@ -210,9 +142,12 @@ export async function readChanges(
 			.filter((row) => row.recordType === recordType)
 			.map((row) => row.id);
 	return {
-		tracksJson: trackPage.json,
+		tracksJson: `[${trackPage.rows.map((row) => row.json).join()}]`,
 		playlistsJson: `[${playlistRows.map((row) => row.json).join()}]`,
-		artworks: await readArtworks(snapshot, trackPage.artworkKeys),
+		artworks: await readArtworks(
+			snapshot,
+			trackPage.rows.flatMap((row) => row.artworkKey ?? []),
+		),
 		deletedTrackIds: listDeletedIds("track"),
 		deletedPlaylistIds: listDeletedIds("playlist"),
 		positions: {

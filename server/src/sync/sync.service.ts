@@ -1,6 +1,6 @@
 import type { SyncPage, SyncQuery, TrackLayout } from "@cratewell/models/sync";
 import { Injectable } from "@nestjs/common";
-import { and, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { SignInRequiredException } from "../auth/auth.exceptions";
 import type { Session } from "../auth/session.service";
 import { Database, type QueryExecutor } from "../database/database";
@@ -27,15 +27,13 @@ const getRevisionsQuery = definePreparedQuery((executor) =>
 		.select({
 			revision: users.revision,
 			cursorRevision: syncCheckpoints.revision,
+			cursorUserId: syncCheckpoints.userId,
 		})
 		.from(sessions)
 		.innerJoin(users, eq(users.id, sessions.userId))
 		.leftJoin(
 			syncCheckpoints,
-			and(
-				eq(syncCheckpoints.id, sql.placeholder("checkpointId")),
-				eq(syncCheckpoints.userId, users.id),
-			),
+			eq(syncCheckpoints.id, sql.placeholder("checkpointId")),
 		)
 		.where(eq(sessions.id, sql.placeholder("sessionId")))
 		.prepare("read_revisions"),
@@ -52,7 +50,7 @@ async function readRevisions(
 		checkpointId: cursor?.checkpointId,
 	});
 	if (!row) throw new SignInRequiredException();
-	if (cursor && row.cursorRevision === null)
+	if (cursor && row.cursorUserId !== session.userId)
 		throw new CursorExpiredException();
 	return row;
 }

@@ -15,7 +15,7 @@ import { Database } from "../database/database";
 import { TrackDeletionService } from "../track/track-deletion.service";
 import { CheckpointService } from "./checkpoint.service";
 import { LongPollService } from "./long-poll.service";
-import { PAGE_SIZE } from "./read-changes";
+import { PAGE_SIZE } from "./page-queries";
 
 const server = useTestServer();
 const editedAt = createStamp(1);

@@ -1,6 +1,10 @@
 import { once } from "node:events";
 import { type SyncPage, syncQuerySchema } from "@cratewell/models/sync";
-import { type Track, trackSchema } from "@cratewell/models/track";
+import type { Track } from "@cratewell/models/track";
+import {
+	ROW_FIELD_NAMES,
+	SHARED_FIELD_NAMES,
+} from "@cratewell/models/track-group";
 import type { FastifyInstance } from "fastify";
 import { parseInput, throwError } from "../http";
 import type { MemoryAccount } from "../memory-account";
@@ -89,11 +93,18 @@ function buildPage(
 	};
 }
 
-function convertToColumns(tracks: Track[]) {
-	const fieldNames = trackSchema.keyof().options;
-	return Object.fromEntries(
-		fieldNames.map((name) => [name, tracks.map((track) => track[name])]),
-	);
+function groupTracks(tracks: Track[]) {
+	const groupsByKey = new Map<string, { shared: object; rows: unknown[] }>();
+	for (const track of tracks) {
+		const shared = Object.fromEntries(
+			SHARED_FIELD_NAMES.map((name) => [name, track[name]]),
+		);
+		const key = JSON.stringify(shared);
+		const group = groupsByKey.get(key) ?? { shared, rows: [] };
+		group.rows.push(ROW_FIELD_NAMES.map((name) => track[name]));
+		groupsByKey.set(key, group);
+	}
+	return [...groupsByKey.values()];
 }
 
 export function registerSyncRoutes(
@@ -130,8 +141,8 @@ export function registerSyncRoutes(
 			decodeCursor(account, since),
 			state.switches.syncPageSize,
 		);
-		return layout === "columns"
-			? { ...page, tracks: convertToColumns(page.tracks) }
+		return layout === "groups"
+			? { ...page, tracks: groupTracks(page.tracks) }
 			: page;
 	});
 }

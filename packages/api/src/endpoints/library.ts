@@ -14,7 +14,7 @@ import type {
 	SearchEvent,
 } from "@cratewell/models/search-history";
 import {
-	type ColumnarSyncPage,
+	type GroupedSyncPage,
 	MAX_SYNC_WAIT_SECONDS,
 	type SyncPage,
 	type SyncQuery,
@@ -25,8 +25,8 @@ import type {
 	TrackEdit,
 } from "@cratewell/models/track";
 import type { TrackBatch, TrackBatchEdit } from "@cratewell/models/track-batch";
+import { expandTrackGroup } from "../expand-track-group";
 import type { HttpClient } from "../http-client";
-import { convertToTracks } from "../track-columns";
 
 const SYNC_TIMEOUT_MS = (MAX_SYNC_WAIT_SECONDS + 15) * 1_000;
 const ARTWORK_TIMEOUT_MS = 300_000;
@@ -37,8 +37,8 @@ export function createLibraryEndpoints(http: HttpClient) {
 			query: Omit<SyncQuery, "layout">,
 			signal?: AbortSignal,
 		): Promise<SyncPage> {
-			const params: SyncQuery = { ...query, layout: "columns" };
-			const page = await http.sendRequest<ColumnarSyncPage>(
+			const params: SyncQuery = { ...query, layout: "groups" };
+			const page = await http.sendRequest<GroupedSyncPage>(
 				"GET",
 				"/tracks",
 				{
@@ -47,7 +47,7 @@ export function createLibraryEndpoints(http: HttpClient) {
 					timeout: SYNC_TIMEOUT_MS,
 				},
 			);
-			return { ...page, tracks: convertToTracks(page.tracks) };
+			return { ...page, tracks: page.tracks.flatMap(expandTrackGroup) };
 		},
 		getTrack: (trackId: string) =>
 			http.sendRequest<TrackDetail>("GET", `/tracks/${trackId}`),
