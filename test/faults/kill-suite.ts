@@ -150,7 +150,7 @@ export function describeRandomKills({
 			const rows = await environment.runQuery(
 				`SELECT file_key AS key FROM tracks UNION ALL
 				SELECT concat_ws('/', user_id, 'artwork', key, size)
-				FROM artworks, unnest(ARRAY['original', 'small', 'medium', 'large']) AS size`,
+				FROM artworks, unnest(ARRAY['original', 'small']) AS size`,
 			);
 			expect(
 				await listKeys(

@@ -183,9 +183,11 @@ describe("disk storage whose directory is gone", () => {
 		);
 	});
 
-	it("rejects a read", async () => {
+	it("rejects a read as an outage, not as a deleted file", async () => {
 		await expect(
-			storage.withLocalFile("key", async (path) => path),
+			storage.withLocalFile("key", () =>
+				Promise.reject(new ObjectNotFoundError("key")),
+			),
 		).rejects.toMatchObject({ code: "ENOENT" });
 	});
 });

@@ -20,8 +20,9 @@ import { PAGE_SIZE } from "./page-queries";
 const server = useTestServer();
 const editedAt = createStamp(1);
 
+/** The tracks within one page have no order. */
 function listTrackIds(pages) {
-	return pages.flatMap((page) => page.tracks.map((track) => track.id));
+	return pages.flatMap((page) => page.tracks.map((track) => track.id).sort());
 }
 
 async function signUpWithTwoPages() {
@@ -59,10 +60,9 @@ describe("paging", () => {
 		await library.editTrack(editedId, { editedAt, title: "Edited" });
 		await library.deleteTracks({ trackIds: [deletedId] });
 		const pages = await fetchSyncPages(account, cursor);
-		expect(listTrackIds(pages)).toEqual([
-			...account.trackIds.slice(-2),
-			editedId,
-		]);
+		expect(listTrackIds(pages)).toEqual(
+			[...account.trackIds.slice(-2), editedId].sort(),
+		);
 		expect(pages[0].deletedTrackIds).toEqual([deletedId]);
 	});
 
