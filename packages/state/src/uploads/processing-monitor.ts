@@ -10,6 +10,13 @@ const POLL_INTERVAL_MS = 1_000;
 /** The server works in order of arrival, so the jobs after this many unfinished ones need no request yet. */
 const MAX_UNFINISHED_CHECKS = 4;
 
+/** A job that asks for its file may have sent its last byte just before the app closed. */
+function mayHaveTrack({ state, uploadId }: UploadJob): boolean {
+	return (
+		Boolean(uploadId) && (state === "processing" || state === "needsFile")
+	);
+}
+
 /**
  * Finishes the jobs that the server is processing. A ready track arrives through library sync.
  * A failure does not, so the oldest jobs are also polled.
@@ -24,14 +31,17 @@ export class ProcessingMonitor {
 
 	startMonitoring(): void {
 		const { jobs, library, reportError, signal, store } = this.context;
-		jobs.onChange((_previous, next) => {
+		/** The jobs whose track may arrive with the next sync, by job id. */
+		const awaitedJobs = new Map<string, UploadJob>();
+		jobs.onChange((previous, next) => {
+			if (previous) awaitedJobs.delete(previous.id);
 			if (next?.state === "processing") store.set(this.hasWorkAtom, true);
-			if (next?.state === "processing" || next?.state === "needsFile")
-				this.finishIfListed(next);
+			if (!next || !mayHaveTrack(next)) return;
+			awaitedJobs.set(next.id, next);
+			this.finishIfListed(next);
 		});
-		// A job that asks for its file may have sent its last byte just before the app closed.
 		const unsubscribe = store.sub(library.songs.countAtom, () => {
-			for (const job of jobs.listJobsIn("processing", "needsFile"))
+			for (const job of [...awaitedJobs.values()])
 				this.finishIfListed(job);
 		});
 		unsubscribeOnAbort(signal, unsubscribe);

@@ -8,14 +8,14 @@ import {
 	type UploadSummary,
 } from "./upload-summary";
 
-const PUBLISH_INTERVAL_MS = 250;
+const PUBLISH_INTERVAL_MS = 500;
 
 export interface UploadQueue extends UploadSummary {
 	jobs: readonly UploadJob[];
 	remainingMs: number | null;
 }
 
-/** Turns the hundreds of job changes in a second into a few snapshots for the screen. */
+/** Turns the hundreds of job changes in a second into two snapshots for the screen. */
 export class QueuePublisher {
 	readonly queueAtom = atom<UploadQueue | undefined>(undefined);
 	private readonly context: UploadContext;
@@ -34,7 +34,8 @@ export class QueuePublisher {
 		const publishThrottled = throttle(publishSoon, PUBLISH_INTERVAL_MS);
 		jobs.onChange((previous) => {
 			const hasBatchEnded =
-				previous?.state === "processing" &&
+				previous &&
+				ACTIVE_STATES.includes(previous.state) &&
 				!jobs.hasJobsIn(...ACTIVE_STATES);
 			if (hasBatchEnded) publishSoon();
 			else publishThrottled();

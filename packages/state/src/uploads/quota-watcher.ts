@@ -39,6 +39,8 @@ export function watchQuota(context: UploadContext): void {
 			previous?.state === "uploading" || previous?.state === "processing";
 		if (
 			wasRunning &&
+			// A job that the server never admitted frees no reservation.
+			previous.uploadId &&
 			(next?.state === "failed" || next?.state === "duplicate")
 		)
 			requeueFittingJobs(context);

@@ -24,7 +24,7 @@ import type { PickedFile, UploadPlatform } from "./upload-platform";
 
 /** The account's upload queue. Every instance shows all of it, and runs the jobs whose files it can read. */
 export class UploadEngine {
-	/** Undefined until the stored queue has been read. It changes a few times a second at most. */
+	/** Undefined until the stored queue has been read. It changes twice a second during a batch. */
 	readonly queueAtom: Atom<UploadQueue | undefined>;
 	readonly isActiveAtom = atom((get) =>
 		Boolean(get(this.queueAtom)?.activeCount),
