@@ -112,6 +112,16 @@ describe("SessionEngine", () => {
 		expect(await context.storage.readValue("edit")).toBe("unsent");
 	});
 
+	it("keeps that data when its owner signs up again", async () => {
+		const { app, email, context } = await startSignedInApp();
+		await expireSession(context);
+		await server.runQuery("DELETE FROM users WHERE id = $1", [
+			context.userId,
+		]);
+		await signInSession(app, server, email);
+		expect(await context.storage.readValue("edit")).toBe("unsent");
+	});
+
 	it("keeps an expired account's data for its next sign-in", async () => {
 		const { app, email, context } = await startSignedInApp();
 		await expireSession(context);

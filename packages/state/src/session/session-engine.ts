@@ -11,8 +11,6 @@ import {
 } from "./account-context";
 
 const ACTIVE_USER_ID_KEY = "activeUserId";
-/** Followed by a user id. The value is the email of an account that has data on this device. */
-const KNOWN_ACCOUNT_PREFIX = "account:";
 /** Followed by a user id. Lets the next launch finish an interrupted erasure. */
 const PENDING_ERASURE_PREFIX = "erase:";
 const USER_KEY = "user";
@@ -78,14 +76,12 @@ export class SessionEngine<Account> {
 			deviceId,
 			deviceName: platform.deviceName,
 		});
-		await this.eraseDeletedAccounts(user);
 		await platform.tokenStore.writeToken(formatStoredToken(user.id, token));
 		await openAccountStorage(platform, user.id).writeEntries([
 			[USER_KEY, user],
 		]);
 		await deviceStorage.writeEntries([
 			[PENDING_ERASURE_PREFIX + user.id, undefined],
-			[KNOWN_ACCOUNT_PREFIX + user.id, user.email],
 			[ACTIVE_USER_ID_KEY, user.id],
 		]);
 		this.openAccount(user);
@@ -118,7 +114,6 @@ export class SessionEngine<Account> {
 	private async removeAccount(userId: string): Promise<void> {
 		await this.endSession([
 			[PENDING_ERASURE_PREFIX + userId, userId],
-			[KNOWN_ACCOUNT_PREFIX + userId, undefined],
 		]);
 		this.device.store.set(this.expiredEmailAtom, null);
 		await this.eraseAccount(userId);
@@ -132,7 +127,6 @@ export class SessionEngine<Account> {
 		await this.openStoredAccount();
 		if (
 			!userId ||
-			(await deviceStorage.readValue(KNOWN_ACCOUNT_PREFIX + userId))
 		)
 			return;
 		store.set(this.expiredEmailAtom, null);
@@ -231,20 +225,6 @@ export class SessionEngine<Account> {
 		platform.instances.broadcastMessage(SESSION_TOPIC, null);
 	}
 
-	/** A known email under another user id means that the earlier account was deleted. */
-	private async eraseDeletedAccounts(user: User): Promise<void> {
-		for (const [
-			key,
-			email,
-		] of await this.device.deviceStorage.readEntries<string>(
-			KNOWN_ACCOUNT_PREFIX,
-		)) {
-			const userId = key.slice(KNOWN_ACCOUNT_PREFIX.length);
-			if (email === user.email && userId !== user.id)
-				await this.eraseAccount(userId);
-		}
-	}
-
 	private async eraseAccount(userId: string): Promise<void> {
 		await openAccountStorage(
 			this.device.platform,
@@ -252,7 +232,6 @@ export class SessionEngine<Account> {
 		).deleteAllEntries();
 		await this.lifecycle.eraseAccountFiles(userId);
 		await this.device.deviceStorage.writeEntries([
-			[KNOWN_ACCOUNT_PREFIX + userId, undefined],
 			[PENDING_ERASURE_PREFIX + userId, undefined],
 		]);
 	}
