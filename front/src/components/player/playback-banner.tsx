@@ -5,29 +5,35 @@ import { Icon } from "~/primitives/icon";
 import { formatClockTime, shortenTitle } from "~/translations/format";
 import { Banner, type BannerProps } from "../banner";
 
-/** Says why the current track stopped, or offers to resume a long recording. */
-export function usePlaybackBanner(): BannerProps | null {
+/** Says why the current track stopped. */
+export function useProblemBanner(): BannerProps | null {
 	const { t } = useTranslation();
 	const { player } = useAccount();
 	const track = useAtomValue(player.currentTrackAtom);
 	const problem = useAtomValue(player.problemAtom);
+	if (!track || !problem || problem.kind === "unavailableOffline")
+		return null;
+	return {
+		leading: <Icon name="warning" color="error" />,
+		title: t("player.problem.title", {
+			title: shortenTitle(track.title),
+		}),
+		message:
+			problem.kind === "refused"
+				? problem.message
+				: t("player.problem.unplayable"),
+		action: {
+			label: t("player.problem.skip"),
+			onPress: () => player.skipToNext(),
+		},
+	};
+}
+
+/** Offers to resume a long recording. */
+export function useResumeBanner(): BannerProps | null {
+	const { t } = useTranslation();
+	const { player } = useAccount();
 	const resumePositionMs = useAtomValue(player.resumeOfferMsAtom);
-	if (!track) return null;
-	if (problem && problem.kind !== "unavailableOffline")
-		return {
-			leading: <Icon name="warning" color="error" />,
-			title: t("player.problem.title", {
-				title: shortenTitle(track.title),
-			}),
-			message:
-				problem.kind === "refused"
-					? problem.message
-					: t("player.problem.unplayable"),
-			action: {
-				label: t("player.problem.skip"),
-				onPress: () => player.skipToNext(),
-			},
-		};
 	if (resumePositionMs === null) return null;
 	return {
 		leading: <Icon name="recent" />,
@@ -42,6 +48,8 @@ export function usePlaybackBanner(): BannerProps | null {
 }
 
 export function PlaybackBanner() {
-	const banner = usePlaybackBanner();
+	const problemBanner = useProblemBanner();
+	const resumeBanner = useResumeBanner();
+	const banner = problemBanner ?? resumeBanner;
 	return banner && <Banner {...banner} />;
 }
