@@ -36,7 +36,8 @@ export function createAudioOutput(): AudioOutput {
 			if (player === current) handleEvent(event);
 		});
 		player.onCanPlay(() => {
-			if (player === current && deferredSource) loadNextSource(deferredSource);
+			if (player === current && deferredSource)
+				loadNextSource(deferredSource);
 		});
 		return player;
 	}

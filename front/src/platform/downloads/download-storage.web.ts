@@ -31,7 +31,9 @@ function openDirectory(userId: string): DownloadDirectory {
 
 	async function getDirectoryHandle(create = false) {
 		const root = await navigator.storage.getDirectory();
-		lastHandle = await root.getDirectoryHandle(getDirectoryName(userId), { create });
+		lastHandle = await root.getDirectoryHandle(getDirectoryName(userId), {
+			create,
+		});
 		return lastHandle;
 	}
 
@@ -66,10 +68,7 @@ function openDirectory(userId: string): DownloadDirectory {
 			await navigator.locks.request(
 				getDirectoryName(userId),
 				{ mode: "shared" },
-				() =>
-					fetchToFile(request, () =>
-						createFile(request.fileName),
-					),
+				() => fetchToFile(request, () => createFile(request.fileName)),
 			);
 		},
 		hashFile: async (fileName) => hashBlob(await readFile(fileName)),

@@ -26,7 +26,10 @@ export class RangeReader {
 		const cachedBytes = this.getCachedBytes(offset);
 		if (cachedBytes.length >= Math.min(minLength, this.sizeBytes - offset))
 			return cachedBytes;
-		const body = await this.fetchRange(offset, Math.max(minLength, BLOCK_BYTES));
+		const body = await this.fetchRange(
+			offset,
+			Math.max(minLength, BLOCK_BYTES),
+		);
 		const bytes = new Uint8Array(await new Response(body).arrayBuffer());
 		this.lastBlock = { offset, bytes };
 		return bytes;

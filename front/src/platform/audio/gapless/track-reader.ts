@@ -73,7 +73,8 @@ export class TrackReader {
 	): AsyncGenerator<Segment> {
 		const { source, format, durationSeconds } = this;
 		const file = new RangeReader(source.uri, source.sizeBytes, options);
-		if (source.isLocal && !this.layout) await file.readBlock(0, LOCAL_HEAD_BYTES);
+		if (source.isLocal && !this.layout)
+			await file.readBlock(0, LOCAL_HEAD_BYTES);
 		const [layout, { createSegments }] = await Promise.all([
 			this.layout ??
 				format.readLayout(file, durationSeconds, source.seekTable),
