@@ -185,6 +185,7 @@ test("a folder that the browser may not read leads to guidance", async ({
 	await page.evaluate(() => {
 		DataTransferItem.prototype.webkitGetAsEntry = () => ({
 			isDirectory: true,
+			fullPath: "/Music",
 			createReader: () => ({
 				readEntries: (_resolve, reject) =>
 					reject(new DOMException("Denied", "NotAllowedError")),
@@ -195,6 +196,42 @@ test("a folder that the browser may not read leads to guidance", async ({
 	await expect(page.getByRole("dialog")).toContainText(
 		"Allow your browser to read that folder",
 	);
+});
+
+test("an unreadable subfolder fails alone", async ({ signedInPage: page }) => {
+	const directory = await writeMusicDirectory({
+		"Locked/1.wav": createNoiseFile(),
+		"Open/2.wav": createNoiseFile(),
+	});
+	// Chromium exposes no DirectoryEntry class, so its prototype comes from the dropped entry.
+	await page.evaluate(() =>
+		addEventListener(
+			"drop",
+			({ dataTransfer }) => {
+				const prototype = Object.getPrototypeOf(
+					dataTransfer?.items[0]?.webkitGetAsEntry(),
+				);
+				const { createReader } = prototype;
+				prototype.createReader = function () {
+					if (this.name !== "Locked") return createReader.call(this);
+					return {
+						readEntries: (_resolve, reject) =>
+							reject(
+								new DOMException("Denied", "NotAllowedError"),
+							),
+					};
+				};
+			},
+			true,
+		),
+	);
+	await dropFiles(page, [directory]);
+
+	await expect(page.getByRole("checkbox")).toHaveText([
+		"1 added",
+		"1 failed",
+	]);
+	await expect(getUploadRow(page, "Locked")).toBeVisible();
 });
 
 test("a failed file goes up on Retry", async ({ signedInPage: page }) => {

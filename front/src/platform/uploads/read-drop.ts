@@ -39,10 +39,19 @@ async function readDirectories(
 	const files: PickedFile[] = [];
 	const unreadEntries: FileSystemEntry[] = [...directories];
 	async function readEntry(entry: FileSystemEntry): Promise<void> {
-		if (isDirectoryEntry(entry))
+		if (!isDirectoryEntry(entry)) {
+			files.push(await readFile(entry as FileSystemFileEntry));
+			return;
+		}
+		try {
 			for (const child of await listChildren(entry))
 				unreadEntries.push(child);
-		else files.push(await readFile(entry as FileSystemFileEntry));
+		} catch {
+			files.push({
+				...createPickedFile(entry.fullPath, null),
+				isUnreadableDirectory: true,
+			});
+		}
 	}
 	while (unreadEntries.length > 0)
 		await Promise.all(unreadEntries.splice(-FILES_PER_TURN).map(readEntry));
@@ -51,6 +60,7 @@ async function readDirectories(
 
 /**
  * Lists the dropped files and the contents of dropped directories. Call it during the drop event.
+ * Rejects if the drop holds only directories that cannot be listed.
  *
  * It uses the Entries API, because Chromium's directory handles silently leave out names such as
  * "Why?.mp3" and "R.E.M.".
@@ -64,8 +74,14 @@ export async function readDrop({ items }: DataTransfer): Promise<PickedFile[]> {
 		if (isDirectoryEntry(entry)) directories.push(entry);
 		else if (file) files.push(file);
 	}
-	return [
+	const pickedFiles = [
 		...(await createPickedFiles(files)),
 		...(await readDirectories(directories)),
 	];
+	if (
+		pickedFiles.length > 0 &&
+		pickedFiles.every((file) => file.isUnreadableDirectory)
+	)
+		throw new Error("The browser cannot list the dropped directories");
+	return pickedFiles;
 }

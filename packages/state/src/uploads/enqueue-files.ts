@@ -15,6 +15,8 @@ import type { PickedFile } from "./upload-platform";
 /** The UI thread gets a turn after this many files. */
 const FILES_PER_TURN = 250;
 
+const UNREADABLE = { state: "failed", reason: "unreadableFile" } as const;
+
 async function admitFile(
 	{ jobs, userId }: UploadContext,
 	file: PickedFile,
@@ -31,17 +33,14 @@ async function admitFile(
 		kind,
 		instanceId,
 	};
+	if (file.isUnreadableDirectory) return { ...fields, ...UNREADABLE };
 	const refusal = findFileRefusal(file, isIncidental);
 	if (refusal) return { ...fields, ...refusal };
 	try {
 		const localUri = await file.retainFile(userId);
 		return { ...fields, ...createQueuedChange(kind), localUri };
 	} catch {
-		return {
-			...fields,
-			state: "failed",
-			reason: "unreadableFile",
-		} as const;
+		return { ...fields, ...UNREADABLE };
 	}
 }
 

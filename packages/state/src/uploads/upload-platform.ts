@@ -7,6 +7,8 @@ export interface FileDescription {
 }
 
 export interface PickedFile extends FileDescription {
+	/** True for a directory that could not be listed, which the queue shows as a failure. */
+	isUnreadableDirectory?: boolean;
 	/** Keeps the file readable for as long as the platform can. Resolves to its `localUri`. */
 	retainFile(userId: string): Promise<string>;
 }
