@@ -65,6 +65,7 @@ function runTransfer(file: File, request: TransferRequest): Promise<unknown> {
 
 function openDirectory(userId: string): DownloadDirectory {
 	const directory = getAccountDirectory(userId);
+	const directoryUri = directory.uri;
 	const findFile = (fileName: string) => {
 		const file = new File(directory, fileName);
 		return file.exists ? file : null;
@@ -88,7 +89,8 @@ function openDirectory(userId: string): DownloadDirectory {
 			const file = findFile(fileName);
 			return file && { uri: file.uri, release() {} };
 		},
-		getFileUri: (fileName) => new File(directory, fileName).uri,
+		// Each cover asks on every render, and a File is a native object.
+		getFileUri: (fileName) => directoryUri + fileName,
 		deleteFile: async (fileName) => findFile(fileName)?.delete(),
 	};
 }

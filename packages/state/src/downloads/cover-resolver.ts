@@ -15,10 +15,10 @@ const PUBLISH_INTERVAL_MS = 16;
 
 /** The resolver returns null for a cover that is not stored. A file is opened when its URI is first requested. */
 export function createCoverResolverAtom(
-	{ reportError, signal, store }: AccountContext,
+	{ platform, reportError, signal, store }: AccountContext,
 	{ covers, directory }: DownloadIndex,
 ): Atom<ArtworkUriResolver> {
-	/** By file name. Null for a file that failed to open. */
+	/** By file name. Null for a file that failed to open, until the app next comes to the foreground. */
 	const files = new Map<string, OpenedFile | null>();
 	const versionAtom = atom(0);
 	const publishFiles = throttle(
@@ -52,7 +52,15 @@ export function createCoverResolverAtom(
 			for (const size of STORED_SIZES)
 				releaseFile(getCoverFileName(artworkKey, size));
 	});
+	const unsubscribe = platform.onForeground(() => {
+		const failedNames = [...files.keys()].filter(
+			(name) => !files.get(name),
+		);
+		for (const fileName of failedNames) files.delete(fileName);
+		if (failedNames.length > 0) publishFiles();
+	});
 	unsubscribeOnAbort(signal, () => {
+		unsubscribe();
 		for (const fileName of files.keys()) releaseFile(fileName);
 	});
 	return atom((get): ArtworkUriResolver => {

@@ -27,6 +27,14 @@ function getCoverUri({ store, artwork }, artworkKey) {
 	return store.get(artwork.uriResolverAtom)(artworkKey, "large");
 }
 
+/** Restarts the app with `methods` in place of its download directory's. */
+function relaunchWithDirectory(app, methods) {
+	const directory = app.storage.openDirectory(app.context.userId);
+	app.storage.openDirectory = () => ({ ...directory, ...methods });
+	app.stop();
+	return launchDownloads(app.device);
+}
+
 describe("a finished download", () => {
 	it("opens after a restart without a network", async () => {
 		const app = await launchSeededDownloads(server, [{}]);
@@ -123,6 +131,36 @@ describe("covers", () => {
 		expect(app.storage.openedFileNames).toEqual([
 			`${artworkKey}.large.webp`,
 		]);
+	});
+
+	it("are not opened on a platform where a file has a URI", async () => {
+		const app = await launchSeededDownloads(server, [{}]);
+		const artworkKey = await setCover(app, app.trackIds, "red");
+		await app.downloadTarget({ trackIds: app.trackIds });
+		const nextLaunch = await relaunchWithDirectory(app, {
+			getFileUri: (fileName) => `file:///direct/${fileName}`,
+		});
+		expect(getCoverUri(nextLaunch, artworkKey)).toBe(
+			`file:///direct/${artworkKey}.large.webp`,
+		);
+	});
+
+	it("are opened again in the foreground after a failure", async () => {
+		const app = await launchSeededDownloads(server, [{}]);
+		const artworkKey = await setCover(app, app.trackIds, "red");
+		await app.downloadTarget({ trackIds: app.trackIds });
+		const openFile = vi
+			.fn()
+			.mockResolvedValueOnce(null)
+			.mockResolvedValue({ uri: "blob:cover", release() {} });
+		const nextLaunch = await relaunchWithDirectory(app, { openFile });
+		await waitForAssertion(() =>
+			expect(getCoverUri(nextLaunch, artworkKey)).toMatch(/^http:/),
+		);
+		app.device.memoryDevice.enterForeground();
+		await waitForAssertion(() =>
+			expect(getCoverUri(nextLaunch, artworkKey)).toBe("blob:cover"),
+		);
 	});
 
 	it("count towards the space used", async () => {

@@ -8,6 +8,8 @@ import { parseXingHeader, XING_SEARCH_BYTES } from "./xing-header";
 
 /** A frame's data may begin in earlier frames, so reading starts at least this long before the target. */
 const PREROLL_SECONDS = 0.3;
+/** Without a table entry this close to the target, the read fails and the browser's own player seeks. */
+const MAX_SKIPPED_SECONDS = 30;
 
 export async function readMp3Layout(
 	reader: RangeReader,
@@ -21,8 +23,14 @@ export async function readMp3Layout(
 	return {
 		header: new Uint8Array(),
 		paddingSeconds: xing?.paddingSeconds ?? 0,
-		findSeekPoint: async (_reader, timeSeconds) =>
-			findTableEntry(seekTable, timeSeconds - PREROLL_SECONDS) ?? start,
+		async findSeekPoint(_reader, timeSeconds) {
+			const point =
+				findTableEntry(seekTable, timeSeconds - PREROLL_SECONDS) ??
+				start;
+			if (timeSeconds - point.timeSeconds > MAX_SKIPPED_SECONDS)
+				throw new Error(`The seek table ends before ${timeSeconds} s.`);
+			return point;
+		},
 	};
 }
 
