@@ -45,7 +45,10 @@ test("Acceptance: buying Plus shows 25 GB and the blocked upload succeeds @respo
 	).toContainText("of 25 GB used");
 
 	await openUploadPage(page);
-	await expect(getUploadRow(page, "Live set.wav")).toContainText("Added");
+	// The sandbox server's first job also compiles and starts its parser.
+	await expect(getUploadRow(page, "Live set.wav")).toContainText("Added", {
+		timeout: 60_000,
+	});
 });
 
 test("the toast after a purchase lets presses through to the tab bar", async ({
