@@ -11,6 +11,8 @@ import {
 } from "./account-context";
 
 const ACTIVE_USER_ID_KEY = "activeUserId";
+/** Followed by a user id. Marks an account that has data on this device. */
+const KNOWN_ACCOUNT_PREFIX = "account:";
 /** Followed by a user id. Lets the next launch finish an interrupted erasure. */
 const PENDING_ERASURE_PREFIX = "erase:";
 const USER_KEY = "user";
@@ -82,6 +84,7 @@ export class SessionEngine<Account> {
 		]);
 		await deviceStorage.writeEntries([
 			[PENDING_ERASURE_PREFIX + user.id, undefined],
+			[KNOWN_ACCOUNT_PREFIX + user.id, true],
 			[ACTIVE_USER_ID_KEY, user.id],
 		]);
 		this.openAccount(user);
@@ -114,6 +117,7 @@ export class SessionEngine<Account> {
 	private async removeAccount(userId: string): Promise<void> {
 		await this.endSession([
 			[PENDING_ERASURE_PREFIX + userId, userId],
+			[KNOWN_ACCOUNT_PREFIX + userId, undefined],
 		]);
 		this.device.store.set(this.expiredEmailAtom, null);
 		await this.eraseAccount(userId);
@@ -127,6 +131,7 @@ export class SessionEngine<Account> {
 		await this.openStoredAccount();
 		if (
 			!userId ||
+			(await deviceStorage.readValue(KNOWN_ACCOUNT_PREFIX + userId))
 		)
 			return;
 		store.set(this.expiredEmailAtom, null);
@@ -232,6 +237,7 @@ export class SessionEngine<Account> {
 		).deleteAllEntries();
 		await this.lifecycle.eraseAccountFiles(userId);
 		await this.device.deviceStorage.writeEntries([
+			[KNOWN_ACCOUNT_PREFIX + userId, undefined],
 			[PENDING_ERASURE_PREFIX + userId, undefined],
 		]);
 	}
