@@ -55,7 +55,10 @@ function runMain(variables) {
 
 function waitUntilHealthy() {
 	return waitUntil("the server is healthy", () =>
-		fetch(`${environment.url}/api/health`).then(
+		// A connection that the cluster hands to a process that was just killed is never answered.
+		fetch(`${environment.url}/api/health`, {
+			signal: AbortSignal.timeout(2_000),
+		}).then(
 			({ ok }) => ok,
 			() => false,
 		),
