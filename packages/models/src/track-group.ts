@@ -1,6 +1,7 @@
+import { z } from "zod";
 import { type Track, trackSchema } from "./track";
 
-/** The fields that usually differ within an album, in the order of a TrackGroupRow. Only append to it. */
+/** The fields that usually differ within an album, in the order of a TrackGroupRow. A change needs a new layout name. */
 export const ROW_FIELD_NAMES = [
 	"id",
 	"title",
@@ -32,3 +33,16 @@ export interface TrackGroup {
 	shared: Pick<Track, (typeof SHARED_FIELD_NAMES)[number]>;
 	rows: TrackGroupRow[];
 }
+
+export const trackGroupSchema = z.object({
+	shared: z.object(
+		Object.fromEntries(
+			SHARED_FIELD_NAMES.map((name) => [name, trackSchema.shape[name]]),
+		),
+	),
+	rows: z.array(
+		z
+			.array(z.unknown())
+			.describe(`One track's ${ROW_FIELD_NAMES.join(", ")}`),
+	),
+});

@@ -6,10 +6,13 @@ import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { Database } from "../database/database";
 import { artworks } from "../database/schema/artworks";
-import { RecordNotFoundException } from "../exceptions/api.exception";
-import { ParserPool } from "../parser/parser-pool";
+import {
+	ApiException,
+	RecordNotFoundException,
+} from "../exceptions/api.exception";
+import { CoverParserPool } from "../parser/parser-pool";
 import { ObjectNotFoundError, Storage } from "../storage/storage";
-import { getImageKey } from "../storage/storage-keys";
+import { getArtworkPrefix, getImageKey } from "../storage/storage-keys";
 import { RENDER_TIMEOUT_MS } from "./artwork.service";
 
 /** Each rendering holds an original in memory. */
@@ -33,12 +36,15 @@ export class ArtworkImageService {
 		ttl: 600_000,
 		ignoreFetchAbort: true,
 		fetchMethod: async (key, _staleImage, { context }) =>
-			(await this.findStoredImage(key)) ?? this.createImage(context),
+			(await this.findStoredImage(key)) ??
+			this.createImage(context).catch((error) =>
+				this.readFallbackImage(context, error),
+			),
 	});
 
 	constructor(
 		private readonly database: Database,
-		private readonly parserPool: ParserPool,
+		private readonly parserPool: CoverParserPool,
 		private readonly storage: Storage,
 	) {}
 
@@ -72,6 +78,18 @@ export class ArtworkImageService {
 		return image;
 	}
 
+	/** The small size stands in for one that cannot be rendered, until the cache entry expires. */
+	private readFallbackImage(
+		{ userId, artworkKey, size }: ImageId,
+		error: unknown,
+	): Promise<Buffer> {
+		const isImageAtFault =
+			error instanceof ApiException &&
+			!(error instanceof RecordNotFoundException);
+		if (!isImageAtFault || size === "small") throw error;
+		return this.readImage(userId, artworkKey, "small");
+	}
+
 	private async renderImage({
 		userId,
 		artworkKey,
@@ -99,6 +117,9 @@ export class ArtworkImageService {
 			artworks,
 			eq(artworks.key, artworkKey),
 		);
-		if (rowCount === 0) await this.storage.deleteObjects([key]);
+		if (rowCount === 0)
+			await this.storage.deletePrefix(
+				getArtworkPrefix(userId, artworkKey),
+			);
 	}
 }

@@ -80,8 +80,9 @@ export class ArtworkService {
 	/** An album's tracks reach several processes at once. One renders the cover, and the others wait for it. */
 	private createArtworkOnce(
 		userId: string,
-		{ contentHash, readImage }: ArtworkSource,
+		source: ArtworkSource,
 	): Promise<string> {
+		const { contentHash } = source;
 		return this.limitRenders(() =>
 			this.database.orm.transaction(async (transaction) => {
 				await transaction.execute(
@@ -89,24 +90,36 @@ export class ArtworkService {
 				);
 				return (
 					(await this.findArtwork(userId, contentHash)) ??
-					this.createArtwork(userId, contentHash, await readImage())
+					this.createArtwork(userId, source)
 				);
 			}),
 		);
 	}
 
+	/** A parser's failure is the image's fault, so that it does not fail the track. */
+	private async renderSource({ readImage }: ArtworkSource) {
+		try {
+			const image = await readImage();
+			const rendered = await this.parserPool.runTask(
+				"renderArtwork",
+				[image],
+				RENDER_TIMEOUT_MS,
+			);
+			return { ...rendered, image };
+		} catch (error) {
+			throw error instanceof ParserFailedException
+				? new UnreadableImageException()
+				: error;
+		}
+	}
+
 	private async createArtwork(
 		userId: string,
-		contentHash: string,
-		image: Buffer,
+		source: ArtworkSource,
 	): Promise<string> {
-		const { smallImage, ...description } = await this.parserPool
-			.runTask("renderArtwork", [image], RENDER_TIMEOUT_MS)
-			.catch((error) => {
-				throw error instanceof ParserFailedException
-					? new UnreadableImageException()
-					: error;
-			});
+		const { contentHash } = source;
+		const { image, smallImage, ...description } =
+			await this.renderSource(source);
 		const key = randomUUID();
 		await this.storage.writeObject(
 			getImageKey(userId, key, "original"),

@@ -9,7 +9,11 @@ import { ModuleRef } from "@nestjs/core";
 import { isBlurhashValid } from "blurhash";
 import sharp from "sharp";
 import { afterEach, describe, expect, it, vi } from "vitest";
-import { ParserPool } from "../parser/parser-pool";
+import {
+	CoverParserPool,
+	ParserFailedException,
+	ParserPool,
+} from "../parser/parser-pool";
 import { AccountStatusService } from "../signed-url/account-status.service";
 import { Storage } from "../storage/storage";
 import { getImageKey } from "../storage/storage-keys";
@@ -104,6 +108,18 @@ describe("an embedded cover", () => {
 			),
 		);
 		expect(runTask).toHaveBeenCalledOnce();
+	});
+
+	it("does not fail its track if its parser fails", async () => {
+		const pool = server.app.get(ParserPool);
+		const runTask = pool.runTask.bind(pool);
+		vi.spyOn(pool, "runTask").mockImplementation((name, ...rest) =>
+			name === "readCover"
+				? Promise.reject(new ParserFailedException("timeout"))
+				: runTask(name, ...rest),
+		);
+		const { track } = await createLibrary();
+		expect(track).toMatchObject({ status: "ready", artworkKey: null });
 	});
 
 	it("counts in usage until its last track is deleted", async () => {
@@ -264,6 +280,16 @@ describe("a size that is rendered on first view", () => {
 		expect(await getUsedBytes()).toBe(usedBytes);
 	});
 
+	it("falls back to the small size if its parser fails", async () => {
+		const { http, track } = await createLibrary();
+		vi.spyOn(server.app.get(CoverParserPool), "runTask").mockRejectedValue(
+			new ParserFailedException("timeout"),
+		);
+		const path = `/api/artwork/${track.artworkKey}`;
+		const { body } = await http.get(`${path}?size=large`).expect(200);
+		expect(body).toEqual((await http.get(`${path}?size=small`)).body);
+	});
+
 	it("is served when the storage is full", async () => {
 		const { http, track } = await createLibrary();
 		vi.spyOn(server.app.get(Storage), "writeObject").mockRejectedValue(
@@ -276,7 +302,7 @@ describe("a size that is rendered on first view", () => {
 
 	it("leaves no file if the account is deleted during the rendering", async () => {
 		const { api, http, user, track } = await createLibrary();
-		vi.spyOn(server.app.get(ParserPool), "runTask").mockImplementation(
+		vi.spyOn(server.app.get(CoverParserPool), "runTask").mockImplementation(
 			async () => {
 				await api.account.deleteAccount();
 				return createImage("red");

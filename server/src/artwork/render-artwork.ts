@@ -131,5 +131,5 @@ export function renderArtworkSize(
 	image: Uint8Array,
 	size: ArtworkSize,
 ): Promise<Buffer> {
-	return encodeWebp(decodeImage(image, size));
+	return encodeWebp(decodeImage(image, size)).catch(throwUnreadableImage);
 }

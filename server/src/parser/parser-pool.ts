@@ -81,3 +81,6 @@ export class ParserPool implements OnApplicationShutdown {
 		await this.pool.terminate(true);
 	}
 }
+
+/** Renders the covers that requests wait for, which must not queue behind uploads. */
+export class CoverParserPool extends ParserPool {}

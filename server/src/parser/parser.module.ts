@@ -1,6 +1,6 @@
 import { extname, join } from "node:path";
 import { Module } from "@nestjs/common";
-import { ParserPool } from "./parser-pool";
+import { CoverParserPool, ParserPool } from "./parser-pool";
 
 // The worker has this module's extension, in the source tree and in the build.
 const WORKER_PATH = join(
@@ -11,7 +11,11 @@ const WORKER_PATH = join(
 @Module({
 	providers: [
 		{ provide: ParserPool, useFactory: () => new ParserPool(WORKER_PATH) },
+		{
+			provide: CoverParserPool,
+			useFactory: () => new CoverParserPool(WORKER_PATH),
+		},
 	],
-	exports: [ParserPool],
+	exports: [CoverParserPool, ParserPool],
 })
 export class ParserModule {}

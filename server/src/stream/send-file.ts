@@ -1,4 +1,4 @@
-import { open } from "node:fs/promises";
+import { type FileHandle, open } from "node:fs/promises";
 import type { IncomingMessage, OutgoingHttpHeaders } from "node:http";
 import { basename, dirname } from "node:path";
 import { SERVER_TIME_HEADER } from "@cratewell/models/headers";
@@ -34,10 +34,9 @@ async function describeResponse(reply: FastifyReply, path: string) {
 
 async function sendRange(
 	reply: FastifyReply,
-	path: string,
+	file: FileHandle,
 	range: ByteRange,
 ): Promise<void> {
-	const file = await open(path);
 	try {
 		// A hijacked reply skips the onSend hook that adds this header.
 		reply.header(SERVER_TIME_HEADER, Date.now()).hijack();
@@ -50,8 +49,6 @@ async function sendRange(
 	} catch (err) {
 		reply.log.error({ err }, "Sending a file failed");
 		reply.raw.destroy();
-	} finally {
-		await file.close();
 	}
 }
 
@@ -67,14 +64,20 @@ export async function sendFile(
 		metadata,
 		stream: emptyBody,
 	} = await describeResponse(reply, path);
-	reply.status(statusCode).headers(headers).headers(extraHeaders);
-	if (reply.request.method === "HEAD" || statusCode === 304) {
-		await reply.send(emptyBody);
-		return;
+	// Before the headers are set, so that an error response does not carry them.
+	const file = await open(path);
+	try {
+		reply.status(statusCode).headers(headers).headers(extraHeaders);
+		if (reply.request.method === "HEAD" || statusCode === 304) {
+			await reply.send(emptyBody);
+			return;
+		}
+		await sendRange(
+			reply,
+			file,
+			parseContentRange(headers["Content-Range"], metadata.stat.size),
+		);
+	} finally {
+		await file.close();
 	}
-	await sendRange(
-		reply,
-		path,
-		parseContentRange(headers["Content-Range"], metadata.stat.size),
-	);
 }

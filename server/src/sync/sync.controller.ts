@@ -3,6 +3,7 @@ import {
 	syncPageSchema,
 	syncQuerySchema,
 } from "@cratewell/models/sync";
+import { trackGroupSchema } from "@cratewell/models/track-group";
 import { Controller, Get, Query, Res } from "@nestjs/common";
 import type { FastifyReply } from "fastify";
 import { CurrentSession } from "../auth/authentication";
@@ -22,7 +23,11 @@ export class SyncController {
 	@Endpoint({
 		summary: "Get the library, or its changes since a cursor",
 		status: 200,
-		response: syncPageSchema,
+		response: syncPageSchema.extend({
+			tracks: syncPageSchema.shape.tracks.or(
+				trackGroupSchema.array().describe("With layout=groups"),
+			),
+		}),
 	})
 	async getChanges(
 		@CurrentSession() session: Session,

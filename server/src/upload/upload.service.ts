@@ -104,7 +104,11 @@ export class UploadService {
 				userId,
 			}),
 		]);
-		return { sameContent, usage, newUploadId };
+		return {
+			sameContent: sameContent.filter(({ id }) => id !== newUploadId),
+			usage,
+			newUploadId,
+		};
 	}
 
 	private async admitUpload(
