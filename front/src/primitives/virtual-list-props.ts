@@ -15,8 +15,8 @@ export interface VirtualListProps<Item> {
 	/** Rows of one type are recycled into each other on phones. */
 	getItemType?(item: Item): string;
 	header?: ReactElement | null;
-	/** Lets browsers skip the rows that `header` pushes off the screen. */
-	minHeaderHeight?: number;
+	/** The least distance from the top of the window to the first row. Browsers skip the rows that it pushes out of view. */
+	minRowsTop?: number;
 	footer?: ReactElement | null;
 	/** Shown when `items` is empty. */
 	empty?: ReactElement | null;
@@ -35,7 +35,7 @@ export interface VirtualListProps<Item> {
 export type ListFrameProps = Pick<
 	VirtualListProps<unknown>,
 	| "header"
-	| "minHeaderHeight"
+	| "minRowsTop"
 	| "footer"
 	| "empty"
 	| "trailingInset"

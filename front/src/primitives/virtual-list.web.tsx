@@ -44,7 +44,7 @@ export function VirtualList<Item>({
 	renderItem,
 	itemHeight,
 	header,
-	minHeaderHeight = 0,
+	minRowsTop = 0,
 	footer,
 	empty,
 	paddingHorizontal,
@@ -70,7 +70,7 @@ export function VirtualList<Item>({
 		Math.min(range.minOffset, totalHeight - windowHeight),
 	);
 	const endIndex = findIndex(
-		range.maxOffset + windowHeight - (hasScrolled ? 0 : minHeaderHeight),
+		range.maxOffset + windowHeight - (hasScrolled ? 0 : minRowsTop),
 	);
 	const getHeaderHeight = () => rowContainerRef.current?.offsetTop ?? 0;
 

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { runCommand } from "~/actions/action";
@@ -11,14 +10,17 @@ import { Icon } from "~/primitives/icon";
 import { VirtualList } from "~/primitives/virtual-list";
 import { SIZES } from "~/theme/tokens";
 
-export const SearchHistory = memo(function SearchHistory({
-	onSelect,
-}: {
+interface SearchHistoryProps {
+	queries: readonly string[];
 	onSelect(query: string): void;
-}) {
+}
+
+export const SearchHistory = memo(function SearchHistory({
+	queries,
+	onSelect,
+}: SearchHistoryProps) {
 	const { t } = useTranslation();
 	const { searchHistory } = useAccount().library;
-	const queries = useAtomValue(searchHistory.queriesAtom);
 	const header = (
 		<ListHeading
 			title={t("library.search.history")}

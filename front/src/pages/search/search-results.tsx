@@ -32,7 +32,7 @@ export const SearchResults = memo(function SearchResults({
 	query: string;
 }) {
 	const { t } = useTranslation();
-	const { gutter } = useLayout();
+	const { gutter, headerHeight } = useLayout();
 	const store = useStore();
 	const queryAtom = use(SearchQueryContext);
 	const { searchHistory } = useAccount().library;
@@ -113,10 +113,10 @@ export const SearchResults = memo(function SearchResults({
 					)}
 				</>
 			}
-			minHeaderHeight={groups.reduce(
+			minRowsTop={groups.reduce(
 				(height, { field }) =>
 					height + getPreviewHeight(results[field]),
-				LIST_HEADING_HEIGHT,
+				headerHeight + LIST_HEADING_HEIGHT,
 			)}
 			empty={groups.length === 0 ? <NoResults /> : null}
 		/>

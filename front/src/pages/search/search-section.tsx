@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import { Activity, use, useEffect, useState } from "react";
+import { useAccount } from "~/hooks/use-client";
 import { useTypedText } from "~/platform/typed-text";
 import { SearchHistory } from "./search-history";
 import { SearchQueryContext } from "./search-query";
@@ -15,6 +16,10 @@ export function SearchSection() {
 		if (initialQuery) setText(String(initialQuery));
 	}, [initialQuery, setText]);
 	const query = useTypedText(text.trim());
+	// Each new subscription fetches the history, so it is read outside the Activity.
+	const recentQueries = useAtomValue(
+		useAccount().library.searchHistory.queriesAtom,
+	);
 	// Both lists stay mounted, so that the first keystroke costs no more than the others.
 	return (
 		<>
@@ -22,7 +27,7 @@ export function SearchSection() {
 				<SearchResults query={query} />
 			</Activity>
 			<Activity mode={query ? "hidden" : "visible"}>
-				<SearchHistory onSelect={setText} />
+				<SearchHistory queries={recentQueries} onSelect={setText} />
 			</Activity>
 		</>
 	);
