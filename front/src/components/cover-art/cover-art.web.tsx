@@ -1,4 +1,5 @@
 // In browsers, expo-image and expo-linear-gradient measure themselves after each mount, which costs frames in long lists.
+import { useDeferredValue } from "react";
 import { FONT_FAMILY } from "~/platform/fonts";
 import { getStyleClass } from "~/primitives/item-parts/style-classes";
 import { TYPE_SCALE } from "~/theme/tokens";
@@ -7,13 +8,14 @@ import type { CoverImageProps, CoverInitialsProps } from "./cover-art-props";
 
 export function CoverImage(props: CoverImageProps) {
 	const { frame, uri, backgroundColor, onError } = props;
+	// Starting each request would delay the text of new rows, so their colours stand in for a frame.
+	const isDeferred = useDeferredValue(false, true);
 	if (props.blurhash) return <CachedImage {...props} />;
 	return (
 		<img
 			key={uri}
 			alt=""
-			loading="lazy"
-			src={uri}
+			src={isDeferred ? undefined : uri}
 			decoding="async"
 			draggable={false}
 			onError={onError}
