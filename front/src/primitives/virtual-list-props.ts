@@ -15,7 +15,10 @@ export interface VirtualListProps<Item> {
 	/** Rows of one type are recycled into each other on phones. */
 	getItemType?(item: Item): string;
 	header?: ReactElement | null;
-	/** The least distance from the top of the window to the first row. Browsers skip the rows that it pushes out of view. */
+	/**
+	 * The least distance from the window's top to the first row, for a list that changes with each
+	 * keystroke. Browsers then render only the rows that show, until the list is scrolled.
+	 */
 	minRowsTop?: number;
 	footer?: ReactElement | null;
 	/** Shown when `items` is empty. */

@@ -59,7 +59,9 @@ export function VirtualList<Item>({
 	const paddingBottom = useBottomInset();
 	// No list is taller than the window, so the first render needs no measurement.
 	const windowHeight = useWindowDimensions().height;
-	const { range, hasScrolled, followOffset, resetRange } = useScrollRange();
+	const { range, isInitial, followOffset, resetRange } = useScrollRange({
+		prerendersWhenIdle: minRowsTop === 0,
+	});
 	const { getOffset, findIndex } = useMemo(
 		() => createRowOffsets(items, itemHeight),
 		[items, itemHeight],
@@ -70,12 +72,12 @@ export function VirtualList<Item>({
 		Math.min(range.minOffset, totalHeight - windowHeight),
 	);
 	const endIndex = findIndex(
-		range.maxOffset + windowHeight - (hasScrolled ? 0 : minRowsTop),
+		range.maxOffset + windowHeight - (isInitial ? minRowsTop : 0),
 	);
 	const getHeaderHeight = () => rowContainerRef.current?.offsetTop ?? 0;
 
 	const resetScroll = useEffectEvent(() => {
-		if (!hasScrolled) return;
+		if (isInitial) return;
 		resetRange();
 		scrollerRef.current?.scrollTo(0, 0);
 	});
