@@ -211,6 +211,13 @@ describe("recover", () => {
 
 	it("ignores the file of a track that was taken down", async () => {
 		await runOperator("takedown", track.id);
+		await expect
+			.poll(() =>
+				server.runQuery(
+					"SELECT id FROM graphile_worker.jobs WHERE run_at <= now()",
+				),
+			)
+			.toEqual([]);
 		await server.app
 			.get(Storage)
 			.writeObject(track.fileKey, createNoiseFile());
