@@ -164,7 +164,8 @@ test("a drop of 5,000 files uploads while music plays @desktop", async ({
 	const startMs = Date.now();
 	await dropFiles(page, [directory]);
 
-	await expect(page.getByText("5,000 songs added")).toBeVisible(LONG_WAIT);
+	await expect(page.getByText("Clear list")).toBeVisible(LONG_WAIT);
+	await expect(page.getByRole("main")).toContainText("5,000 songs added");
 	reportFigure("Batch time", `${Date.now() - startMs} ms`);
 	await reportTabMemory(browser);
 	const { taskDurationsMs, interruptionCount } =
