@@ -1,3 +1,4 @@
+import { BYTES_PER_MB } from "@cratewell/models/limits";
 import type {
 	SendRequest,
 	SendResponse,
@@ -9,8 +10,8 @@ import { directoryRegistry } from "./directory-registry";
 
 /** A dead connection can stay open for many minutes. */
 const STALL_TIMEOUT_MS = 60_000;
-/** After the last byte, the server may still have to join and hash 2 GB of parts. */
-const RESPONSE_TIMEOUT_MS = 600_000;
+/** After the last byte, the server may still have to join and hash the file's parts. */
+const RESPONSE_TIMEOUT_MS_PER_MB = 300;
 
 function getFile(localUri: string): File {
 	const file = retainedFiles.get(localUri);
@@ -21,6 +22,9 @@ function getFile(localUri: string): File {
 /** Uses XMLHttpRequest, because fetch reports no upload progress. The browser streams the slice from disk. */
 function sendFile(request: SendRequest): Promise<SendResponse> {
 	const { localUri, url, headers, offset, signal, onProgress } = request;
+	const responseTimeoutMs =
+		STALL_TIMEOUT_MS +
+		(request.sizeBytes / BYTES_PER_MB) * RESPONSE_TIMEOUT_MS_PER_MB;
 	const xhr = new XMLHttpRequest();
 	const abortRequest = () => xhr.abort();
 	let timer: ReturnType<typeof setTimeout> | undefined;
@@ -31,9 +35,7 @@ function sendFile(request: SendRequest): Promise<SendResponse> {
 	return new Promise((resolve, reject) => {
 		signal.throwIfAborted();
 		xhr.upload.onprogress = ({ loaded, total }) => {
-			restartTimer(
-				loaded < total ? STALL_TIMEOUT_MS : RESPONSE_TIMEOUT_MS,
-			);
+			restartTimer(loaded < total ? STALL_TIMEOUT_MS : responseTimeoutMs);
 			onProgress(loaded);
 		};
 		xhr.onloadend = () => {
