@@ -5,6 +5,8 @@ const BUFFER_BYTES = 2_000_000;
 const hasherPromise = createSHA256();
 /** Reused for every chunk of every file, because Chromium's memory grows with each new buffer. */
 let buffer = new ArrayBuffer(BUFFER_BYTES);
+/** Not local, because Chromium garbage-collects a reader that only its pending read refers to. That read never ends. */
+let reader: ReturnType<typeof openReader>;
 
 function openReader(blob: Blob) {
 	const stream = blob.stream();
@@ -18,7 +20,7 @@ function openReader(blob: Blob) {
 
 async function computeHash(blob: Blob): Promise<string> {
 	const hasher = (await hasherPromise).init();
-	const reader = openReader(blob);
+	reader = openReader(blob);
 	while (true) {
 		const { done, value } = await reader.read(new Uint8Array(buffer));
 		// A read detaches `buffer`, and returns its memory in `value`.
