@@ -11,6 +11,7 @@ const { warnings } = await generateSW({
 	globIgnores: ["metadata.json"],
 	swDest: join(WEB_DIRECTORY, "sw.js"),
 	inlineWorkboxRuntime: true,
+	importScripts: ["/sw-routes.js"],
 	sourcemap: false,
 	maximumFileSizeToCacheInBytes: 20_000_000,
 	// Files with a content hash in their name come from the HTTP cache, so no bundle is sent twice.

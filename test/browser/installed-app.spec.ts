@@ -194,6 +194,10 @@ test("an update leaves playback and lazily loaded code alone until the user relo
 	await getButton(secondTab, "Reload").click();
 	await expect(secondTab.getByRole("alert")).toHaveText(/other tabs/);
 	await page.close();
+	// Requests that pass through the old service worker would keep it from stopping.
+	await secondTab.evaluate(() => {
+		setInterval(() => fetch("/api/health").catch(() => undefined), 15);
+	});
 	await expect(async () => {
 		await getButton(secondTab, "Reload").click();
 		await expect(secondTab.locator("body")).toHaveAttribute(
