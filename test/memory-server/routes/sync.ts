@@ -5,6 +5,7 @@ import {
 	ROW_FIELD_NAMES,
 	SHARED_FIELD_NAMES,
 } from "@cratewell/models/track-group";
+import { groupBy } from "@cratewell/state/group-by";
 import type { FastifyInstance } from "fastify";
 import { parseInput, throwError } from "../http";
 import type { MemoryAccount } from "../memory-account";
@@ -93,18 +94,20 @@ function buildPage(
 	};
 }
 
+function getSharedFields(track: Track) {
+	return Object.fromEntries(
+		SHARED_FIELD_NAMES.map((name) => [name, track[name]]),
+	);
+}
+
 function groupTracks(tracks: Track[]) {
-	const groupsByKey = new Map<string, { shared: object; rows: unknown[] }>();
-	for (const track of tracks) {
-		const shared = Object.fromEntries(
-			SHARED_FIELD_NAMES.map((name) => [name, track[name]]),
-		);
-		const key = JSON.stringify(shared);
-		const group = groupsByKey.get(key) ?? { shared, rows: [] };
-		group.rows.push(ROW_FIELD_NAMES.map((name) => track[name]));
-		groupsByKey.set(key, group);
-	}
-	return [...groupsByKey.values()];
+	const groups = groupBy(tracks, (track) =>
+		JSON.stringify(getSharedFields(track)),
+	);
+	return [...groups.values()].map((group) => ({
+		shared: getSharedFields(group[0]),
+		rows: group.map((track) => ROW_FIELD_NAMES.map((name) => track[name])),
+	}));
 }
 
 export function registerSyncRoutes(
