@@ -170,8 +170,10 @@ describe("orphan sweep", () => {
 		await server.runQuery(
 			"INSERT INTO users (email) SELECT n || '@example.com' FROM generate_series(1, 150) AS n",
 		);
-		const [{ id }] = await server.runQuery(
-			"SELECT id FROM users ORDER BY id DESC LIMIT 1",
+		const id = "ffffffff-ffff-ffff-ffff-ffffffffffff";
+		await server.runQuery(
+			"INSERT INTO users (id, email) VALUES ($1, 'last@example.com')",
+			[id],
 		);
 		const key = getImageKey(id, randomUUID(), "small");
 		await writeObject(key);
