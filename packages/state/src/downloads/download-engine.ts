@@ -138,7 +138,7 @@ export class DownloadEngine implements LocalFiles {
 		await this.cancelDownload({ trackIds: [...pendingIds] });
 	}
 
-	/** Removing a list keeps the tracks that another downloaded list has. */
+	/** Removing a list keeps the tracks that were downloaded another way too. */
 	async removeDownload(target: DownloadTarget): Promise<void> {
 		await this.loading;
 		await this.requests.removeTarget(target);

@@ -87,6 +87,30 @@ describe("a downloaded playlist", () => {
 		});
 		expect(app.listDownloadedIds()).toEqual(favoriteIds);
 	});
+
+	it("leaves the tracks of a downloaded album when its download is removed", async () => {
+		const app = await downloadPlaylist();
+		const albumTrackIds = app.trackIds.slice(1);
+		await app.downloadTarget({ trackIds: albumTrackIds });
+		await app.downloads.removeDownload({
+			listId: app.listId,
+			trackIds: app.listedIds,
+		});
+		expect(app.listDownloadedIds()).toEqual(albumTrackIds.sort());
+	});
+
+	it("no longer shows as downloaded once its pending tracks are cancelled", async () => {
+		const { downloads, listId, trackIds, ...app } =
+			await downloadPlaylist();
+		await app.setAirplaneMode(true);
+		await app.playlists.addTracks(listId, [trackIds[2]]);
+		await downloads.cancelPendingDownloads();
+		const progressAtom = downloads.progress.createTargetAtom({
+			listId,
+			trackIds,
+		});
+		expect(app.store.get(progressAtom).status).toBe("none");
+	});
 });
 
 describe("downloaded Favorites", () => {

@@ -86,10 +86,12 @@ export class DownloadRequests {
 		}));
 	}
 
-	/** The tracks of a list stay requested if another followed list has them. Other tracks never do. */
+	/** The tracks of a list stay requested if they were requested another way too. Other tracks never do. */
 	removeTarget({ trackIds, listId }: DownloadTarget): Promise<void> {
 		return this.storedRequests.updateValue((requests) => ({
-			trackIds: omitIds(requests.trackIds, trackIds),
+			trackIds: listId
+				? requests.trackIds
+				: omitIds(requests.trackIds, trackIds),
 			listIds: requests.listIds.filter((id) => id !== listId),
 			excludedIds: this.filterListedIds(
 				listId
