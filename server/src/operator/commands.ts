@@ -2,6 +2,7 @@ import type { PaidPlan } from "@cratewell/models/plan";
 import type { INestApplicationContext } from "@nestjs/common";
 import { SubscriptionService } from "../billing/subscription.service";
 import { CrashReportService } from "../diagnostics/crash-report.service";
+import { DeletedTrackService } from "../track/deleted-track.service";
 import { ModerationService } from "./moderation.service";
 import { OperatorError } from "./operator-error";
 import { RecoveryService } from "./recovery.service";
@@ -61,6 +62,7 @@ export function createVerifyCommand(): OperatorCommand {
 
 export function createRecoverCommand(): OperatorCommand {
 	return async (app, printLine) => {
+		await app.get(DeletedTrackService).restartRetention();
 		const fileCount = await app.get(RecoveryService).recoverOriginals();
 		printLine(
 			`Originals without a record: ${fileCount}. The server adds them to their libraries.`,

@@ -12,8 +12,12 @@ import {
 	createUpload,
 	uploadContent,
 } from "@cratewell/test/support/uploads";
-import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import { addDays } from "date-fns/addDays";
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { ParserFailedException, ParserPool } from "../parser/parser-pool";
+import { OrphanSweepService } from "../storage/orphan-sweep.service";
 import { Storage } from "../storage/storage";
+import { DeletedTrackService } from "../track/deleted-track.service";
 import { createProgram } from "./program";
 
 const server = useTestServer();
@@ -199,6 +203,16 @@ describe("verify", () => {
 });
 
 describe("recover", () => {
+	async function waitUntilJobsFinish() {
+		await expect
+			.poll(() =>
+				server.runQuery(
+					"SELECT id FROM graphile_worker.jobs WHERE run_at <= now()",
+				),
+			)
+			.toEqual([]);
+	}
+
 	it("returns an original that the database does not know to its library", async () => {
 		await server.runQuery("DELETE FROM tracks; DELETE FROM uploads");
 		await runOperator("recover");
@@ -209,15 +223,56 @@ describe("recover", () => {
 		});
 	});
 
+	it("finishes an upload that the database lists as half sent, under its own name", async () => {
+		await server.runQuery(
+			"DELETE FROM tracks; UPDATE uploads SET status = 'uploading', received_bytes = 0",
+		);
+		await runOperator("recover");
+		expect((await account.api.uploads.getUpload(track.id)).offset).toBe(
+			track.sizeBytes,
+		);
+		await waitUntilProcessed(account.api, track.id);
+		expect((await account.api.library.getTrack(track.id)).fileName).toBe(
+			track.fileName,
+		);
+	});
+
+	it("keeps an original whose ingest fails, for the next run", async () => {
+		await server.runQuery("DELETE FROM tracks; DELETE FROM uploads");
+		vi.spyOn(server.app.get(ParserPool), "runTask").mockRejectedValueOnce(
+			new ParserFailedException("timeout"),
+		);
+		await runOperator("recover");
+		expect((await waitUntilProcessed(account.api, track.id)).status).toBe(
+			"failed",
+		);
+		await waitUntilJobsFinish();
+		await server.app
+			.get(OrphanSweepService)
+			.sweepStorage(addDays(Date.now(), 2));
+
+		await runOperator("recover");
+		expect((await waitUntilProcessed(account.api, track.id)).status).toBe(
+			"ready",
+		);
+	});
+
+	it("restarts the 30 days of a track in Recently deleted", async () => {
+		await account.api.library.deleteTracks({ trackIds: [track.id] });
+		await server.runQuery(
+			"UPDATE tracks SET deleted_at = now() - interval '31 days'",
+		);
+		await runOperator("recover");
+		await server.app.get(DeletedTrackService).purgeExpiredTracks();
+		const [{ expiresAt }] = await account.api.library.getDeletedTracks();
+		expect(Date.parse(expiresAt)).toBeGreaterThan(
+			addDays(Date.now(), 29).getTime(),
+		);
+	});
+
 	it("ignores the file of a track that was taken down", async () => {
 		await runOperator("takedown", track.id);
-		await expect
-			.poll(() =>
-				server.runQuery(
-					"SELECT id FROM graphile_worker.jobs WHERE run_at <= now()",
-				),
-			)
-			.toEqual([]);
+		await waitUntilJobsFinish();
 		await server.app
 			.get(Storage)
 			.writeObject(track.fileKey, createNoiseFile());

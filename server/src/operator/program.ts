@@ -85,7 +85,9 @@ export function createProgram(
 		.action(() => runCommand(createVerifyCommand()));
 	program
 		.command("recover")
-		.description("add the stored originals that a restored database lacks")
+		.description(
+			"add the originals that a restored database lacks, and restart the days in Recently deleted",
+		)
 		.action(() => runCommand(createRecoverCommand()));
 	program
 		.command("crashes")

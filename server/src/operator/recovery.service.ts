@@ -1,7 +1,9 @@
 import { createReadStream } from "node:fs";
 import { Injectable } from "@nestjs/common";
+import { eq, ne } from "drizzle-orm";
 import { fileTypeFromFile } from "file-type";
 import { Database } from "../database/database";
+import { tracks } from "../database/schema/tracks";
 import { uploads } from "../database/schema/uploads";
 import { users } from "../database/schema/users";
 import { ingestJob } from "../ingest/ingest.job";
@@ -31,7 +33,7 @@ export class RecoveryService {
 			.from(users);
 		let fileCount = 0;
 		for (const { id } of accounts) {
-			for (const original of await this.findUnknownOriginals(id)) {
+			for (const original of await this.findOriginalsWithoutTrack(id)) {
 				await this.enqueueIngest(id, original);
 				fileCount += 1;
 			}
@@ -39,7 +41,7 @@ export class RecoveryService {
 		return fileCount;
 	}
 
-	private async findUnknownOriginals(
+	private async findOriginalsWithoutTrack(
 		userId: string,
 	): Promise<StoredOriginal[]> {
 		const originals: StoredOriginal[] = [];
@@ -50,14 +52,17 @@ export class RecoveryService {
 			if (parsedKey?.isOriginalAudio)
 				originals.push({ ...object, trackId: parsedKey.recordId });
 		}
-		// Read after the listing, so that an upload in progress has its row.
-		const { references, discardedIds } = await selectFileRecords(
-			this.database.orm,
-			userId,
-		);
+		// Read after the listing, so that a track that was added meanwhile has its row.
+		const { orm } = this.database;
+		const rows = await orm
+			.select({ id: tracks.id })
+			.from(tracks)
+			.where(eq(tracks.userId, userId));
+		const trackIds = new Set(rows.map(({ id }) => id));
+		const { discardedIds } = await selectFileRecords(orm, userId);
 		return originals.filter(
 			({ trackId }) =>
-				!references.has(trackId) && !discardedIds.has(trackId),
+				!trackIds.has(trackId) && !discardedIds.has(trackId),
 		);
 	}
 
@@ -73,16 +78,29 @@ export class RecoveryService {
 					fileTypeFromFile(path),
 				]),
 		);
+		const progress = {
+			receivedBytes: sizeBytes,
+			status: "processing",
+			error: null,
+			isRecovered: true,
+		} as const;
 		await this.database.orm.transaction(async (transaction) => {
-			await transaction.insert(uploads).values({
-				id: trackId,
-				userId,
-				fileName: `Recovered ${trackId}.${fileType?.ext ?? "bin"}`,
-				sizeBytes,
-				contentHash,
-				receivedBytes: sizeBytes,
-				status: "processing",
-			});
+			await transaction
+				.insert(uploads)
+				.values({
+					id: trackId,
+					userId,
+					fileName: `Recovered ${trackId}.${fileType?.ext ?? "bin"}`,
+					sizeBytes,
+					contentHash,
+					...progress,
+				})
+				// The backup lists the upload as unfinished, or an earlier recovery failed.
+				.onConflictDoUpdate({
+					target: uploads.id,
+					set: progress,
+					setWhere: ne(uploads.status, "ready"),
+				});
 			await this.jobService.enqueueJob(transaction, ingestJob, {
 				uploadId: trackId,
 			});

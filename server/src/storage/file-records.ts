@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 import type { QueryExecutor } from "../database/database";
 import { artworks } from "../database/schema/artworks";
 import { tombstones } from "../database/schema/sync";
@@ -10,7 +10,7 @@ import { isReservation } from "../quota/quota.service";
 export interface FileRecords {
 	/** Ids of the records that own files, and the keys of recorded upload parts. */
 	references: Set<string>;
-	/** Ids of deleted tracks and failed uploads. */
+	/** Ids of deleted tracks, and of failed uploads that were not recovered. */
 	discardedIds: Set<string>;
 }
 
@@ -58,6 +58,7 @@ export async function selectFileRecords(
 					and(
 						eq(uploads.userId, userId),
 						eq(uploads.status, "failed"),
+						not(uploads.isRecovered),
 					),
 				),
 		);

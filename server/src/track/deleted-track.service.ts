@@ -3,7 +3,7 @@ import {
 	type DeletedTrack,
 } from "@cratewell/models/deleted-track";
 import { Injectable, type OnModuleInit } from "@nestjs/common";
-import { desc, lte, type SQL, sql } from "drizzle-orm";
+import { desc, isNotNull, type SQL, sql } from "drizzle-orm";
 import { Database } from "../database/database";
 import { tracks } from "../database/schema/tracks";
 import { formatIsoTime, matchesAnyId } from "../database/sql-expressions";
@@ -15,6 +15,7 @@ import {
 } from "./track-deletion.service";
 
 const RETENTION_INTERVAL = sql`make_interval(hours => ${DELETED_TRACK_RETENTION_DAYS * 24})`;
+const EXPIRY_TIME = sql`(greatest(${tracks.deletedAt}, ${tracks.retentionRestartedAt}) + ${RETENTION_INTERVAL})`;
 
 /** Lists and empties Recently deleted. */
 @Injectable()
@@ -47,9 +48,7 @@ export class DeletedTrackService implements OnModuleInit {
 				sizeBytes: tracks.sizeBytes,
 				fileName: tracks.fileName,
 				deletedAt: formatIsoTime(tracks.deletedAt),
-				expiresAt: formatIsoTime(
-					sql`(${tracks.deletedAt} + ${RETENTION_INTERVAL})`,
-				),
+				expiresAt: formatIsoTime(EXPIRY_TIME),
 			})
 			.from(tracks)
 			.where(matchesDeletedTracks(userId))
@@ -75,16 +74,21 @@ export class DeletedTrackService implements OnModuleInit {
 	}
 
 	async purgeExpiredTracks(): Promise<void> {
-		const isExpired = lte(
-			tracks.deletedAt,
-			sql`now() - ${RETENTION_INTERVAL}`,
-		);
+		const isExpired = sql`${isNotNull(tracks.deletedAt)} AND ${EXPIRY_TIME} <= now()`;
 		const owners = await this.database.orm
 			.selectDistinct({ userId: tracks.userId })
 			.from(tracks)
 			.where(isExpired);
 		for (const { userId } of owners)
 			await this.purgeMatchingTracks(userId, isExpired);
+	}
+
+	/** For every account. A restored backup lists tracks as deleted that their owners have restored since. */
+	async restartRetention(): Promise<void> {
+		await this.database.orm
+			.update(tracks)
+			.set({ retentionRestartedAt: sql`now()` })
+			.where(isNotNull(tracks.deletedAt));
 	}
 
 	private purgeMatchingTracks(userId: string, condition: SQL): Promise<void> {

@@ -18,6 +18,7 @@ const {
 	revision: _revision,
 	fieldStamps: _fieldStamps,
 	deletedAt: _deletedAt,
+	retentionRestartedAt: _retentionRestartedAt,
 	seekTable: _seekTable,
 	lyrics,
 	lyricTimings,

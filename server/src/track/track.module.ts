@@ -14,6 +14,6 @@ import { TrackRestoreService } from "./track-restore.service";
 		TrackRestoreService,
 		TrackService,
 	],
-	exports: [TrackDeletionService, TrackService],
+	exports: [DeletedTrackService, TrackDeletionService, TrackService],
 })
 export class TrackModule {}

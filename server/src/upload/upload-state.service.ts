@@ -109,20 +109,22 @@ export class UploadStateService {
 		return row?.partKeys ?? null;
 	}
 
-	/** Deletes the upload's files. Returns false if its status has changed since the row was read. */
+	/** Deletes the upload's files, unless they may be the only copy. Returns false if its status has changed since the row was read. */
 	markFailed(
 		{ id, userId, status }: UploadRow,
 		error: ErrorBody,
 	): Promise<boolean> {
 		return this.database.orm.transaction(async (transaction) => {
-			const { rowCount } = await transaction
+			const [upload] = await transaction
 				.update(uploads)
 				.set({ status: "failed", error, lastActiveAt: sql`now()` })
-				.where(and(eq(uploads.id, id), eq(uploads.status, status)));
-			if (!rowCount) return false;
-			await this.jobService.enqueueJob(transaction, deletePrefixJob, {
-				prefix: getTrackPrefix(userId, id),
-			});
+				.where(and(eq(uploads.id, id), eq(uploads.status, status)))
+				.returning({ isRecovered: uploads.isRecovered });
+			if (!upload) return false;
+			if (!upload.isRecovered || error.code === "already_in_library")
+				await this.jobService.enqueueJob(transaction, deletePrefixJob, {
+					prefix: getTrackPrefix(userId, id),
+				});
 			return true;
 		});
 	}

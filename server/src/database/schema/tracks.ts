@@ -59,6 +59,8 @@ export const tracks = pgTable(
 		fieldStamps: jsonb().$type<FieldStamps>().notNull().default({}),
 		addedAt: createTimestampColumn().notNull().defaultNow(),
 		deletedAt: createTimestampColumn(),
+		/** Set after a restored backup. The days in Recently deleted count from the later of the two times. */
+		retentionRestartedAt: createTimestampColumn(),
 	},
 	(table) => [
 		index("tracks_revision_index").on(

@@ -2,6 +2,7 @@ import type { ErrorBody } from "@cratewell/models/errors";
 import type { TrackStatus } from "@cratewell/models/track";
 import { sql } from "drizzle-orm";
 import {
+	boolean,
 	index,
 	jsonb,
 	pgTable,
@@ -26,6 +27,8 @@ export const uploads = pgTable(
 		receivedBytes: createBigintColumn().notNull().default(0),
 		status: text().$type<TrackStatus>().notNull().default("uploading"),
 		error: jsonb().$type<ErrorBody>(),
+		/** True if the operator's `recover` found the file. It may be the only copy, so a failure keeps it. */
+		isRecovered: boolean().notNull().default(false),
 		lastActiveAt: createTimestampColumn().notNull().defaultNow(),
 	},
 	(table) => [
