@@ -4,6 +4,7 @@ import { and, eq, sql } from "drizzle-orm";
 import pLimit from "p-limit";
 import { SignInRequiredException } from "../auth/auth.exceptions";
 import { Database } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import { artworks } from "../database/schema/artworks";
 import { ParserFailedException, ParserPool } from "../parser/parser-pool";
 import { Storage } from "../storage/storage";
@@ -21,30 +22,31 @@ export interface ArtworkSource {
 	readImage(): Promise<Buffer>;
 }
 
+const getArtworkQuery = definePreparedQuery((executor) =>
+	executor
+		.select({ key: artworks.key, isCounted: artworks.isCounted })
+		.from(artworks)
+		.where(
+			and(
+				eq(artworks.userId, sql.placeholder("userId")),
+				eq(artworks.contentHash, sql.placeholder("contentHash")),
+			),
+		)
+		.prepare("find_artwork_by_hash"),
+);
+
 @Injectable()
 export class ArtworkService {
 	/** By account and content hash, so that tracks arriving together share one rendering. */
 	private readonly pendingKeys = new Map<string, Promise<string>>();
 	private readonly limitRenders = pLimit(MAX_RENDER_COUNT);
-	private readonly findQuery;
 
 	constructor(
 		private readonly accountLockService: AccountLockService,
 		private readonly database: Database,
 		private readonly parserPool: ParserPool,
 		private readonly storage: Storage,
-	) {
-		this.findQuery = database.orm
-			.select({ key: artworks.key, isCounted: artworks.isCounted })
-			.from(artworks)
-			.where(
-				and(
-					eq(artworks.userId, sql.placeholder("userId")),
-					eq(artworks.contentHash, sql.placeholder("contentHash")),
-				),
-			)
-			.prepare("find_artwork_by_hash");
-	}
+	) {}
 
 	/** Returns the key of the account's cover with these bytes. A new cover is not yet counted in `usedBytes`. */
 	findOrCreateArtwork(
@@ -66,7 +68,10 @@ export class ArtworkService {
 		userId: string,
 		contentHash: string,
 	): Promise<string | undefined> {
-		const [artwork] = await this.findQuery.execute({ userId, contentHash });
+		const [artwork] = await getArtworkQuery(this.database.orm).execute({
+			userId,
+			contentHash,
+		});
 		if (!artwork || artwork.isCounted) return artwork?.key;
 		// Keeps cleanup from deleting the cover before its new track commits.
 		const [renewedArtwork] = await this.database.orm

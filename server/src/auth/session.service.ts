@@ -4,6 +4,7 @@ import { Injectable } from "@nestjs/common";
 import { eq, type SQL, sql } from "drizzle-orm";
 import { Database, type Transaction } from "../database/database";
 import { buildAccountNotification } from "../database/notification.service";
+import { definePreparedQuery } from "../database/prepared-query";
 import { deletedAccountTokens, sessions } from "../database/schema/auth";
 
 export interface Session {
@@ -17,23 +18,23 @@ function hashToken(token: string): string {
 	return createHash("sha256").update(token).digest("hex");
 }
 
+const getSessionQuery = definePreparedQuery((executor) =>
+	executor
+		.select({
+			id: sessions.id,
+			userId: sessions.userId,
+			deviceId: sessions.deviceId,
+			deviceName: sessions.deviceName,
+			isActivityStale: sql<boolean>`${sessions.lastActiveAt} < now() - make_interval(mins => ${ACTIVITY_RESOLUTION_MINUTES})`,
+		})
+		.from(sessions)
+		.where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+		.prepare("find_session"),
+);
+
 @Injectable()
 export class SessionService {
-	private readonly findQuery;
-
-	constructor(private readonly database: Database) {
-		this.findQuery = database.orm
-			.select({
-				id: sessions.id,
-				userId: sessions.userId,
-				deviceId: sessions.deviceId,
-				deviceName: sessions.deviceName,
-				isActivityStale: sql<boolean>`${sessions.lastActiveAt} < now() - make_interval(mins => ${ACTIVITY_RESOLUTION_MINUTES})`,
-			})
-			.from(sessions)
-			.where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
-			.prepare("find_session");
-	}
+	constructor(private readonly database: Database) {}
 
 	/** Returns the bearer token. Only its hash is stored. */
 	async createSession(session: Omit<Session, "id">): Promise<string> {
@@ -45,7 +46,7 @@ export class SessionService {
 	}
 
 	async findSession(token: string): Promise<Session | undefined> {
-		const [session] = await this.findQuery.execute({
+		const [session] = await getSessionQuery(this.database.orm).execute({
 			tokenHash: hashToken(token),
 		});
 		if (session?.isActivityStale)

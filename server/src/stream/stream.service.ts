@@ -9,6 +9,7 @@ import { create as createContentDisposition } from "content-disposition";
 import { addSeconds } from "date-fns/addSeconds";
 import { eq } from "drizzle-orm";
 import { Database } from "../database/database";
+import { definePreparedQuery } from "../database/prepared-query";
 import { tracks } from "../database/schema/tracks";
 import { users } from "../database/schema/users";
 import { RecordNotFoundException } from "../exceptions/api.exception";
@@ -20,30 +21,33 @@ import { AudioCopyService } from "../transcode/audio-copy.service";
 
 const FILE_EXTENSION = /[^.]+$/;
 
+const getTrackQuery = definePreparedQuery((executor) =>
+	executor
+		.select({ track: tracks, suspendedAt: users.suspendedAt })
+		.from(tracks)
+		.innerJoin(users, eq(users.id, tracks.userId))
+		.where(isRequestedTrack)
+		.prepare("find_streamed_track"),
+);
+
 @Injectable()
 export class StreamService {
-	private readonly findTrackQuery;
-
 	constructor(
-		database: Database,
+		private readonly database: Database,
 		private readonly audioCopyService: AudioCopyService,
 		private readonly signedUrlService: SignedUrlService,
 		private readonly storage: Storage,
-	) {
-		this.findTrackQuery = database.orm
-			.select({ track: tracks, suspendedAt: users.suspendedAt })
-			.from(tracks)
-			.innerJoin(users, eq(users.id, tracks.userId))
-			.where(isRequestedTrack)
-			.prepare("find_streamed_track");
-	}
+	) {}
 
 	async createLink(
 		userId: string,
 		trackId: string,
 		{ copy, attachment }: StreamQuery,
 	): Promise<StreamLink> {
-		const [row] = await this.findTrackQuery.execute({ userId, trackId });
+		const [row] = await getTrackQuery(this.database.orm).execute({
+			userId,
+			trackId,
+		});
 		if (!row) throw new RecordNotFoundException("Track");
 		if (row.suspendedAt) throw new AccountSuspendedException();
 

@@ -18,6 +18,14 @@ function isUploading(uploadId: string | Placeholder) {
 	return and(eq(uploads.id, uploadId), eq(uploads.status, "uploading"));
 }
 
+const getUploadQuery = definePreparedQuery((executor) =>
+	executor
+		.select()
+		.from(uploads)
+		.where(eq(uploads.id, sql.placeholder("uploadId")))
+		.prepare("find_upload"),
+);
+
 /** One statement in place of a transaction, because every upload runs it. */
 const getMarkProcessingQuery = definePreparedQuery((orm) => {
 	const upload = orm.$with("upload").as(
@@ -53,21 +61,15 @@ const getMarkProcessingQuery = definePreparedQuery((orm) => {
 /** The row changes that a PUT causes. Each is conditional, because PUTs of one upload may race. */
 @Injectable()
 export class UploadStateService {
-	private readonly findQuery;
-
 	constructor(
 		private readonly database: Database,
 		private readonly jobService: JobService,
-	) {
-		this.findQuery = database.orm
-			.select()
-			.from(uploads)
-			.where(eq(uploads.id, sql.placeholder("uploadId")))
-			.prepare("find_upload");
-	}
+	) {}
 
 	async findUpload(uploadId: string): Promise<UploadRow | undefined> {
-		const [upload] = await this.findQuery.execute({ uploadId });
+		const [upload] = await getUploadQuery(this.database.orm).execute({
+			uploadId,
+		});
 		return upload;
 	}
 
