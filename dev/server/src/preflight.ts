@@ -1,3 +1,4 @@
+import { describeError } from "@cratewell/server/exceptions/error-code";
 import { isFfmpegInstalled } from "@cratewell/server/transcode/ffmpeg";
 import getPort from "get-port";
 import { DatabaseError } from "pg";
@@ -40,11 +41,9 @@ export async function prepareDatabase(): Promise<void> {
 	try {
 		await createDatabaseIfMissing();
 	} catch (error) {
-		// A refused connection to `localhost` is an AggregateError with a code and no message.
-		const { message, code } = error as NodeJS.ErrnoException;
 		const { host } = new URL(DEV_DATABASE_URL);
 		throw new PreflightError(
-			`Cannot use PostgreSQL at ${host} (${message || code}): check that it is running, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/cratewell_dev.`,
+			`Cannot use PostgreSQL at ${host} (${describeError(error)}): check that it is running, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/cratewell_dev.`,
 		);
 	}
 }

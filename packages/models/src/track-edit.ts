@@ -77,10 +77,3 @@ export function applyTrackValues(track: Track, values: TrackValues): Track {
 	if (chapters !== undefined) edited.hasChapters = chapters !== null;
 	return edited;
 }
-
-export function applyTrackDetailValues(
-	track: TrackDetail,
-	values: TrackValues,
-): TrackDetail {
-	return { ...track, ...applyTrackValues(track, values), ...values };
-}

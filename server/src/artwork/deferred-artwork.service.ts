@@ -6,9 +6,9 @@ import { deferredArtworks } from "../database/schema/deferred-artworks";
 import { tracks } from "../database/schema/tracks";
 import { matchesAnyId } from "../database/sql-expressions";
 import { JobService } from "../jobs/job.service";
+import { QuotaExceededException } from "../quota/quota.exceptions";
 import { QuotaService } from "../quota/quota.service";
 import { AccountLockService } from "../user/account-lock.service";
-import { QuotaExceededException } from "../user/usage";
 import { updateArtworkUsage } from "./artwork-usage";
 import { deferredArtworkJob } from "./deferred-artwork.job";
 

@@ -7,11 +7,11 @@ import { audioCopies } from "../database/schema/audio-copies";
 import { deferredArtworks } from "../database/schema/deferred-artworks";
 import type { UploadRow } from "../database/schema/uploads";
 import { ApiException } from "../exceptions/api.exception";
+import { QuotaExceededException } from "../quota/quota.exceptions";
 import { QuotaService } from "../quota/quota.service";
 import { getAudioKey } from "../storage/storage-keys";
 import type { ConvertedAudio } from "../transcode/transcode.service";
 import { AccountLockService } from "../user/account-lock.service";
-import { QuotaExceededException } from "../user/usage";
 import { insertTrack } from "./insert-track-query";
 import type { AudioFile } from "./read-audio-file";
 

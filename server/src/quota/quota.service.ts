@@ -7,8 +7,8 @@ import { type UploadRow, uploads } from "../database/schema/uploads";
 import { JobService } from "../jobs/job.service";
 import { deleteUploadPartsJob } from "../upload/delete-upload-parts.job";
 import type { LockedAccount } from "../user/account-lock.service";
-import { QuotaExceededException } from "../user/usage";
 import { UserService } from "../user/user.service";
+import { QuotaExceededException } from "./quota.exceptions";
 
 /** Literal statuses let PostgreSQL use `uploads_reservation_index`. */
 export const isReservation = sql`${uploads.status} IN ('uploading', 'processing')`;

@@ -1,17 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import { definePreparedQuery } from "../database/prepared-query";
 import { users } from "../database/schema/users";
-import { ApiException } from "../exceptions/api.exception";
 import type { LockedAccount } from "./account-lock.service";
-
-export class QuotaExceededException extends ApiException {
-	constructor() {
-		super(
-			"quota_exceeded",
-			"There isn't enough storage left on your plan.",
-		);
-	}
-}
 
 const getAdjustQuery = definePreparedQuery((executor) =>
 	executor

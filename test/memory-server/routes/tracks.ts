@@ -1,7 +1,7 @@
 import { type TrackEdit, trackEditSchema } from "@cratewell/models/track";
 import { trackBatchEditSchema } from "@cratewell/models/track-batch";
 import {
-	applyTrackDetailValues,
+	applyTrackValues,
 	convertToTrackValues,
 	hasDetailValues,
 	listWinningFields,
@@ -30,7 +30,11 @@ export function editTracks(
 		);
 		if (fieldNames.length === 0) continue;
 		const winningValues = pickTrackValues(values, fieldNames);
-		track.detail = applyTrackDetailValues(track.detail, winningValues);
+		track.detail = {
+			...track.detail,
+			...applyTrackValues(track.detail, winningValues),
+			...winningValues,
+		};
 		if (hasDetailValues(winningValues)) track.detail.detailVersion += 1;
 		for (const name of fieldNames) track.stamps[name] = stamp;
 		account.recordChange("track", track.detail.id);
