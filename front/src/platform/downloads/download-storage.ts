@@ -13,19 +13,15 @@ import {
 import { Image } from "expo-image";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
-import { convertToBlobUtilPath, hashFile } from "../hashing/hash-file";
+import { hashFile } from "../hashing/hash-file";
+import {
+	convertToBlobUtilPath,
+	createLocalOnlyDirectory,
+	deleteIfPresent,
+} from "../phone-file-system";
 
 function getAccountDirectory(userId: string): Directory {
 	return new Directory(Paths.document, "downloads", userId);
-}
-
-async function createDirectory(directory: Directory): Promise<void> {
-	if (directory.exists) return;
-	directory.create({ intermediates: true });
-	if (Platform.OS === "ios")
-		await BlobUtil.ios.excludeFromBackupKey(
-			convertToBlobUtilPath(directory.uri),
-		);
 }
 
 function startTransfer(
@@ -47,7 +43,7 @@ function startTransfer(
 			},
 			options,
 		).resumeAsync();
-	if (file.exists) file.delete();
+	deleteIfPresent(file);
 	return File.createDownloadTask(url, file, options).downloadAsync();
 }
 
@@ -81,7 +77,7 @@ function openDirectory(userId: string): DownloadDirectory {
 		async transferFile(request) {
 			if (request.signal.aborted)
 				throw new Error("The transfer was aborted");
-			await createDirectory(directory);
+			await createLocalOnlyDirectory(directory);
 			await runTransfer(new File(directory, request.fileName), request);
 		},
 		hashFile: (fileName) => hashFile(new File(directory, fileName).uri),
@@ -98,8 +94,7 @@ function openDirectory(userId: string): DownloadDirectory {
 export const downloadStorage: DownloadStorage = {
 	openDirectory,
 	async eraseAccountFiles(userId) {
-		const directory = getAccountDirectory(userId);
-		if (directory.exists) directory.delete();
+		deleteIfPresent(getAccountDirectory(userId));
 		await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 	},
 };

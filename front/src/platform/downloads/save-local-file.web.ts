@@ -1,9 +1,8 @@
+import { startBrowserDownload } from "../start-browser-download";
+
 export async function saveLocalFile(
 	uri: string,
 	fileName: string,
 ): Promise<void> {
-	Object.assign(document.createElement("a"), {
-		href: uri,
-		download: fileName,
-	}).click();
+	startBrowserDownload(uri, fileName);
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
-import BlobUtil from "react-native-blob-util";
-import { convertToBlobUtilPath } from "../hashing/hash-file";
+import {
+	createLocalOnlyDirectory,
+	deleteIfPresent,
+} from "../phone-file-system";
 
 const COPIES_DIRECTORY = "uploads";
 
@@ -15,10 +17,6 @@ function isCopy(localUri: string): boolean {
 
 function getCopiesDirectory(userId: string): Directory {
 	return new Directory(Paths.document, COPIES_DIRECTORY, userId);
-}
-
-export function deleteIfPresent(entry: Directory | File): void {
-	if (entry.exists) entry.delete();
 }
 
 /**
@@ -35,12 +33,7 @@ export async function retainFile(
 		return fileId;
 	}
 	const directory = getCopiesDirectory(userId);
-	if (!directory.exists) {
-		directory.create({ intermediates: true });
-		await BlobUtil.ios.excludeFromBackupKey(
-			convertToBlobUtilPath(directory.uri),
-		);
-	}
+	await createLocalOnlyDirectory(directory);
 	await new File(pickedUri).move(new File(directory, fileId));
 	// Relative, because the app's container moves on an update.
 	return `${COPIES_DIRECTORY}/${userId}/${fileId}`;

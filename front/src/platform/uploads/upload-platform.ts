@@ -7,9 +7,9 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
-import { convertToBlobUtilPath, hashFile } from "../hashing/hash-file";
+import { hashFile } from "../hashing/hash-file";
+import { convertToBlobUtilPath, deleteIfPresent } from "../phone-file-system";
 import {
-	deleteIfPresent,
 	eraseAccountFiles,
 	getFile,
 	hasFile,
