@@ -1,8 +1,16 @@
 // Writes dist/sw.js, which keeps every file of the web build so that the app starts with no network.
 import { join } from "node:path";
+import { build } from "esbuild";
 import { generateSW } from "workbox-build";
 
 const WEB_DIRECTORY = join(import.meta.dirname, "../dist");
+
+await build({
+	entryPoints: [
+		join(import.meta.dirname, "../src/platform/installation/sw-routes.ts"),
+	],
+	outdir: WEB_DIRECTORY,
+});
 
 const { warnings } = await generateSW({
 	globDirectory: WEB_DIRECTORY,
