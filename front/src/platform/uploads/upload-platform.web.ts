@@ -1,56 +1,13 @@
-import { BYTES_PER_MB } from "@cratewell/models/limits";
-import type {
-	SendRequest,
-	SendResponse,
-	UploadPlatform,
-} from "@cratewell/state/uploads/upload-platform";
+import type { UploadPlatform } from "@cratewell/state/uploads/upload-platform";
 import { hashBlob } from "../hashing/hash-blob";
 import { retainedFiles } from "./browser-files";
 import { directoryRegistry } from "./directory-registry";
-
-/** A dead connection can stay open for many minutes. */
-const STALL_TIMEOUT_MS = 60_000;
-/** After the last byte, the server may still have to join and hash the file's parts. */
-const RESPONSE_TIMEOUT_MS_PER_MB = 300;
+import { sendBlob } from "./send-blob";
 
 function getFile(localUri: string): File {
 	const file = retainedFiles.get(localUri);
 	if (!file) throw new Error(`This tab does not hold the file ${localUri}`);
 	return file;
-}
-
-/** Uses XMLHttpRequest, because fetch reports no upload progress. The browser streams the slice from disk. */
-function sendFile(request: SendRequest): Promise<SendResponse> {
-	const { localUri, url, headers, offset, signal, onProgress } = request;
-	const responseTimeoutMs =
-		STALL_TIMEOUT_MS +
-		(request.sizeBytes / BYTES_PER_MB) * RESPONSE_TIMEOUT_MS_PER_MB;
-	const xhr = new XMLHttpRequest();
-	const abortRequest = () => xhr.abort();
-	let timer: ReturnType<typeof setTimeout> | undefined;
-	function restartTimer(timeoutMs: number) {
-		clearTimeout(timer);
-		timer = setTimeout(abortRequest, timeoutMs);
-	}
-	return new Promise((resolve, reject) => {
-		signal.throwIfAborted();
-		xhr.upload.onprogress = ({ loaded, total }) => {
-			restartTimer(loaded < total ? STALL_TIMEOUT_MS : responseTimeoutMs);
-			onProgress(loaded);
-		};
-		xhr.onloadend = () => {
-			clearTimeout(timer);
-			signal.removeEventListener("abort", abortRequest);
-			if (xhr.status === 0) reject(new Error("The PUT got no response"));
-			else resolve({ status: xhr.status, body: xhr.responseText });
-		};
-		xhr.open("PUT", url);
-		for (const [name, value] of Object.entries(headers))
-			xhr.setRequestHeader(name, value);
-		xhr.send(getFile(localUri).slice(offset));
-		signal.addEventListener("abort", abortRequest);
-		restartTimer(STALL_TIMEOUT_MS);
-	});
 }
 
 export const uploadPlatform: UploadPlatform = {
@@ -60,7 +17,7 @@ export const uploadPlatform: UploadPlatform = {
 	hashFile: async (localUri, signal) => hashBlob(getFile(localUri), signal),
 	readBytes: async (localUri) =>
 		new Uint8Array(await getFile(localUri).arrayBuffer()),
-	sendFile,
+	sendFile: async (request) => sendBlob(getFile(request.localUri), request),
 	releaseFile: (localUri) => retainedFiles.delete(localUri),
 	async eraseAccountFiles(userId) {
 		retainedFiles.clear();
