@@ -17,14 +17,11 @@ export interface DeviceOptions {
 
 /** What exists whether or not a user is signed in. */
 export interface DeviceContext extends DeviceOptions {
-	deviceId: string;
 	deviceStorage: KeyValueStore;
 	preferences: Preferences;
 	connectivity: Connectivity;
 	clock: ServerClock;
 }
-
-const DEVICE_ID_KEY = "deviceId";
 
 export async function loadDeviceContext(
 	options: DeviceOptions,
@@ -32,16 +29,9 @@ export async function loadDeviceContext(
 	const { store, platform, signal, reportError } = options;
 	const deviceStorage = platform.openKeyValueStore("device");
 	const preferences = new Preferences(deviceStorage, reportError);
-	const [storedDeviceId] = await Promise.all([
-		deviceStorage.readValue<string>(DEVICE_ID_KEY),
-		preferences.loadValues(),
-	]);
-	const deviceId = storedDeviceId ?? platform.createId();
-	if (!storedDeviceId)
-		await deviceStorage.writeEntries([[DEVICE_ID_KEY, deviceId]]);
+	await preferences.loadValues();
 	return {
 		...options,
-		deviceId,
 		deviceStorage,
 		preferences,
 		connectivity: new Connectivity(store, platform, signal),

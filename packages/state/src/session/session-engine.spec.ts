@@ -155,6 +155,18 @@ describe("SessionEngine", () => {
 		expect(device.token).toBeNull();
 	});
 
+	it("signs in as a new device after a restore from another device's backup", async () => {
+		const { device, app, email } = await startSignedInApp();
+		app.stop();
+		device.token = null;
+		const restoredApp = await startApp(device);
+		await expect(
+			restoredApp.getAccount().api.account.getUser(),
+		).rejects.toThrow();
+		const { api } = await signInSession(restoredApp, server, email);
+		expect(await api.account.getDevices()).toHaveLength(2);
+	});
+
 	it("stays signed in when the token store cannot be read", async () => {
 		const { device, app } = await startSignedInApp();
 		app.stop();

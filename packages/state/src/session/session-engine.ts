@@ -10,6 +10,7 @@ import {
 	openAccountStorage,
 } from "./account-context";
 
+const DEVICE_ID_KEY = "deviceId";
 const ACTIVE_USER_ID_KEY = "activeUserId";
 /** Followed by a user id. Marks an account that has data on this device. */
 const KNOWN_ACCOUNT_PREFIX = "account:";
@@ -71,7 +72,10 @@ export class SessionEngine<Account> {
 	}
 
 	async verifyCode(email: string, code: string): Promise<void> {
-		const { deviceId, deviceStorage, platform } = this.device;
+		const { deviceStorage, platform } = this.device;
+		const deviceId =
+			(await deviceStorage.readValue<string>(DEVICE_ID_KEY)) ??
+			platform.createId();
 		const { token, user } = await this.anonymousApi.auth.verifyCode({
 			email,
 			code,
@@ -83,6 +87,7 @@ export class SessionEngine<Account> {
 			[USER_KEY, user],
 		]);
 		await deviceStorage.writeEntries([
+			[DEVICE_ID_KEY, deviceId],
 			[PENDING_ERASURE_PREFIX + user.id, undefined],
 			[KNOWN_ACCOUNT_PREFIX + user.id, true],
 			[ACTIVE_USER_ID_KEY, user.id],
@@ -147,8 +152,12 @@ export class SessionEngine<Account> {
 		store.set(this.expiredEmailAtom, user.email);
 		this.closeAccount();
 		const storedToken = await platform.tokenStore.readToken();
-		// Otherwise another instance has signed out or in, and its message is on the way.
-		if (storedToken === expiredToken) await this.endSession();
+		// Another instance has signed out or in, and its message is on the way.
+		if (storedToken !== expiredToken) return;
+		// An iOS backup carries the device id to another device, but not the token.
+		await this.endSession(
+			storedToken === null ? [[DEVICE_ID_KEY, undefined]] : [],
+		);
 	}
 
 	private async removeDeletedAccount(
