@@ -1,7 +1,7 @@
 import type { ArtworkSize } from "@cratewell/models/artwork";
 import { memo, useEffect, useState } from "react";
+import { useAtomSelector } from "~/hooks/use-atom-selector";
 import { useAccount } from "~/hooks/use-client";
-import { useItemValue } from "~/hooks/use-item-value";
 import { generateArtworkColors } from "~/theme/artwork-colors";
 import { RADII, SIZES } from "~/theme/tokens";
 import { CoverImage, CoverInitials } from "./cover-art/cover-art";
@@ -44,7 +44,6 @@ export const Cover = memo(function Cover({
 	hasInitials = true,
 }: CoverProps) {
 	const { artwork, library, connectivity, store } = useAccount();
-	const resolveUri = useItemValue(artwork.uriResolverAtom);
 	const [failedUri, setFailedUri] = useState<string | null>(null);
 	// A cover that failed without a connection loads again when it returns.
 	useEffect(() => {
@@ -55,7 +54,10 @@ export const Cover = memo(function Cover({
 	}, [failedUri, store, connectivity]);
 	const artworkSize = selectArtworkSize(size);
 	const details = artworkKey ? library.getArtwork(artworkKey) : undefined;
-	const uri = artworkKey && resolveUri(artworkKey, artworkSize);
+	const uri = useAtomSelector(
+		artwork.uriResolverAtom,
+		(resolveUri) => artworkKey && resolveUri(artworkKey, artworkSize),
+	);
 	const frame = {
 		width: size ?? ("100%" as const),
 		aspectRatio: 1,

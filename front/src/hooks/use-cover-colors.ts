@@ -1,12 +1,14 @@
-import { useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { generateArtworkColors } from "~/theme/artwork-colors";
 import { useAccount } from "./use-client";
+import { useLibrarySelector } from "./use-library-selector";
 
 /** The backdrop colours of a track's cover, generated or real. Undefined without a track. */
 export function useCoverColors(trackId = ""): readonly string[] | undefined {
 	const { library } = useAccount();
-	const artworkKey = useAtomValue(library.covers.getCoverKeyAtom(trackId));
+	const artworkKey = useLibrarySelector(({ covers }) =>
+		covers.getCoverKey(trackId),
+	);
 	const albumTitle = library.getTrack(trackId)?.album;
 	const colors = artworkKey
 		? library.getArtwork(artworkKey)?.colors

@@ -3,10 +3,10 @@ import {
 	filterIdList,
 	type IdList,
 } from "@cratewell/state/library/views/sorted-list";
-import { atom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import { useMemo } from "react";
+import { useAtomSelector } from "./use-atom-selector";
 import { useAccount } from "./use-client";
-import { useItemValue } from "./use-item-value";
 
 /** True while the Offline banner shows. Unlike `useIsOnline`, it ignores a single failed request. */
 export function useIsOffline(): boolean {
@@ -15,7 +15,10 @@ export function useIsOffline(): boolean {
 
 /** True while the track's row should be dimmed, with "Not available offline". */
 export function useIsUnavailable(trackId: string): boolean {
-	return useItemValue(useAccount().downloads.getIsUnavailableAtom(trackId));
+	return useAtomSelector(
+		useAccount().downloads.offlineDownloadsAtom,
+		(downloads) => downloads !== null && !downloads.has(trackId),
+	);
 }
 
 export function useDownloadProgress({ trackIds, listId }: DownloadTarget) {
@@ -28,18 +31,8 @@ export function useDownloadProgress({ trackIds, listId }: DownloadTarget) {
 	);
 }
 
-/** Null while online, so that a finished download renders no list. */
 function useOfflineDownloads() {
-	const { isOfflineAtom, downloadedIdsAtom } = useAccount().downloads;
-	return useAtomValue(
-		useMemo(
-			() =>
-				atom((get) =>
-					get(isOfflineAtom) ? get(downloadedIdsAtom) : null,
-				),
-			[isOfflineAtom, downloadedIdsAtom],
-		),
-	);
+	return useAtomValue(useAccount().downloads.offlineDownloadsAtom);
 }
 
 /** Returns `list` while online, and its entries that have a downloaded track while offline. */

@@ -9,16 +9,20 @@ interface RowOffsets {
 	findIndex(offset: number): number;
 }
 
+/** Returns the index of `items` that is nearest to `index`, or 0 if there is none. */
+export function clampIndex(items: readonly unknown[], index: number): number {
+	return Math.max(0, Math.min(index, items.length - 1));
+}
+
 export function createRowOffsets<Item>(
 	items: readonly Item[],
 	itemHeight: VirtualListProps<Item>["itemHeight"],
 ): RowOffsets {
-	const clampIndex = (index: number) =>
-		Math.max(0, Math.min(index, items.length - 1));
 	if (typeof itemHeight === "number")
 		return {
 			getOffset: (index) => index * itemHeight,
-			findIndex: (offset) => clampIndex(Math.floor(offset / itemHeight)),
+			findIndex: (offset) =>
+				clampIndex(items, Math.floor(offset / itemHeight)),
 		};
 
 	let totalHeight = 0;
@@ -29,6 +33,9 @@ export function createRowOffsets<Item>(
 	return {
 		getOffset: (index) => endOffsets[index - 1] ?? 0,
 		findIndex: (offset) =>
-			clampIndex(findBoundary(endOffsets, (end) => end <= offset)),
+			clampIndex(
+				items,
+				findBoundary(endOffsets, (end) => end <= offset),
+			),
 	};
 }

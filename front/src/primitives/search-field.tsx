@@ -64,12 +64,25 @@ const styles = StyleSheet.create((theme) => ({
 		color: theme.colors.text,
 		fontFamily: FONT_FAMILY,
 		fontSize: 16,
-		_web: { "_placeholder-shown": { paddingRight: 12 } },
+		_web: {
+			// Out of the flow, a keystroke lays out the input alone.
+			position: "absolute",
+			top: 0,
+			left: 0,
+			width: "100%",
+			height: "100%",
+			contain: "size layout",
+			"_placeholder-shown": { paddingRight: 12 },
+		},
 	},
 }));
 
 const STYLES = {
-	field: { position: "relative", justifyContent: "center" },
+	field: {
+		minHeight: SIZES.touchTarget,
+		position: "relative",
+		justifyContent: "center",
+	},
 	icon: { position: "absolute", left: 16, pointerEvents: "none" },
 	clearButton: { ...ICON_BUTTON_STYLE, position: "absolute", right: 0 },
 } satisfies Record<string, ItemStyle>;

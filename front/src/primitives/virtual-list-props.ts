@@ -17,7 +17,7 @@ export interface VirtualListProps<Item> {
 	header?: ReactElement | null;
 	/**
 	 * The least distance from the window's top to the first row, for a list that changes with each
-	 * keystroke. Browsers then render only the rows that show, until the list is scrolled.
+	 * keystroke. Browsers then recycle its rows, and render only those that show until it is scrolled.
 	 */
 	minRowsTop?: number;
 	footer?: ReactElement | null;

@@ -19,11 +19,13 @@ const COLUMN_STYLE: CSSProperties = {
 	flexDirection: "column",
 	flexShrink: 0,
 };
+const FRAME_STYLE: CSSProperties = { flex: "1 1 0", position: "relative" };
+// Containment spares the ancestors a layout only for a box that is no flex item and has explicit insets.
 const SCROLLER_STYLE: CSSProperties = {
 	display: "flex",
 	flexDirection: "column",
-	flex: "1 1 0",
-	position: "relative",
+	position: "absolute",
+	inset: 0,
 	overflow: "hidden auto",
 	contain: "strict",
 	// Browsers repaint a transparent scroller on every frame unless it has its own layer.
@@ -33,6 +35,7 @@ const ROW_STYLE: CSSProperties = {
 	display: "flex",
 	flexDirection: "column",
 	position: "absolute",
+	left: 0,
 	width: "100%",
 	contain: "strict",
 };
@@ -59,8 +62,9 @@ export function VirtualList<Item>({
 	const paddingBottom = useBottomInset();
 	// No list is taller than the window, so the first render needs no measurement.
 	const windowHeight = useWindowDimensions().height;
+	const isSearchResult = minRowsTop > 0;
 	const { range, isInitial, followOffset, resetRange } = useScrollRange({
-		prerendersWhenIdle: minRowsTop === 0,
+		prerendersWhenIdle: !isSearchResult,
 	});
 	const { getOffset, findIndex } = useMemo(
 		() => createRowOffsets(items, itemHeight),
@@ -105,7 +109,7 @@ export function VirtualList<Item>({
 		const top = getOffset(index);
 		return (
 			<div
-				key={getKey(item, index)}
+				key={isSearchResult ? index : getKey(item, index)}
 				style={{
 					...ROW_STYLE,
 					top,
@@ -118,35 +122,39 @@ export function VirtualList<Item>({
 	}
 
 	return (
-		<div
-			ref={scrollerRef}
-			style={{
-				...SCROLLER_STYLE,
-				paddingBottom,
-				paddingInline: paddingHorizontal,
-				scrollPaddingBottom: paddingBottom,
-				scrollbarGutter: reservesScrollBar ? "stable" : undefined,
-			}}
-			onScroll={followScroll}
-		>
-			<div style={COLUMN_STYLE}>{header}</div>
-			{/* biome-ignore lint/a11y/noStaticElementInteractions: it handles the keys that bubble from its rows' controls. */}
+		<div style={FRAME_STYLE}>
 			<div
-				ref={rowContainerRef}
-				onKeyDown={handleListKey}
+				ref={scrollerRef}
 				style={{
-					position: "relative",
-					flexShrink: 0,
-					marginRight: trailingInset,
-					height: totalHeight,
+					...SCROLLER_STYLE,
+					paddingBottom,
+					paddingInline: paddingHorizontal,
+					scrollPaddingBottom: paddingBottom,
+					scrollbarGutter: reservesScrollBar ? "stable" : undefined,
 				}}
+				onScroll={followScroll}
 			>
-				{items
-					.slice(startIndex, endIndex + 1)
-					.map((item, index) => renderRow(item, startIndex + index))}
+				<div style={COLUMN_STYLE}>{header}</div>
+				{/* biome-ignore lint/a11y/noStaticElementInteractions: it handles the keys that bubble from its rows' controls. */}
+				<div
+					ref={rowContainerRef}
+					onKeyDown={handleListKey}
+					style={{
+						position: "relative",
+						flexShrink: 0,
+						marginRight: trailingInset,
+						height: totalHeight,
+					}}
+				>
+					{items
+						.slice(startIndex, endIndex + 1)
+						.map((item, index) =>
+							renderRow(item, startIndex + index),
+						)}
+				</div>
+				{items.length === 0 && empty}
+				{footer}
 			</div>
-			{items.length === 0 && empty}
-			{footer}
 		</div>
 	);
 }

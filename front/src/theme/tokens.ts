@@ -36,6 +36,7 @@ export const TYPE_SCALE = {
 	body: { fontSize: 14, lineHeight: 21, fontWeight: "400" },
 	label: { fontSize: 14, lineHeight: 21, fontWeight: "500" },
 	caption: { fontSize: 12, lineHeight: 16, fontWeight: "400" },
+	index: { fontSize: 11, lineHeight: 14, fontWeight: "500" },
 } as const;
 
 const light = {

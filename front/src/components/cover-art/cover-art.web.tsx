@@ -9,24 +9,29 @@ import type { CoverImageProps, CoverInitialsProps } from "./cover-art-props";
 export function CoverImage(props: CoverImageProps) {
 	const { frame, uri, backgroundColor, onError } = props;
 	// Starting each request would delay the text of new rows, so their colours stand in for a frame.
-	const isDeferred = useDeferredValue(false, true);
+	const hasImage = useDeferredValue(uri, "") === uri;
 	if (props.blurhash) return <CachedImage {...props} />;
+	const className = getStyleClass({
+		...frame,
+		display: "block",
+		flexShrink: 0,
+		objectFit: "cover",
+		pointerEvents: "none",
+	});
 	return (
-		<img
-			key={uri}
-			alt=""
-			src={isDeferred ? undefined : uri}
-			decoding="async"
-			draggable={false}
-			onError={onError}
-			className={getStyleClass({
-				...frame,
-				flexShrink: 0,
-				objectFit: "cover",
-				pointerEvents: "none",
-			})}
-			style={{ backgroundColor }}
-		/>
+		<div className={className} style={{ backgroundColor }}>
+			{hasImage && (
+				<img
+					key={uri}
+					alt=""
+					src={uri}
+					decoding="async"
+					draggable={false}
+					onError={onError}
+					className={className}
+				/>
+			)}
+		</div>
 	);
 }
 

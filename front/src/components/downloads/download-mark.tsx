@@ -1,15 +1,15 @@
 import { t } from "i18next";
+import { useAtomValue } from "jotai";
 import { View } from "react-native";
+import { useAtomSelector } from "~/hooks/use-atom-selector";
 import { useAccount } from "~/hooks/use-client";
-import { useItemValue } from "~/hooks/use-item-value";
 import { Icon } from "~/primitives/icon";
 import { ProgressRing } from "~/primitives/progress-ring";
 
 const MARK_SIZE = 16;
 
-/** A row's download state. Renders nothing for a track that was not requested. */
-export function DownloadMark({ trackId }: { trackId: string }) {
-	const { status, fraction } = useItemValue(
+function ProgressMark({ trackId }: { trackId: string }) {
+	const { status, fraction } = useAtomValue(
 		useAccount().downloads.progress.getTrackAtom(trackId),
 	);
 	if (status === "none") return null;
@@ -31,4 +31,13 @@ export function DownloadMark({ trackId }: { trackId: string }) {
 			)}
 		</View>
 	);
+}
+
+/** A row's download state. Renders nothing for a track that was not requested. */
+export function DownloadMark({ trackId }: { trackId: string }) {
+	const hasMark = useAtomSelector(
+		useAccount().downloads.progress.isRequestedAtom,
+		(isRequested) => isRequested(trackId),
+	);
+	return hasMark && <ProgressMark trackId={trackId} />;
 }

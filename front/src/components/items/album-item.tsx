@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { openAlbumMenu } from "~/actions/album-menu";
 import { useAccount } from "~/hooks/use-client";
-import { useItemValue } from "~/hooks/use-item-value";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { formatFacts } from "~/translations/format";
 import { formatSongCount } from "~/translations/row-text";
 import { Cover } from "../cover";
@@ -19,7 +19,7 @@ export const AlbumItem = memo(function AlbumItem({
 	...props
 }: AlbumItemProps) {
 	const account = useAccount();
-	const album = useItemValue(account.library.albums.getAlbumAtom(id));
+	const album = useLibrarySelector(({ albums }) => albums.getAlbum(id));
 	if (!album) return null;
 	return (
 		<Item

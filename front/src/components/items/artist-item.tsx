@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { openArtistMenu } from "~/actions/artist-menu";
 import { useAccount } from "~/hooks/use-client";
-import { useItemValue } from "~/hooks/use-item-value";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { formatSongCount } from "~/translations/row-text";
 import { Cover } from "../cover";
 import { Item, type ItemOptions } from "./item";
@@ -11,7 +11,7 @@ export const ArtistItem = memo(function ArtistItem({
 	...props
 }: ItemOptions & { id: string }) {
 	const account = useAccount();
-	const artist = useItemValue(account.library.artists.getArtistAtom(id));
+	const artist = useLibrarySelector(({ artists }) => artists.getArtist(id));
 	if (!artist) return null;
 	return (
 		<Item

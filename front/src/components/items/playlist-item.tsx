@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { openPlaylistMenu } from "~/actions/playlist-menu";
 import { useAccount } from "~/hooks/use-client";
-import { useItemValue } from "~/hooks/use-item-value";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { formatSongCount } from "~/translations/row-text";
 import { Mosaic } from "../mosaic";
 import { Item, type ItemOptions } from "./item";
@@ -11,8 +11,8 @@ export const PlaylistItem = memo(function PlaylistItem({
 	...props
 }: ItemOptions & { id: string }) {
 	const account = useAccount();
-	const playlist = useItemValue(
-		account.library.playlists.getPlaylistAtom(id),
+	const playlist = useLibrarySelector(({ playlists }) =>
+		playlists.getPlaylist(id),
 	);
 	if (!playlist) return null;
 	const { name, trackIds } = playlist;

@@ -1,5 +1,5 @@
 import { useAccount } from "~/hooks/use-client";
-import { useItemValue } from "~/hooks/use-item-value";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { Cover } from "../cover";
 
 /** A track's own artwork, or else its album's. */
@@ -11,7 +11,9 @@ export function TrackCover({
 	size?: number;
 }) {
 	const { library } = useAccount();
-	const artworkKey = useItemValue(library.covers.getCoverKeyAtom(trackId));
+	const artworkKey = useLibrarySelector(({ covers }) =>
+		covers.getCoverKey(trackId),
+	);
 	return (
 		<Cover
 			artworkKey={artworkKey}

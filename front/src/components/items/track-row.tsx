@@ -3,9 +3,9 @@ import { t } from "i18next";
 import { memo } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useAccount } from "~/hooks/use-client";
 import { useIsUnavailable } from "~/hooks/use-downloads";
-import { useItemValue } from "~/hooks/use-item-value";
+import { useIsCurrentTrack } from "~/hooks/use-is-current-track";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { Icon } from "~/primitives/icon";
 import { ItemText, ItemView } from "~/primitives/item-parts/item-parts";
 import { RADII } from "~/theme/tokens";
@@ -90,9 +90,8 @@ export const TrackRow = memo(function TrackRow({
 	onPress,
 	onOpenMenu,
 }: TrackRowProps) {
-	const { library, player } = useAccount();
-	const track = useItemValue(library.getTrackAtom(trackId));
-	const isCurrentTrack = useItemValue(player.getIsCurrentAtom(trackId));
+	const track = useLibrarySelector((library) => library.getTrack(trackId));
+	const isCurrentTrack = useIsCurrentTrack(trackId);
 	const isCurrent = isCurrentRow ?? isCurrentTrack;
 	const isUnavailable = useIsUnavailable(trackId);
 	if (!track) return null;

@@ -3,6 +3,8 @@ import { t } from "i18next";
 import { useEffect } from "react";
 import { runCommand } from "~/actions/action";
 import { useAccount, usePreference } from "~/hooks/use-client";
+import { preloadPlayback } from "~/platform/audio/preload-playback";
+import { runWhenIdle } from "~/platform/idle";
 import { onShortcutKey } from "~/platform/shortcut-keys";
 import { showToast } from "~/primitives/overlay/toast";
 import {
@@ -49,5 +51,6 @@ function useOfflineToasts(): void {
 export function PlayerEffects() {
 	useKeyboardShortcuts();
 	useOfflineToasts();
+	useEffect(() => runWhenIdle(preloadPlayback), []);
 	return null;
 }

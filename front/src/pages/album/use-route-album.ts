@@ -1,9 +1,9 @@
 import type { Album } from "@cratewell/state/library/album";
 import { getAlbumId } from "@cratewell/state/library/albums";
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import { useAccount } from "~/hooks/use-client";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 
 /** The album of the route's `id`. A rename changes an album's id, so the route then follows its first track. */
 export function useRouteAlbum(): Album | undefined {
@@ -12,7 +12,7 @@ export function useRouteAlbum(): Album | undefined {
 		setParams(params: { id: string }): void;
 	}>();
 	const { library } = useAccount();
-	const album = useAtomValue(library.albums.getAlbumAtom(id));
+	const album = useLibrarySelector(({ albums }) => albums.getAlbum(id));
 	const [firstTrackId, setFirstTrackId] = useState<string>();
 	if (album && album.trackIds[0] !== firstTrackId)
 		setFirstTrackId(album.trackIds[0]);

@@ -1,6 +1,5 @@
 import type { Artist } from "@cratewell/state/library/artists";
 import { useLocalSearchParams } from "expo-router";
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { openArtistMenu } from "~/actions/artist-menu";
 import { CollectionScreen } from "~/components/collection/collection-screen";
@@ -10,6 +9,7 @@ import { AlbumItem } from "~/components/items/album-item";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount } from "~/hooks/use-client";
 import { useLeaveWhenRemoved } from "~/hooks/use-leave-when-removed";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { formatFacts } from "~/translations/format";
 
 function ArtistScreen({ artist }: { artist: Artist }) {
@@ -61,7 +61,7 @@ function ArtistScreen({ artist }: { artist: Artist }) {
 
 export function ArtistPage() {
 	const { id } = useLocalSearchParams<{ id: string }>();
-	const artist = useAtomValue(useAccount().library.artists.getArtistAtom(id));
+	const artist = useLibrarySelector(({ artists }) => artists.getArtist(id));
 	useLeaveWhenRemoved(artist !== undefined);
 	return artist ? <ArtistScreen artist={artist} /> : <MissingScreen />;
 }

@@ -12,6 +12,8 @@ import { DownloadMark } from "~/components/downloads/download-mark";
 import { TrackCover } from "~/components/items/track-cover";
 import { MenuButton, Row } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
+import { useIsCurrentTrack } from "~/hooks/use-is-current-track";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
@@ -57,8 +59,8 @@ export const DownloadedRow = memo(function DownloadedRow({
 	onPlay,
 }: DownloadedRowProps) {
 	const account = useAccount();
-	const track = useAtomValue(account.library.getTrackAtom(trackId));
-	const isCurrent = useAtomValue(account.player.getIsCurrentAtom(trackId));
+	const track = useLibrarySelector((library) => library.getTrack(trackId));
+	const isCurrent = useIsCurrentTrack(trackId);
 	if (!track) return null;
 	const size = formatBytes(sizeBytes);
 	const showMenu = (event: GestureResponderEvent) =>
@@ -102,8 +104,8 @@ export const PendingRow = memo(function PendingRow({
 }: {
 	trackId: string;
 }) {
-	const { library, downloads, player } = useAccount();
-	const track = useAtomValue(library.getTrackAtom(trackId));
+	const { downloads, player } = useAccount();
+	const track = useLibrarySelector((library) => library.getTrack(trackId));
 	const failure = useAtomValue(downloads.progress.failuresAtom).get(trackId);
 	if (!track) return null;
 	return (

@@ -13,6 +13,7 @@ import { MissingScreen } from "~/components/collection/missing-screen";
 import { SettingButton, SettingsSection } from "~/components/settings";
 import { useAccount } from "~/hooks/use-client";
 import { useLeaveWhenRemoved } from "~/hooks/use-leave-when-removed";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { type EditableLyrics, EditForm } from "./edit-form";
 import { FileDetails } from "./file-details";
 import { ALL_TAGS } from "./tag-values";
@@ -62,7 +63,7 @@ function TrackEditScreen({ track }: { track: Track }) {
 
 export function TrackEditPage() {
 	const { id } = useLocalSearchParams<{ id: string }>();
-	const track = useAtomValue(useAccount().library.getTrackAtom(id));
+	const track = useLibrarySelector((library) => library.getTrack(id));
 	useLeaveWhenRemoved(track !== undefined);
 	return track ? (
 		<TrackEditScreen key={id} track={track} />

@@ -1,15 +1,17 @@
 import type { Section } from "@cratewell/state/library/views/sorted-list";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useBottomInset } from "~/hooks/use-layout";
 import { playHapticTick } from "~/platform/haptics";
+import { ItemText } from "~/primitives/item-parts/item-parts";
 import { createKeyProps } from "~/primitives/key-handlers";
+import { clampIndex } from "~/primitives/row-offsets";
 import { Text } from "~/primitives/text";
-import { RADII, SIZES } from "~/theme/tokens";
+import { RADII, SIZES, TYPE_SCALE } from "~/theme/tokens";
 
-const MIN_LETTER_HEIGHT = 14;
+const MIN_LETTER_HEIGHT = TYPE_SCALE.index.lineHeight;
 const MAX_LETTER_HEIGHT = 22;
 /** Clears the section's chips and tools. */
 const TOP_OFFSET = 108;
@@ -23,6 +25,31 @@ interface LetterRailProps {
 	onEnterList(): void;
 }
 
+const Letters = memo(function Letters({
+	sections,
+	labelInterval,
+}: {
+	sections: readonly Section[];
+	labelInterval: number;
+}) {
+	return (
+		<View style={styles.letters}>
+			{sections
+				.filter((_, index) => index % labelInterval === 0)
+				.map(({ letter }) => (
+					<ItemText
+						key={letter}
+						variant="index"
+						color="secondary"
+						maxFontSizeMultiplier={1}
+					>
+						{letter}
+					</ItemText>
+				))}
+		</View>
+	);
+});
+
 /** The A-Z index at a list's edge. It is one slider: press or drag it, or use the arrow keys. */
 export function LetterRail({
 	sections,
@@ -34,9 +61,7 @@ export function LetterRail({
 	const [height, setHeight] = useState(sections.length * MAX_LETTER_HEIGHT);
 	const [lastIndex, setLastIndex] = useState(0);
 	const [isDragging, setIsDragging] = useState(false);
-	const clampIndex = (index: number) =>
-		Math.max(0, Math.min(index, sections.length - 1));
-	const activeIndex = clampIndex(lastIndex);
+	const activeIndex = clampIndex(sections, lastIndex);
 	const activeLetter = sections[activeIndex]?.letter;
 	// A short rail labels every second or third section, and still reaches them all.
 	const labelInterval = Math.ceil(
@@ -44,12 +69,14 @@ export function LetterRail({
 	);
 
 	function jumpToSection(index: number) {
-		setLastIndex(clampIndex(index));
-		onJump(sections[clampIndex(index)]?.index ?? 0);
+		const sectionIndex = clampIndex(sections, index);
+		setLastIndex(sectionIndex);
+		onJump(sections[sectionIndex]?.index ?? 0);
 	}
 
 	function followPointer({ nativeEvent }: GestureResponderEvent) {
 		const index = clampIndex(
+			sections,
 			Math.floor((nativeEvent.locationY / height) * sections.length),
 		);
 		if (isDragging && index === activeIndex) return;
@@ -98,21 +125,7 @@ export function LetterRail({
 				onResponderTerminate={() => setIsDragging(false)}
 				style={styles.rail(sections.length * MAX_LETTER_HEIGHT)}
 			>
-				<View style={styles.letters}>
-					{sections
-						.filter((_, index) => index % labelInterval === 0)
-						.map(({ letter }) => (
-							<Text
-								key={letter}
-								variant="caption"
-								color="secondary"
-								maxFontSizeMultiplier={1}
-								style={styles.letter}
-							>
-								{letter}
-							</Text>
-						))}
-				</View>
+				<Letters sections={sections} labelInterval={labelInterval} />
 			</View>
 			{isDragging && (
 				<View aria-hidden style={styles.bubble}>
@@ -148,7 +161,6 @@ const styles = StyleSheet.create((theme) => ({
 		justifyContent: "space-around",
 		pointerEvents: "none",
 	},
-	letter: { fontSize: 11, lineHeight: MIN_LETTER_HEIGHT, fontWeight: "500" },
 	bubble: {
 		position: "absolute",
 		right: 72,

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,6 +14,34 @@ import { SMART_LISTS } from "../smart-list/smart-lists";
 const MIN_CHIP_ICON_WIDTH = 460;
 const MIN_SINGLE_LINE_WIDTH = 1000;
 
+const SmartListChips = memo(function SmartListChips() {
+	const { t } = useTranslation();
+	const { contentWidth, isCompact } = useLayout();
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			style={styles.chipScroller}
+		>
+			<View style={styles.chips}>
+				{SMART_LISTS.map(({ kind, slug }) => (
+					<Chip
+						key={kind}
+						href={`/lists/${slug}`}
+						isCompact={isCompact}
+						icon={
+							contentWidth >= MIN_CHIP_ICON_WIDTH
+								? GENERATED_LIST_ICONS[kind]
+								: undefined
+						}
+						label={t(`library.smartLists.${kind}.title`)}
+					/>
+				))}
+			</View>
+		</ScrollView>
+	);
+});
+
 interface SectionHeaderProps {
 	/** Such as "48 songs". */
 	summary: string;
@@ -26,32 +54,10 @@ export function SectionHeader({
 	sortButton,
 	children,
 }: PropsWithChildren<SectionHeaderProps>) {
-	const { t } = useTranslation();
-	const { contentWidth, isCompact } = useLayout();
-	const isSingleLine = contentWidth >= MIN_SINGLE_LINE_WIDTH;
+	const isSingleLine = useLayout().contentWidth >= MIN_SINGLE_LINE_WIDTH;
 	return (
 		<View style={isSingleLine ? styles.singleLine : styles.stacked}>
-			<ScrollView
-				horizontal
-				showsHorizontalScrollIndicator={false}
-				style={styles.chipScroller}
-			>
-				<View style={styles.chips}>
-					{SMART_LISTS.map(({ kind, slug }) => (
-						<Chip
-							key={kind}
-							href={`/lists/${slug}`}
-							isCompact={isCompact}
-							icon={
-								contentWidth >= MIN_CHIP_ICON_WIDTH
-									? GENERATED_LIST_ICONS[kind]
-									: undefined
-							}
-							label={t(`library.smartLists.${kind}.title`)}
-						/>
-					))}
-				</View>
-			</ScrollView>
+			<SmartListChips />
 			<View style={styles.tools}>
 				<Text
 					color="secondary"

@@ -1,10 +1,9 @@
 import type { LibraryPlaylist } from "@cratewell/state/library/playlist-index";
 import { useLocalSearchParams } from "expo-router";
-import { useAtomValue } from "jotai";
 import type { ComponentType } from "react";
 import { MissingScreen } from "~/components/collection/missing-screen";
-import { useAccount } from "~/hooks/use-client";
 import { useLeaveWhenRemoved } from "~/hooks/use-leave-when-removed";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 
 export interface PlaylistScreenProps {
 	playlist: LibraryPlaylist;
@@ -17,8 +16,8 @@ export function PlaylistRoute({
 	screen: ComponentType<PlaylistScreenProps>;
 }) {
 	const { id } = useLocalSearchParams<{ id: string }>();
-	const playlist = useAtomValue(
-		useAccount().library.playlists.getPlaylistAtom(id),
+	const playlist = useLibrarySelector(({ playlists }) =>
+		playlists.getPlaylist(id),
 	);
 	useLeaveWhenRemoved(playlist !== undefined);
 	return playlist ? (

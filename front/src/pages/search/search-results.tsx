@@ -64,9 +64,10 @@ export const SearchResults = memo(function SearchResults({
 						ids.length > PREVIEW_COUNT ? showAllAction : undefined
 					}
 				/>
-				{ids.slice(0, PREVIEW_COUNT).map((id) => (
+				{ids.slice(0, PREVIEW_COUNT).map((id, index) => (
 					<group.Item
-						key={id}
+						// biome-ignore lint/suspicious/noArrayIndexKey: each keystroke recycles the rows.
+						key={index}
 						id={id}
 						layout="row"
 						onOpen={recordSearch}

@@ -4,7 +4,6 @@ import {
 	isFinished,
 	type UploadJob,
 } from "@cratewell/state/uploads/upload-job";
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,6 +11,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Cover } from "~/components/cover";
 import { ROW_PADDING } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
+import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { CAN_HOVER } from "~/platform/hover";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
@@ -45,9 +45,10 @@ function KindTile({ job }: { job: UploadJob }) {
 }
 
 function TrackTile({ job, trackId }: { job: UploadJob; trackId: string }) {
-	const { library } = useAccount();
-	const track = useAtomValue(library.getTrackAtom(trackId));
-	const artworkKey = useAtomValue(library.covers.getCoverKeyAtom(trackId));
+	const track = useLibrarySelector((library) => library.getTrack(trackId));
+	const artworkKey = useLibrarySelector(({ covers }) =>
+		covers.getCoverKey(trackId),
+	);
 	if (!track) return <KindTile job={job} />;
 	return (
 		<Cover

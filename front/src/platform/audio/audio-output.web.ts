@@ -4,7 +4,6 @@ import type {
 	AudioSource,
 } from "@cratewell/state/player/audio-output";
 import { ElementPlayer } from "./element-player";
-import { loadSegmenter } from "./gapless/track-reader";
 import {
 	connectMediaSession,
 	publishMetadata,
@@ -24,12 +23,6 @@ export function createAudioOutput(): AudioOutput {
 	let deferredSource: AudioSource | null = null;
 	let volume = 1;
 	connectMediaSession(emitEvent);
-	// Loads before the first play, but not with the first screen. Playback handles a failed load.
-	for (const type of ["pointerdown", "keydown"])
-		addEventListener(type, () => loadSegmenter().catch(() => undefined), {
-			once: true,
-			capture: true,
-		});
 
 	function createPlayer(): ElementPlayer {
 		const player = new ElementPlayer((event) => {

@@ -24,7 +24,10 @@ export interface ItemViewProps extends PartProps {
 }
 
 export type ItemTextProps = PartProps &
-	Pick<TextProps, "variant" | "color" | "align" | "isTabular"> & {
+	Pick<
+		TextProps,
+		"variant" | "color" | "align" | "isTabular" | "maxFontSizeMultiplier"
+	> & {
 		isHeading?: boolean;
 	};
 

@@ -224,7 +224,7 @@ describe("removing", () => {
 });
 
 describe("offline mode", () => {
-	it("marks only the tracks that are not downloaded as unavailable", async () => {
+	it("offers only the tracks that are downloaded", async () => {
 		const { downloads, store, trackIds, ...app } =
 			await launchSeededDownloads(server, [{}, {}]);
 		await app.downloadTarget({ trackIds: [trackIds[0]] });
@@ -232,9 +232,9 @@ describe("offline mode", () => {
 		await waitForAssertion(() =>
 			expect(
 				trackIds.map((id) =>
-					store.get(downloads.getIsUnavailableAtom(id)),
+					store.get(downloads.offlineDownloadsAtom)?.has(id),
 				),
-			).toEqual([false, true]),
+			).toEqual([true, false]),
 		);
 	});
 

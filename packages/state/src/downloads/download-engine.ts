@@ -1,7 +1,6 @@
 import { type Atom, atom } from "jotai/vanilla";
 import type { ArtworkUriResolver } from "../artwork/artwork-engine";
 import type { LibraryEngine } from "../library/library-engine";
-import { memoizeByKey } from "../library/memoize-by-key";
 import type { LocalFile, LocalFiles } from "../player/local-files";
 import type { AccountContext } from "../session/account-context";
 import { unsubscribeOnAbort, waitForDelay } from "../store";
@@ -32,8 +31,8 @@ export class DownloadEngine implements LocalFiles {
 	readonly evictedCountAtom = atom(0);
 	/** Unlike `Connectivity.isOnlineAtom`, it ignores a single failed request. */
 	readonly isOfflineAtom: Atom<boolean>;
-	/** True while the device is offline and the track is not downloaded. */
-	readonly getIsUnavailableAtom: (trackId: string) => Atom<boolean>;
+	/** The only tracks that can play while the device is offline. Null while it is online. */
+	readonly offlineDownloadsAtom: Atom<MapView<Download> | null>;
 	readonly coverUriResolverAtom: Atom<ArtworkUriResolver>;
 	readonly lists: DownloadLists;
 	readonly progress: DownloadProgress;
@@ -87,12 +86,8 @@ export class DownloadEngine implements LocalFiles {
 		this.lists = new DownloadLists(library, index);
 		this.coverUriResolverAtom = createCoverResolverAtom(context, index);
 		this.isOfflineAtom = createIsOfflineAtom(context);
-		this.getIsUnavailableAtom = memoizeByKey((trackId) =>
-			atom(
-				(get) =>
-					get(this.isOfflineAtom) &&
-					!get(this.downloadedIdsAtom).has(trackId),
-			),
+		this.offlineDownloadsAtom = atom((get) =>
+			get(this.isOfflineAtom) ? get(this.downloadedIdsAtom) : null,
 		);
 		this.loading = Promise.all([
 			index.loadRecords(),

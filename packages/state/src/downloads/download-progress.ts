@@ -24,16 +24,14 @@ export class DownloadProgress {
 	readonly pauseReasonAtom: Atom<PauseReason | null>;
 	/** The finished share of the downloads since the queue was last empty. */
 	readonly batchFractionAtom: Atom<number>;
-	/** Every row reads it, so a track that was not requested costs only this one atom. */
+	/** Tells whether a track is downloaded or pending. */
+	readonly isRequestedAtom = atom((get) => {
+		const downloads = get(this.index.downloads.entriesAtom);
+		const pendingIds = get(this.pendingIdsAtom);
+		return (trackId: string) =>
+			downloads.has(trackId) || pendingIds.has(trackId);
+	});
 	readonly getTrackAtom = memoizeByKey((trackId: string) =>
-		atom((get) =>
-			get(this.index.downloads.entriesAtom).has(trackId) ||
-			get(this.pendingIdsAtom).has(trackId)
-				? get(this.getRequestedTrackAtom(trackId))
-				: NOT_REQUESTED,
-		),
-	);
-	private readonly getRequestedTrackAtom = memoizeByKey((trackId: string) =>
 		this.createTargetAtom({ trackIds: [trackId] }),
 	);
 	private readonly index: DownloadIndex;

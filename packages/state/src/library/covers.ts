@@ -2,7 +2,6 @@ import type { Atom } from "jotai/vanilla";
 import { isInUnknownAlbum } from "./album";
 import { type Albums, getAlbumId } from "./albums";
 import type { LibraryState } from "./library-state";
-import { memoizeByKey } from "./memoize-by-key";
 
 const MOSAIC_SIZE = 4;
 /** Bounds the work for a long list that has few distinct covers. */
@@ -10,7 +9,6 @@ const MAX_MOSAIC_TRACK_COUNT = 200;
 
 /** Which cover each track shows. */
 export class Covers {
-	readonly getCoverKeyAtom: (trackId: string) => Atom<string | null>;
 	/** Changes when the cover of a track may have changed. */
 	readonly versionAtom: Atom<number>;
 	private readonly state: LibraryState;
@@ -19,9 +17,6 @@ export class Covers {
 	constructor(state: LibraryState, albums: Albums) {
 		this.state = state;
 		this.albums = albums;
-		this.getCoverKeyAtom = memoizeByKey((trackId) =>
-			state.createAtom(() => this.getCoverKey(trackId)),
-		);
 		let version = 0;
 		state.tracks.onChange((changes) => {
 			if (

@@ -33,6 +33,8 @@ export class LibraryEngine {
 	readonly isLoadedAtom: Atom<boolean>;
 	/** True once this device has received the whole library. Until then an empty list may only be incomplete. */
 	readonly hasSyncedAtom: Atom<boolean>;
+	/** Changes whenever a `get...` method may return something new. */
+	readonly versionAtom: Atom<number>;
 	readonly getTrackAtom: (trackId: string) => Atom<Track | undefined>;
 	readonly songs: Songs;
 	readonly albums: Albums;
@@ -61,6 +63,7 @@ export class LibraryEngine {
 		this.state = state;
 		this.sync = sync;
 		this.outbox = queue;
+		this.versionAtom = state.versionAtom;
 		this.isLoadedAtom = state.createAtom(() => state.localCopy.isLoaded);
 		this.hasSyncedAtom = state.createAtom(
 			() =>

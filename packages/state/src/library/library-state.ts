@@ -22,7 +22,8 @@ export class LibraryState {
 	readonly tracks = new Collection<LibraryTrack>();
 	/** The outbox entries that are in effect. Keeps its identity until one is added or removed. */
 	activeEntries: readonly OutboxEntry[] = [];
-	private readonly versionAtom = atom(0);
+	/** Changes after each change of the library. */
+	readonly versionAtom = atom(0);
 
 	constructor(context: AccountContext) {
 		this.context = context;

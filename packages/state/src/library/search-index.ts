@@ -1,4 +1,5 @@
 import { foldText } from "./text-keys";
+import { findBoundary } from "./views/sorted-list";
 
 /** Punctuation that separates words in a query. Apostrophes and periods belong to their word. */
 const WORD_SEPARATOR = /[,;:/&+()[\]_\u2010-\u2015-]/g;
@@ -44,16 +45,17 @@ function rankMatch(
 /** Joins the items' texts into one string, so that a native `indexOf` skips all items that do not match. */
 export class SearchIndex {
 	private readonly ids: string[];
+	private readonly itemTexts: string[];
 	private readonly text: string;
 	/** Where each item's text ends in `text`. */
 	private readonly endOffsets: number[] = [];
 
 	constructor(items: readonly Searchable[]) {
-		const texts = items.map((item) => item.searchText);
 		this.ids = items.map((item) => item.id);
-		this.text = texts.join("");
+		this.itemTexts = items.map((item) => item.searchText);
+		this.text = this.itemTexts.join("");
 		let offset = 0;
-		for (const { length } of texts) {
+		for (const { length } of this.itemTexts) {
 			offset += length;
 			this.endOffsets.push(offset);
 		}
@@ -98,5 +100,20 @@ export class SearchIndex {
 				);
 		}
 		return ([] as string[]).concat(...idsByRank);
+	}
+
+	/** Returns the first `count` ids of `findMatches`. The items must be sorted by `searchText`. */
+	findFirstMatches(query: string, count: number): string[] {
+		const { ids, itemTexts } = this;
+		const phraseStart = ` ${foldText(query)}`;
+		const startIndex = findBoundary(
+			itemTexts,
+			(text) => text < phraseStart,
+		);
+		const endIndex = startIndex + count;
+		// Names that start with the query rank first, so enough of them spare the scan.
+		return itemTexts[endIndex - 1]?.startsWith(phraseStart)
+			? ids.slice(startIndex, endIndex)
+			: this.findMatches(query).slice(0, count);
 	}
 }

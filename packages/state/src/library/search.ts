@@ -5,6 +5,7 @@ import type { Artists } from "./artists";
 import type { LibraryState } from "./library-state";
 import type { Playlists } from "./playlists";
 import { type Searchable, SearchIndex } from "./search-index";
+import { foldText } from "./text-keys";
 import type { Collection } from "./views/collection";
 import { SortedList } from "./views/sorted-list";
 
@@ -15,6 +16,13 @@ export interface SearchResults {
 	artistIds: readonly string[];
 	playlistIds: readonly string[];
 }
+
+const NO_RESULTS: SearchResults = {
+	trackIds: [],
+	albumIds: [],
+	artistIds: [],
+	playlistIds: [],
+};
 
 type SearchIndexes = Record<
 	"tracks" | "albums" | "artists" | "playlists",
@@ -66,15 +74,26 @@ export class Search {
 		this.state.context.store.get(this.indexesAtom);
 	}
 
-	/** Returns results that follow the library. Each call creates an atom, so memoize it by `query`. */
-	createResultsAtom(query: string): Atom<SearchResults> {
+	/**
+	 * Returns results that follow the library. Each call creates an atom, so memoize it. A small
+	 * `maxTrackCount` makes the short queries, which match the most tracks, several times faster.
+	 */
+	createResultsAtom(
+		query: string,
+		maxTrackCount?: number,
+	): Atom<SearchResults> {
 		return atom((get) => {
-			const indexes = query.trim() ? get(this.indexesAtom) : undefined;
+			if (!foldText(query)) return NO_RESULTS;
+			const { tracks, albums, artists, playlists } = get(
+				this.indexesAtom,
+			);
 			return {
-				trackIds: indexes?.tracks.findMatches(query) ?? [],
-				albumIds: indexes?.albums.findMatches(query) ?? [],
-				artistIds: indexes?.artists.findMatches(query) ?? [],
-				playlistIds: indexes?.playlists.findMatches(query) ?? [],
+				trackIds: maxTrackCount
+					? tracks.findFirstMatches(query, maxTrackCount)
+					: tracks.findMatches(query),
+				albumIds: albums.findMatches(query),
+				artistIds: artists.findMatches(query),
+				playlistIds: playlists.findMatches(query),
 			};
 		});
 	}

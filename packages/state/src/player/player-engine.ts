@@ -2,7 +2,6 @@ import { ApiError } from "@cratewell/api/api-error";
 import { LIMITS } from "@cratewell/models/limits";
 import type { Track } from "@cratewell/models/track";
 import { type Atom, atom } from "jotai/vanilla";
-import { memoizeByKey } from "../library/memoize-by-key";
 import * as queues from "../queue/queue";
 import type { AccountContext } from "../session/account-context";
 import { unsubscribeOnAbort, waitForAtom } from "../store";
@@ -38,8 +37,6 @@ export class PlayerEngine {
 	readonly isRestoredAtom: Atom<boolean>;
 	readonly queueAtom: Atom<queues.Queue>;
 	readonly currentTrackAtom: Atom<Track | undefined>;
-	/** Notifies only the rows of the tracks that start or stop being current. */
-	readonly getIsCurrentAtom: (trackId: string) => Atom<boolean>;
 	/** The user's intent: it stays true while the audio is loading. */
 	readonly isPlayingAtom: Atom<boolean>;
 	readonly statusAtom: Atom<PlayerStatus>;
@@ -62,9 +59,6 @@ export class PlayerEngine {
 		this.state = state;
 		this.queueAtom = state.queueAtom;
 		this.currentTrackAtom = state.trackAtom;
-		this.getIsCurrentAtom = memoizeByKey((trackId) =>
-			atom((get) => get(state.trackIdAtom) === trackId),
-		);
 		this.isPlayingAtom = state.isPlayingAtom;
 		this.statusAtom = atom((get) => {
 			if (!get(state.isPlayingAtom)) return "paused";

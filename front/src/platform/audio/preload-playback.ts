@@ -1,0 +1,2 @@
+/** The phone's bundle already holds all that playback needs. */
+export function preloadPlayback(): void {}
