@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useAtom } from "jotai";
-import { use } from "react";
+import { memo, use } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -51,7 +51,10 @@ interface LibraryHeaderProps {
 	activeHref?: string;
 }
 
-export function LibraryHeader({ title, activeHref }: LibraryHeaderProps) {
+export const LibraryHeader = memo(function LibraryHeader({
+	title,
+	activeHref,
+}: LibraryHeaderProps) {
 	const { t } = useTranslation();
 	const { isWide, isShort, gutter, headerHeight } = useLayout();
 	const isSearching = !activeHref;
@@ -99,7 +102,7 @@ export function LibraryHeader({ title, activeHref }: LibraryHeaderProps) {
 			{!isShort && tabs}
 		</>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	header: (paddingHorizontal: number, minHeight: number) => ({
