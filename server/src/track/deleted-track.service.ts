@@ -74,7 +74,8 @@ export class DeletedTrackService implements OnModuleInit {
 	}
 
 	async purgeExpiredTracks(): Promise<void> {
-		const isExpired = sql`${isNotNull(tracks.deletedAt)} AND ${EXPIRY_TIME} <= now()`;
+		// The first condition follows from the second, and lets `tracks_deleted_index` skip newer rows.
+		const isExpired = sql`${tracks.deletedAt} <= now() - ${RETENTION_INTERVAL} AND ${EXPIRY_TIME} <= now()`;
 		const owners = await this.database.orm
 			.selectDistinct({ userId: tracks.userId })
 			.from(tracks)
