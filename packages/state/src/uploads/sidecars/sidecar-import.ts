@@ -1,7 +1,10 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-browser.js";
 import type { UploadContext } from "../upload-context";
 import type { UploadJob, UploadReason } from "../upload-job";
-import { decodeText } from "./decode-text";
 import type { TrackMatcher } from "./track-matcher";
+
+/** What a legacy encoding, or UTF-16 without a byte-order mark, decodes to. */
+const UNDECODABLE_CHARACTER = /[\0\ufffd]/;
 
 export interface ImportContext extends UploadContext {
 	matcher: TrackMatcher;
@@ -30,8 +33,10 @@ export function readBytes({ files }: UploadContext, job: UploadJob) {
 	});
 }
 
+/** Decodes UTF-8, or the encoding that a byte-order mark names. */
 export async function readText(context: UploadContext, job: UploadJob) {
-	const text = decodeText(await readBytes(context, job));
-	if (text === null) throw new SidecarError("invalidEncoding");
+	const text = legacyHookDecode(await readBytes(context, job));
+	if (UNDECODABLE_CHARACTER.test(text))
+		throw new SidecarError("invalidEncoding");
 	return text;
 }

@@ -72,10 +72,10 @@ describe("an .lrc file", () => {
 		},
 	);
 
-	it("fails with the cause in an unknown encoding", async () => {
+	it("fails with the cause in a legacy encoding", async () => {
 		const app = await launchApp();
 		await app.addFiles({
-			"a.lrc": Buffer.from(LRC, "utf16le"),
+			"a.lrc": Buffer.from(LRC, "latin1"),
 			"a.wav": createNoiseFile(),
 		});
 		await app.waitForStates({ "a.lrc": "failed" });
