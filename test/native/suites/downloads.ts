@@ -2,6 +2,7 @@ import { RESERVED_BYTES } from "@cratewell/state/downloads/transfer-file";
 import { waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { Platform } from "react-native";
+import { saveTextFile } from "~/platform/save-text-file";
 import { blobUtilModule } from "../fakes/blob-util";
 import { fileSystem, fileSystemModule } from "../fakes/file-system";
 import { transfers } from "../fakes/file-transfers";
@@ -156,4 +157,19 @@ test("erases files, records and cached covers on sign-out", async () => {
 	expect(mmkv.listKeys().join()).not.toContain(userId);
 	expect(clearDiskCache).toHaveBeenCalled();
 	expect(clearMemoryCache).toHaveBeenCalled();
+});
+
+test("erases an exported playlist on sign-out", async () => {
+	const { client } = await phone.launchSignedIn([{}]);
+	await saveTextFile({
+		name: "Road trip",
+		extension: "m3u8",
+		mimeType: "audio/x-mpegurl",
+		text: "#EXTM3U",
+	});
+	expect(listFileNames()).toEqual(["Road trip.m3u8"]);
+
+	await client.session.signOut();
+
+	expect(listFileNames()).toEqual([]);
 });

@@ -57,9 +57,7 @@ export function QueueCard() {
 			<Chip
 				label={t("common.cancel")}
 				onPress={() =>
-					runCommand(() =>
-						downloads.cancelDownload({ trackIds: [...pendingIds] }),
-					)
+					runCommand(() => downloads.cancelPendingDownloads())
 				}
 			/>
 		</StatusCard>

@@ -4,10 +4,11 @@ import type {
 	UploadPlatform,
 } from "@cratewell/state/uploads/upload-platform";
 import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
 import { hashFile } from "../hashing/hash-file";
+import { eraseCacheDirectories, getCacheDirectory } from "../phone-cache";
 import { convertToBlobUtilPath, deleteIfPresent } from "../phone-file-system";
 import {
 	eraseAccountFiles,
@@ -15,11 +16,6 @@ import {
 	hasFile,
 	releaseFile,
 } from "./phone-files";
-
-/** In the cache, so that the system can evict what a killed process leaves behind. */
-function getRemaindersDirectory(): Directory {
-	return new Directory(Paths.cache, "upload-remainders");
-}
 
 function uploadWholeFile(
 	file: File,
@@ -39,7 +35,7 @@ async function sendFile(request: SendRequest): Promise<SendResponse> {
 	const file = getFile(request.localUri);
 	if (request.offset === 0) return uploadWholeFile(file, request);
 	// An upload task cannot start at an offset, so the remaining bytes become a file of their own.
-	const directory = getRemaindersDirectory();
+	const directory = getCacheDirectory("uploadRemainders");
 	directory.create({ idempotent: true });
 	const remainder = new File(directory, randomUUID());
 	try {
@@ -66,7 +62,7 @@ export const uploadPlatform: UploadPlatform = {
 	releaseFile,
 	async eraseAccountFiles(userId) {
 		await eraseAccountFiles(userId);
-		deleteIfPresent(getRemaindersDirectory());
+		eraseCacheDirectories();
 	},
 	directoryRegistry: null,
 };
