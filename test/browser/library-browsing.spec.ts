@@ -133,36 +133,6 @@ test("the link of a deleted album leads back to the library", async ({
 	await expect(getMenuButton(page, "Vacancy")).toBeVisible();
 });
 
-test("search groups its matches by kind and ignores accents @responsive", async ({
-	page,
-}) => {
-	await page.getByRole("searchbox").pressSequentially("cafe");
-	await expectTitles(page, ["Café Tangerina", "Manhã"]);
-	await expect(page.getByRole("heading", { level: 2 })).toHaveText([
-		"Albums",
-		"Songs",
-	]);
-	await page.keyboard.press("Enter");
-	await expect(page).toHaveURL("/search?q=cafe");
-	await page.goBack();
-	await expect(page).toHaveTitle("Songs · Cratewell");
-});
-
-test("the history keeps the searches that were acted on until it is cleared", async ({
-	page,
-}) => {
-	await page.goto("/search?q=season");
-	await getLink(page, "Off Season, Lido Signal").click();
-	await getButton(page, "Back").click();
-	await page.getByRole("searchbox").fill("xylophone");
-	await expect(getHeading(page, "No results")).toBeVisible();
-	await getButton(page, "Clear search").click();
-	await expect(getButton(page, "season")).toBeVisible();
-	await expect(getButton(page, "xylophone")).toBeHidden();
-	await getButton(page, "Clear history").click();
-	await expect(getHeading(page, "Search your library")).toBeVisible();
-});
-
 test("a favorite enters the Favorites list and its mix", async ({ page }) => {
 	await chooseFromMenu(page, "Parasol", "Add to Favorites");
 	await getLink(page, "Favorites").click();

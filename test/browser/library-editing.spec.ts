@@ -60,6 +60,26 @@ test("leaving an edit asks before it discards typed text", async ({ page }) => {
 	await expect(page).toHaveURL("/");
 });
 
+test("typed text returns after a Back that the page cannot cancel", async ({
+	page,
+}) => {
+	await page.evaluate("window.navigation = undefined");
+	await chooseFromMenu(page, "Vacancy", "Edit");
+	await getField(page, "Lyrics").fill("Neon on the water");
+	await page.goBack();
+	await chooseFromMenu(page, "Vacancy", "Edit");
+	await expect(getField(page, "Lyrics")).toHaveValue("Neon on the water");
+});
+
+test("discarded text does not return", async ({ page }) => {
+	await chooseFromMenu(page, "Vacancy", "Edit");
+	await getField(page, "Title").fill("No Vacancy");
+	await getButton(page, "Back").click();
+	await getButton(page, "Discard").click();
+	await chooseFromMenu(page, "Vacancy", "Edit");
+	await expect(getField(page, "Title")).toHaveValue("Vacancy");
+});
+
 test("typed text survives an edit of the same song on another device", async ({
 	page,
 	account,
@@ -168,6 +188,15 @@ test("selected songs are edited together and keep their mixed tags", async ({
 	await getButton(page, "Save").click();
 	await chooseFromMenu(page, "Manhã", "Go to artist");
 	await expectTitles(page, ["Moss", "Off Season", "Café Tangerina"]);
+});
+
+test("selected songs become favorites together", async ({ page }) => {
+	await chooseFromMenu(page, "Manhã", "Select");
+	await page.getByRole("checkbox", { name: /^Parasol/ }).click();
+	await chooseFromMenu(page, "2 selected", "Add to Favorites");
+	await getLink(page, "Favorites").click();
+	await expect(getHeading(page, "Favorites")).toBeVisible();
+	await expect(getButton(page, /^(Manhã|Parasol), /)).toHaveCount(2);
 });
 
 test("a range that Shift selects is deleted together @desktop", async ({

@@ -30,6 +30,8 @@ interface TrackListProps extends ListFrameProps {
 	createListActions?(rowKeys: readonly string[]): Action[];
 	/** Called when a row starts playback. Keep it stable. */
 	onPlay?(): void;
+	/** Multi-select ends whenever this changes. */
+	selectionResetKey?: string;
 }
 
 /** Tracks that play from the pressed row on, with their menus and multi-select. */
@@ -41,12 +43,13 @@ export function TrackList({
 	albumId,
 	createListActions,
 	onPlay,
+	selectionResetKey,
 	footer,
 	...props
 }: TrackListProps) {
 	const account = useAccount();
 	const { contentWidth, gutter } = useLayout();
-	const { selectedKeys, commands } = useSelection(rowKeys);
+	const { selectedKeys, commands } = useSelection(rowKeys, selectionResetKey);
 	const isSelecting = selectedKeys !== null;
 	const layout = rowLayout ?? selectRowLayout(contentWidth);
 

@@ -1,42 +1,46 @@
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useState } from "react";
 
-/** Multi-select over a list's row keys. `selectedKeys` is null unless the list is selecting. */
-export function useSelection(keys: readonly string[]) {
-	const [selectedKeys, setSelectedKeys] =
-		useState<ReadonlySet<string> | null>(null);
-	const anchorIndexRef = useRef<number | null>(null);
+interface Selection {
+	keys: ReadonlySet<string>;
+	/** The row that a range starts from. */
+	anchorKey?: string;
+	resetKey?: string;
+}
+
+/** Multi-select over a list's row keys. `selectedKeys` is null unless the list is selecting. A new `resetKey` ends it. */
+export function useSelection(rowKeys: readonly string[], resetKey?: string) {
+	const [selection, setSelection] = useState<Selection | null>(null);
+	if (selection && selection.resetKey !== resetKey) setSelection(null);
 	const commands = useMemo(
 		() => ({
-			toggleRow(index: number) {
-				const key = keys[index] as string;
-				anchorIndexRef.current = index;
-				setSelectedKeys((previous) => {
-					const next = new Set(previous);
-					if (!next.delete(key)) next.add(key);
-					return next;
-				});
-			},
+			toggleRow: (index: number) =>
+				setSelection((previous) => {
+					const anchorKey = rowKeys[index] as string;
+					const keys = new Set(previous?.keys);
+					if (!keys.delete(anchorKey)) keys.add(anchorKey);
+					return { keys, anchorKey, resetKey };
+				}),
 			/** Adds the rows from the last toggled one to `index`. */
-			selectRange(index: number) {
-				anchorIndexRef.current ??= index;
-				const range = keys.slice(
-					Math.min(anchorIndexRef.current, index),
-					Math.max(anchorIndexRef.current, index) + 1,
-				);
-				setSelectedKeys(
-					(previous) => new Set([...(previous ?? []), ...range]),
-				);
-			},
-			selectAll: () => setSelectedKeys(new Set(keys)),
-			deselectAll: () => setSelectedKeys(new Set()),
-			stopSelecting() {
-				anchorIndexRef.current = null;
-				setSelectedKeys(null);
-			},
+			selectRange: (index: number) =>
+				setSelection((previous) => {
+					const foundIndex = rowKeys.indexOf(
+						previous?.anchorKey ?? "",
+					);
+					const anchorIndex = foundIndex >= 0 ? foundIndex : index;
+					const range = rowKeys.slice(
+						Math.min(anchorIndex, index),
+						Math.max(anchorIndex, index) + 1,
+					);
+					const keys = new Set([...(previous?.keys ?? []), ...range]);
+					return { keys, anchorKey: rowKeys[anchorIndex], resetKey };
+				}),
+			selectAll: () => setSelection({ keys: new Set(rowKeys), resetKey }),
+			deselectAll: () => setSelection({ keys: new Set(), resetKey }),
+			stopSelecting: () => setSelection(null),
 		}),
-		[keys],
+		[rowKeys, resetKey],
 	);
-	return { selectedKeys, commands };
+	return { selectedKeys: selection?.keys ?? null, commands };
 }
 
 export type SelectionCommands = ReturnType<typeof useSelection>["commands"];

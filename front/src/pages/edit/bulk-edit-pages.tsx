@@ -1,3 +1,4 @@
+import { Redirect } from "expo-router";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -46,6 +47,8 @@ function BulkEditScreen({
 export function SelectionEditPage() {
 	const { t } = useTranslation();
 	const trackIds = useAtomValue(bulkEditTrackIdsAtom);
+	// A reload ends the selection.
+	if (trackIds.length === 0) return <Redirect href="/" />;
 	return (
 		<BulkEditScreen
 			title={t("editing.editSongs", { count: trackIds.length })}

@@ -24,6 +24,7 @@ import { ArtworkField } from "./artwork-field";
 import { TagFields } from "./tag-fields";
 import { createChangesSchema, readTagValues, type TagName } from "./tag-values";
 import { useDiscardGuard } from "./use-discard-guard";
+import { useDraft } from "./use-draft";
 
 export interface EditableLyrics {
 	/** The field is locked unless `ready`, since saving would overwrite lyrics that the user has not seen. */
@@ -61,16 +62,18 @@ export function EditForm({
 	const [isForWholeAlbum, setIsForWholeAlbum] = useState(false);
 	const [isSaved, setIsSaved] = useState(false);
 	const savedValues = readTagValues(tracks, lyrics?.text);
-	const { control, handleSubmit, setFocus, formState } = useForm({
+	const form = useForm({
 		resolver: zodResolver(createChangesSchema(savedValues)),
 		// Untouched fields follow edits from other devices, so they never count as changes.
 		values: savedValues,
 		resetOptions: { keepDirtyValues: true },
 	});
+	const { control, handleSubmit, setFocus, formState } = form;
 	const hasChanges =
 		image !== null || Object.keys(formState.dirtyFields).length > 0;
 
-	useDiscardGuard(hasChanges && !isSaved);
+	const dropDraft = useDraft(form, trackIds);
+	useDiscardGuard(hasChanges && !isSaved, dropDraft);
 	useEffect(() => image?.release, [image]);
 	useEffect(() => {
 		if (focus === "lyrics") setFocus("lyrics");
@@ -89,6 +92,7 @@ export function EditForm({
 				image.mimeType,
 			);
 		if (hasChanges) showToast(t("editing.saved"));
+		dropDraft();
 		setIsSaved(true);
 	}
 	const submitForm = () => runCommand(handleSubmit(saveChanges));

@@ -7,7 +7,10 @@ import { interceptPageExit } from "~/platform/page-exit";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
 
 /** Asks before the screen closes in any way while it `hasChanges`. */
-export function useDiscardGuard(hasChanges: boolean): void {
+export function useDiscardGuard(
+	hasChanges: boolean,
+	onDiscard: () => void,
+): void {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	// The router handles the browser's Back as a reset, which usePreventRemove does not see.
@@ -23,6 +26,8 @@ export function useDiscardGuard(hasChanges: boolean): void {
 			cancelLabel: t("editing.discard.cancel"),
 			isDestructive: true,
 		});
-		if (isConfirmed) navigation.dispatch(action);
+		if (!isConfirmed) return;
+		onDiscard();
+		navigation.dispatch(action);
 	});
 }

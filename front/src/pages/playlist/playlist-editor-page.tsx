@@ -10,16 +10,14 @@ import {
 	createRenamePlaylistAction,
 } from "~/actions/playlist";
 import { createMoveActions } from "~/actions/reorder";
-import { TrackCover } from "~/components/items/track-cover";
+import { openTrackMenu } from "~/actions/track-menu";
 import { TrackRow } from "~/components/items/track-row";
-import { openMenu } from "~/components/menu";
 import { ROW_PADDING } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
 import { useBottomInset, useLayout } from "~/hooks/use-layout";
 import { Chip } from "~/primitives/chip";
 import { ReorderableList } from "~/primitives/reorderable-list";
 import { Text } from "~/primitives/text";
-import { SIZES } from "~/theme/tokens";
 import { EmptyPlaylist } from "./empty-playlist";
 import { PlaylistRoute, type PlaylistScreenProps } from "./playlist-route";
 import { PlaylistTaskScreen } from "./playlist-task-screen";
@@ -41,24 +39,15 @@ function PlaylistEditor({ playlist }: PlaylistScreenProps) {
 
 	function openEntryMenu(index: number, event: GestureResponderEvent) {
 		const entry = entries[index];
-		const track = entry && library.getTrack(entry.trackId);
-		if (!entry || !track) return;
-		openMenu(
-			{
-				title: track.title,
-				subtitle: track.artist,
-				cover: (
-					<TrackCover trackId={track.id} size={SIZES.rowArtwork} />
+		if (!entry) return;
+		openTrackMenu(account, entry.trackId, event, {
+			listActions: [
+				...createMoveActions(index, entries.length, (toIndex) =>
+					moveEntry(entry, toIndex),
 				),
-				groups: [
-					createMoveActions(index, entries.length, (toIndex) =>
-						moveEntry(entry, toIndex),
-					),
-					[createRemoveEntriesAction(account, id, [entry.id])],
-				],
-			},
-			event,
-		);
+				createRemoveEntriesAction(account, id, [entry.id]),
+			],
+		});
 	}
 
 	return (

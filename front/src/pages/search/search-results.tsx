@@ -15,6 +15,7 @@ import { NoResults } from "./no-results";
 import { RESULT_GROUPS, type ResultGroup } from "./result-groups";
 import { SearchQueryContext } from "./search-query";
 import { useSearchResults } from "./use-search-results";
+import { useWarmUpResults } from "./use-warm-up-results";
 
 /** Few enough that the first songs still show on a phone. */
 const PREVIEW_COUNT = 2;
@@ -36,7 +37,9 @@ export const SearchResults = memo(function SearchResults({
 	const store = useStore();
 	const queryAtom = use(SearchQueryContext);
 	const { searchHistory } = useAccount().library;
-	const results = useSearchResults(query);
+	const matches = useSearchResults(query);
+	const warmUpResults = useWarmUpResults();
+	const results = query ? matches : warmUpResults;
 	const [expansion, setExpansion] = useState<{
 		query: string;
 		group: ResultGroup;
@@ -106,6 +109,7 @@ export const SearchResults = memo(function SearchResults({
 			rowLayout={TWO_LINE_ROW_LAYOUT}
 			onPlay={recordSearch}
 			scrollResetKey={query}
+			selectionResetKey={query}
 			header={
 				<>
 					{groups.map(renderPreview)}

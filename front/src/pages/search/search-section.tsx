@@ -1,24 +1,16 @@
-import { useLocalSearchParams } from "expo-router";
 import { useAtom, useAtomValue } from "jotai";
-import { use, useEffect, useState } from "react";
+import { use } from "react";
 import { useAccount } from "~/hooks/use-client";
 import { useTypedText } from "~/platform/typed-text";
 import { Layer } from "~/primitives/layer";
 import { SearchHistory } from "./search-history";
 import { SearchQueryContext } from "./search-query";
 import { SearchResults } from "./search-results";
-
-/** A common initial. Its hidden results are the rows that the first keystroke recycles. */
-const WARM_UP_QUERY = "s";
+import { useUrlQuery } from "./use-url-query";
 
 export function SearchSection() {
-	const { q: urlQuery } = useLocalSearchParams<{ q?: string }>();
 	const [text, setText] = useAtom(use(SearchQueryContext));
-	// After a reload or from a link. From then on the field leads, and the URL follows it.
-	const [initialQuery] = useState(urlQuery);
-	useEffect(() => {
-		if (initialQuery) setText(String(initialQuery));
-	}, [initialQuery, setText]);
+	useUrlQuery(setText);
 	const query = useTypedText(text.trim());
 	// Each new subscription fetches the history, so it is read outside the Layer.
 	const recentQueries = useAtomValue(
@@ -28,7 +20,7 @@ export function SearchSection() {
 	return (
 		<>
 			<Layer isVisible={query !== ""}>
-				<SearchResults query={query || WARM_UP_QUERY} />
+				<SearchResults query={query} />
 			</Layer>
 			<Layer isVisible={query === ""}>
 				<SearchHistory queries={recentQueries} onSelect={setText} />

@@ -4,7 +4,7 @@ import { useAccount } from "~/hooks/use-client";
 import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 
 /** More rows than a screen shows. */
-const FIRST_TRACK_COUNT = 32;
+export const FIRST_TRACK_COUNT = 32;
 
 /** For a new `query`, it returns the first tracks at once, and all of them in the next render. */
 export function useSearchResults(query: string): SearchResults {

@@ -5,6 +5,7 @@ export const editing = {
 	editAlbum: "Edit album",
 	save: "Save",
 	saved: "Changes saved",
+	draftRestored: "Your unsaved changes are still here",
 	undo: "Undo",
 	mixedValues: "Mixed",
 	appliesToAll:

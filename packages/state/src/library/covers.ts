@@ -7,6 +7,9 @@ const MOSAIC_SIZE = 4;
 /** Bounds the work for a long list that has few distinct covers. */
 const MAX_MOSAIC_TRACK_COUNT = 200;
 
+/** Comparing two separately built copies of a URI would read megabytes on each render. */
+const pendingImageUris = new WeakMap<object, string>();
+
 /** Which cover each track shows. */
 export class Covers {
 	/** Changes when the cover of a track may have changed. */
@@ -61,6 +64,11 @@ export class Covers {
 	/** Returns a `data:` URI if `artworkKey` names an image in the outbox, which the server has no URL for. */
 	getPendingImageUri(artworkKey: string): string | undefined {
 		const image = this.state.localCopy.outbox.images.get(artworkKey);
-		return image && `data:${image.mimeType};base64,${image.base64}`;
+		if (!image) return undefined;
+		const uri =
+			pendingImageUris.get(image) ??
+			`data:${image.mimeType};base64,${image.base64}`;
+		pendingImageUris.set(image, uri);
+		return uri;
 	}
 }

@@ -17,7 +17,7 @@ export interface SearchResults {
 	playlistIds: readonly string[];
 }
 
-const NO_RESULTS: SearchResults = {
+export const NO_RESULTS: SearchResults = {
 	trackIds: [],
 	albumIds: [],
 	artistIds: [],
@@ -98,7 +98,9 @@ export class Search {
 		});
 	}
 
-	getResults(query: string): SearchResults {
-		return this.state.context.store.get(this.createResultsAtom(query));
+	getResults(query: string, maxTrackCount?: number): SearchResults {
+		return this.state.context.store.get(
+			this.createResultsAtom(query, maxTrackCount),
+		);
 	}
 }
