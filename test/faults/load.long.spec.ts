@@ -102,7 +102,7 @@ describe("a 2 GB upload", () => {
 				"the track is ready",
 				async () =>
 					(await api.uploads.getUpload(id)).status === "ready",
-				300_000,
+				{ timeoutMs: 300_000 },
 			);
 
 			const { url } = await api.playback.getStreamLink(id, "original");

@@ -5,6 +5,9 @@ import type { Api } from "@cratewell/api/api";
 import type { Upload, UploadRequest } from "@cratewell/models/upload";
 import { waitUntil } from "./wait-until";
 
+/** Faster polling would take more CPU time than the processing that it waits for. */
+const UPLOAD_POLL_INTERVAL_MS = 100;
+
 export function buildUploadRequest(
 	fileName: string,
 	content: Uint8Array,
@@ -22,12 +25,17 @@ export function waitUntilProcessed(
 	api: Api,
 	uploadId: string,
 ): Promise<Upload> {
-	return waitUntil(`upload ${uploadId} is processed`, async () => {
-		const upload = await api.uploads.getUpload(uploadId);
-		return (
-			(upload.status === "ready" || upload.status === "failed") && upload
-		);
-	});
+	return waitUntil(
+		`upload ${uploadId} is processed`,
+		async () => {
+			const upload = await api.uploads.getUpload(uploadId);
+			return (
+				(upload.status === "ready" || upload.status === "failed") &&
+				upload
+			);
+		},
+		{ intervalMs: UPLOAD_POLL_INTERVAL_MS },
+	);
 }
 
 /** Sends a file through the public upload routes, and waits until it is ready or failed. */

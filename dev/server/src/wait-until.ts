@@ -6,13 +6,13 @@ const STARTUP_TIMEOUT_MS = 180_000;
 export async function waitUntil<Value>(
 	description: string,
 	check: () => Value | false | undefined | Promise<Value | false | undefined>,
-	timeoutMs = 60_000,
+	{ timeoutMs = 60_000, intervalMs = 25 } = {},
 ): Promise<Value> {
 	const deadline = Date.now() + timeoutMs;
 	while (Date.now() < deadline) {
 		const value = await check();
 		if (value) return value;
-		await setTimeout(25);
+		await setTimeout(intervalMs);
 	}
 	throw new Error(
 		`Timed out after ${timeoutMs} ms waiting until ${description}`,
@@ -27,6 +27,6 @@ export function waitUntilServing(url: string): Promise<Response> {
 			const response = await fetch(url).catch(() => undefined);
 			return response?.ok && response;
 		},
-		STARTUP_TIMEOUT_MS,
+		{ timeoutMs: STARTUP_TIMEOUT_MS },
 	);
 }
