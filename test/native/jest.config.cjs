@@ -29,7 +29,12 @@ function createProject(platform) {
 				{
 					configFile: join(repositoryRoot, "front/babel.config.js"),
 					plugins: [join(__dirname, "support/require-context.cjs")],
-					caller: { name: "metro", bundler: "jest", platform },
+					caller: {
+						name: "metro",
+						bundler: "jest",
+						engine: "hermes",
+						platform,
+					},
 				},
 			],
 		},

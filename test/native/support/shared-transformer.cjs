@@ -1,5 +1,11 @@
 const babelJest = require("babel-jest");
 
+/** A library's module is loaded on first use, so those that the app never uses are not compiled. */
+const LIBRARY_OPTIONS = {
+	presets: [["babel-preset-expo", { lazyImports: () => true }]],
+	inputSourceMap: false,
+};
+
 const resultsByInput = new Map();
 
 /**
@@ -7,7 +13,10 @@ const resultsByInput = new Map();
  * production, `process.env.EXPO_OS` is all that Expo's preset compiles differently.
  */
 exports.createTransformer = (options) => {
-	const transformer = babelJest.createTransformer(options);
+	const transformer = babelJest.createTransformer({
+		...options,
+		overrides: [{ test: /node_modules/, ...LIBRARY_OPTIONS }],
+	});
 	return {
 		...transformer,
 		process(source, path, transformOptions) {
