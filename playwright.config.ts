@@ -2,6 +2,17 @@ import { availableParallelism } from "node:os";
 import { getLaunchOptions } from "@cratewell/test/support/chromium";
 import { defineConfig } from "@playwright/test";
 
+const V8_FLAGS = [
+	// A test's page is too short-lived to repay optimizing any but its hottest functions.
+	"--no-maglev",
+	"--invocation-count-for-turbofan=30000",
+	// hashing.spec.ts forces garbage collections.
+	"--expose-gc",
+];
+
+const launchOptions = getLaunchOptions();
+launchOptions.args.push(`--js-flags=${V8_FLAGS.join(" ")}`);
+
 // A test runs at phone size. Tag it @desktop to run it wide instead, or @responsive to run it at both sizes.
 export default defineConfig({
 	testDir: "test/browser",
@@ -10,10 +21,11 @@ export default defineConfig({
 	expect: { timeout: 20_000 },
 	fullyParallel: true,
 	forbidOnly: true,
-	workers: Math.max(2, Math.min(availableParallelism() - 1, 4)),
+	// One more than the cores, because tests wait for audio in real time.
+	workers: Math.min(availableParallelism() + 1, 4),
 	reporter: "list",
 	use: {
-		launchOptions: getLaunchOptions(),
+		launchOptions,
 		actionTimeout: 20_000,
 		screenshot: "only-on-failure",
 		// Precaching and animations take a third of a test's CPU time. Specs that cover them turn them on.

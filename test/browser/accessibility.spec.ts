@@ -14,6 +14,7 @@ import {
 	seedTaggedTracks,
 } from "./support/library";
 import { getOfflineBanner } from "./support/offline";
+import { openSignedIn } from "./support/stored-session";
 import { chooseFiles } from "./support/uploads";
 
 test("sign-up and the first upload are accessible @responsive", async ({
@@ -44,14 +45,14 @@ test("sign-up and the first upload are accessible @responsive", async ({
 });
 
 test("the library's sections and search are accessible @responsive", async ({
-	signedInPage: page,
+	page,
 	server,
 	account,
 }) => {
 	await seedTaggedTracks(server, account);
 	// Enough songs for the A-Z rail.
 	await seedTracks(server, account.user.id, 40);
-	await page.reload();
+	await openSignedIn(page, server, account);
 	await auditScreen(page.getByRole("slider", { name: "Jump to letter" }));
 	await auditSheet(getButton(page, "Sort by Title"));
 	await auditSheet(getMenuButton(page, "Parasol"));

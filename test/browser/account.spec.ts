@@ -13,6 +13,8 @@ import {
 	getHeading,
 	getMenuButton,
 } from "./support/library";
+import { signInOnPage } from "./support/sign-in";
+import { openSignedIn } from "./support/stored-session";
 
 async function expectWelcome(page) {
 	await expect(getButton(page, "Create account")).toBeVisible();
@@ -56,13 +58,19 @@ test("the chosen theme survives a reload", async ({ signedInPage: page }) => {
 
 test("a device that is signed out from another lands on Welcome", async ({
 	signedInPage: page,
-	secondDevice,
+	browser,
+	server,
+	account,
 }) => {
+	// The sign-in screens name the device after its browser.
+	const secondDevice = await browser.newPage();
+	await signInOnPage(secondDevice, server, account.user.email);
 	await openAccountPage(page, "Devices");
 	await getButton(page, /^Sign out Chrome/).click();
 	await getDialogButton(page, "Sign out").click();
 	await expectWelcome(secondDevice);
 	await expect(getButton(page, /^Sign out Chrome/)).toHaveCount(0);
+	await secondDevice.close();
 });
 
 test("Sign out leads to Welcome and ends the session", async ({
@@ -79,13 +87,13 @@ test("Sign out leads to Welcome and ends the session", async ({
 });
 
 test("Sign out warns with the count of unsent edits", async ({
-	signedInPage: page,
+	page,
 	server,
 	account,
 	context,
 }) => {
 	await seedTracks(server, account.user.id, 1);
-	await page.reload();
+	await openSignedIn(page, server, account);
 	await expect(getMenuButton(page, "Title 1")).toBeVisible();
 	await context.route("**/api/tracks/**", (route) => route.abort());
 	await chooseFromMenu(page, "Title 1", "Delete from library");

@@ -1,32 +1,17 @@
 import { getFixturePath } from "../support/fixtures";
-import { createServerEnvironment } from "../support/server-environment";
-import { startServerProcess } from "../support/server-process";
 import { S3_VARIABLES } from "../support/storage";
-import { test as baseTest, expect } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
+import { openSignedIn } from "./support/stored-session";
 import { chooseFiles, getUploadRow, openUploadPage } from "./support/uploads";
 
 const FILE_NAME = "back-then-front.mp3";
 
 // With S3, audio comes from another origin, which the policy must allow.
-const test = baseTest.extend({
-	serviceWorkers: "allow",
-	server: [
-		async ({ entry }, use) => {
-			const environment = await createServerEnvironment(S3_VARIABLES);
-			const serverProcess = await startServerProcess(
-				environment.variables,
-				entry,
-			);
-			await use(environment);
-			await serverProcess.stop("SIGKILL");
-			await environment.dispose();
-		},
-		{ scope: "worker", timeout: 120_000 },
-	],
-});
+test.use({ serviceWorkers: "allow", serverVariables: S3_VARIABLES });
 
 test("uploads and plays a track without violating the content security policy", async ({
-	signedInPage: page,
+	page,
+	server,
 	account,
 }) => {
 	const violations = [];
@@ -40,7 +25,7 @@ test("uploads and plays a track without violating the content security policy", 
 			),
 		),
 	);
-	await page.reload();
+	await openSignedIn(page, server, account);
 	await openUploadPage(page);
 	await chooseFiles(page, getFixturePath(FILE_NAME));
 	await expect(getUploadRow(page, FILE_NAME)).toContainText("Added");

@@ -10,6 +10,8 @@ import {
 /** Covers the two probes after which a tab takes over a lock. */
 const TAKEOVER_WAIT = { timeout: 60_000 };
 
+test.use({ hasOwnContext: true });
+
 /** Stops the page's scripts and keeps its locks. Playwright's pages count as visible, which Chromium never freezes. */
 async function freezePage(page: Page) {
 	const session = await page.context().newCDPSession(page);

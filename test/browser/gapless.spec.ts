@@ -24,6 +24,7 @@ import {
 	startRecording,
 } from "./support/recording";
 import { getMainNavigation } from "./support/sign-in";
+import { openSignedIn } from "./support/stored-session";
 
 const MAX_GAP_MS = 2;
 const LONG_PART_SECONDS = 33;
@@ -171,11 +172,12 @@ test("End of track lets nothing of an appended track sound", async ({
 });
 
 test("each track gets its own gain, whether or not it is joined", async ({
-	signedInPage: page,
+	page,
+	server,
 	account,
 }) => {
 	const gainsDb = [-6, -8, -20];
-	await page.goto("/account");
+	await openSignedIn(page, server, account, "/account");
 	await page
 		.getByRole("radiogroup", { name: "Volume leveling" })
 		.getByRole("radio", { name: "Track" })

@@ -1,4 +1,3 @@
-import { getLaunchOptions } from "../support/chromium";
 import { createNoiseFile } from "../support/uploads";
 import { expect, test } from "./support/fixtures";
 import {
@@ -6,10 +5,6 @@ import {
 	openUploadPage,
 	writeMusicDirectory,
 } from "./support/uploads";
-
-const launchOptions = getLaunchOptions();
-launchOptions.args.push("--js-flags=--expose-gc");
-test.use({ launchOptions });
 
 test("every file is hashed while its worker collects garbage", async ({
 	signedInPage: page,

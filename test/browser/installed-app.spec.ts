@@ -69,7 +69,6 @@ async function deployNewVersion({ replacedFiles }: NetworkProxy) {
 test("with the server stopped and the browser restarted, an ALAC album plays, and its plays and edits arrive once", async ({
 	account,
 	server,
-	deployment,
 	network,
 }) => {
 	const [, floodId] = await addAlacAlbum(account);
@@ -81,7 +80,7 @@ test("with the server stopped and the browser restarted, an ALAC album plays, an
 		albumUrl = page.url();
 	});
 
-	await deployment.runWhileStopped(() =>
+	await server.runWhileStopped(() =>
 		runInBrowser(async (page) => {
 			await page.goto(albumUrl);
 			await expectLocalCover(page);
@@ -103,7 +102,7 @@ test("with the server stopped and the browser restarted, an ALAC album plays, an
 		}),
 	);
 
-	network.reset();
+	network.clearRequests();
 	await runInBrowser(async (page) => {
 		await page.goto(albumUrl);
 		await expect
@@ -237,7 +236,7 @@ test("two tabs download each file once, send an offline edit once, and do not pl
 	network,
 }) => {
 	const [trackId = ""] = await addSongs(account, 2);
-	network.reset();
+	network.clearRequests();
 	const secondTab = await context.newPage();
 	await secondTab.goto("/downloads");
 	await expectDownloads(secondTab, []);

@@ -25,7 +25,8 @@ import {
 	playInNowPlaying,
 	playTrack,
 } from "./support/player";
-import { getMainNavigation, signInOnPage } from "./support/sign-in";
+import { getMainNavigation } from "./support/sign-in";
+import { openSignedIn } from "./support/stored-session";
 
 const THREE_HOURS_SECONDS = 10_800;
 
@@ -99,15 +100,21 @@ test("a link that expires twice in one track resumes at the same position each t
 	}
 });
 
-test("a minute without network resumes at the same position", async ({
-	page,
-	server,
-	account,
-}) => {
-	await page.clock.install();
-	await signInOnPage(page, server, account.user.email);
-	await playLargeTrack(page, account);
-	await expectRecoveryFromOutage(page, () => page.clock.fastForward("01:00"));
+test.describe(() => {
+	test.use({ hasOwnContext: true });
+
+	test("a minute without network resumes at the same position", async ({
+		page,
+		server,
+		account,
+	}) => {
+		await page.clock.install();
+		await openSignedIn(page, server, account);
+		await playLargeTrack(page, account);
+		await expectRecoveryFromOutage(page, () =>
+			page.clock.fastForward("01:00"),
+		);
+	});
 });
 
 test("a track that cannot play says why, and Skip plays on", async ({
@@ -237,7 +244,7 @@ test("a long recording offers its saved position on another device", async ({
 		.toMatchObject({ resumePositionMs: 900_000 });
 
 	const otherDevice = await browser.newPage();
-	await signInOnPage(otherDevice, server, account.user.email);
+	await openSignedIn(otherDevice, server, account);
 	await playTrack(otherDevice, "Lecture");
 	await expect(otherDevice.getByText("Resume from 15:00?")).toBeVisible();
 	await expectSoundFrom(otherDevice, 900, () =>

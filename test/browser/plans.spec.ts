@@ -11,7 +11,7 @@ import {
 	writeMusicDirectory,
 } from "./support/uploads";
 
-test.use({ entry: "sandbox" });
+test.use({ entry: "sandbox", serverVariables: { WEB_DIR: "dev/front/dist" } });
 // One worker runs them all, because the sandbox server compiles its sources on each start.
 test.describe.configure({ mode: "default" });
 

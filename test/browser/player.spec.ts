@@ -14,7 +14,8 @@ import {
 	playTrack,
 	seekToSecond,
 } from "./support/player";
-import { getMainNavigation, signInOnPage } from "./support/sign-in";
+import { getMainNavigation } from "./support/sign-in";
+import { openSignedIn } from "./support/stored-session";
 
 const TIMED_LYRICS = Array.from(
 	{ length: 30 },
@@ -24,37 +25,41 @@ const TIMED_LYRICS = Array.from(
 
 test.use({ reducedMotion: "no-preference" });
 
-test("Acceptance: the sleep timer fades at 5:00, pauses and clears", async ({
-	page,
-	server,
-	account,
-}) => {
-	await page.clock.install();
-	await signInOnPage(page, server, account.user.email);
-	await addSongs(account, 1);
-	await playInNowPlaying(page, "Song 1");
-	const startMs = Date.now();
-	const setElapsedSeconds = (seconds: number) =>
-		page.clock.setFixedTime(startMs + seconds * 1_000);
-	await setElapsedSeconds(0);
-	await getButton(page, "Sleep timer").click();
-	await getButton(page, "5 minutes").click();
+test.describe(() => {
+	test.use({ hasOwnContext: true });
 
-	await setElapsedSeconds(299);
-	await expect(getButton(page, "Sleep timer, 0:01")).toBeVisible();
-	expect(await getAudibleOutput(page)).toMatchObject({ volume: 1 });
-	await setElapsedSeconds(305);
-	await expect
-		.poll(() => getAudibleOutput(page))
-		.toMatchObject({ volume: 0.25 });
-	await setElapsedSeconds(310);
-	await expectSilence(page);
-	await expect(getButton(page, "Sleep timer")).toBeVisible();
+	test("Acceptance: the sleep timer fades at 5:00, pauses and clears", async ({
+		page,
+		server,
+		account,
+	}) => {
+		await page.clock.install();
+		await openSignedIn(page, server, account);
+		await addSongs(account, 1);
+		await playInNowPlaying(page, "Song 1");
+		const startMs = Date.now();
+		const setElapsedSeconds = (seconds: number) =>
+			page.clock.setFixedTime(startMs + seconds * 1_000);
+		await setElapsedSeconds(0);
+		await getButton(page, "Sleep timer").click();
+		await getButton(page, "5 minutes").click();
 
-	await getButton(page, "Play").click();
-	await expect
-		.poll(() => getAudibleOutput(page))
-		.toMatchObject({ volume: 1 });
+		await setElapsedSeconds(299);
+		await expect(getButton(page, "Sleep timer, 0:01")).toBeVisible();
+		expect(await getAudibleOutput(page)).toMatchObject({ volume: 1 });
+		await setElapsedSeconds(305);
+		await expect
+			.poll(() => getAudibleOutput(page))
+			.toMatchObject({ volume: 0.25 });
+		await setElapsedSeconds(310);
+		await expectSilence(page);
+		await expect(getButton(page, "Sleep timer")).toBeVisible();
+
+		await getButton(page, "Play").click();
+		await expect
+			.poll(() => getAudibleOutput(page))
+			.toMatchObject({ volume: 1 });
+	});
 });
 
 test("Acceptance: a track paused at 2:31 continues on another device", async ({
@@ -74,7 +79,7 @@ test("Acceptance: a track paused at 2:31 continues on another device", async ({
 	const tablet = await browser.newPage({
 		viewport: { width: 820, height: 1180 },
 	});
-	await signInOnPage(tablet, server, account.user.email);
+	await openSignedIn(tablet, server, account);
 	await expect(tablet.getByText("Continue Song 1 from 2:31?")).toBeVisible();
 	await expectSoundFrom(tablet, 151, () =>
 		getButton(tablet, "Continue").click(),
@@ -85,7 +90,8 @@ test("Acceptance: a track paused at 2:31 continues on another device", async ({
 });
 
 test("Acceptance: Next on the lock screen plays the next track and updates its metadata", async ({
-	signedInPage: page,
+	page,
+	server,
 	account,
 }) => {
 	await page.addInitScript(() => {
@@ -98,7 +104,7 @@ test("Acceptance: Next on the lock screen plays the next track and updates its m
 		};
 	});
 	await addSongs(account, 2);
-	await page.reload();
+	await openSignedIn(page, server, account);
 	await expect(getButton(page, /^Song 2, /)).toBeVisible();
 	await playTrack(page, "Song 1");
 

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { createPlaylist } from "../support/library";
 import {
 	chooseFromMenu,
@@ -7,17 +6,13 @@ import {
 	getField,
 	getHeading,
 	getLink,
+	openPlaylist,
 } from "./support/library";
 import { expect, test } from "./support/library-fixtures";
 import { dragBy } from "./support/player";
-import { signInOnPage } from "./support/sign-in";
+import { openSignedIn } from "./support/stored-session";
 
 test.use({ reducedMotion: "no-preference" });
-
-async function openPlaylist(page: Page) {
-	await getLink(page, "Playlists").click();
-	await getLink(page, /^Road trip/).click();
-}
 
 test("a new playlist takes songs in the order they are checked", async ({
 	page,
@@ -123,7 +118,7 @@ test("two browsers that edit one song and one playlist offline keep both sets of
 }) => {
 	await createPlaylist(account, trackIds.slice(0, 3));
 	const otherPage = await browser.newPage();
-	await signInOnPage(otherPage, server, account.user.email);
+	await openSignedIn(otherPage, server, account);
 	const pages = [page, otherPage];
 	for (const devicePage of pages) {
 		await openPlaylist(devicePage);

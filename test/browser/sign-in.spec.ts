@@ -37,7 +37,8 @@ test("a wrong code shows its error beside the field", async ({
 	await expect(page.getByRole("alert")).toContainText("wrong or has expired");
 });
 
-test("the session survives a reload", async ({ signedInPage: page }) => {
+test("the session survives a reload", async ({ page, server, account }) => {
+	await signInOnPage(page, server, account.user.email);
 	await page.reload();
 	await expect(getMainNavigation(page)).toBeVisible();
 });

@@ -5,9 +5,11 @@ import {
 	downloadAlbum,
 	listStoredFiles,
 	openTab,
+	waitForServiceWorker,
 } from "./support/offline";
 import { test } from "./support/offline-fixtures";
 import { playTrack } from "./support/player";
+import { signInOnPage } from "./support/sign-in";
 
 function isInHttpCache(page: Page, url: string) {
 	return page.evaluate(
@@ -62,9 +64,13 @@ async function signOut(page: Page) {
 }
 
 test("after sign-out, nothing of the account remains in the browser", async ({
-	signedInPage: page,
+	page,
+	server,
 	account,
 }) => {
+	// Whatever the sign-in screens store must be erased too.
+	await signInOnPage(page, server, account.user.email);
+	await waitForServiceWorker(page);
 	const [trackId] = await addAlacAlbum(account);
 	const coverUrl = await getCachedCoverUrl(page);
 	await downloadAlbum(page);

@@ -6,6 +6,7 @@ import { getFixturePath, uploadTrack } from "../support/fixtures";
 import { createNoiseFile } from "../support/uploads";
 import { expect, test } from "./support/fixtures";
 import { signInOnPage } from "./support/sign-in";
+import { openSignedIn } from "./support/stored-session";
 import {
 	chooseFiles,
 	dropFiles,
@@ -78,7 +79,7 @@ test("Acceptance: a file past the quota gets an Upgrade prompt, and nothing is s
 	const directory = await writeMusicDirectory({
 		"set.wav": createNoiseFile(20_000_000),
 	});
-	await signInOnPage(page, server, account.user.email);
+	await openSignedIn(page, server, account);
 	await openUploadPage(page);
 	await chooseFiles(page, join(directory, "set.wav"));
 

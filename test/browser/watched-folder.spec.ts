@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { getFixturePath } from "../support/fixtures";
 import { expect, test } from "./support/fixtures";
+import { openSignedIn } from "./support/stored-session";
 import { getUploadRow, openUploadPage } from "./support/uploads";
 
 async function copyIntoDirectory(
@@ -25,7 +26,9 @@ async function copyIntoDirectory(
 }
 
 test("a watched folder uploads its files, and new ones after a restart @desktop", async ({
-	signedInPage: page,
+	page,
+	server,
+	account,
 }) => {
 	// Playwright cannot operate the system's dialog, so it answers with a directory of the page's own file system.
 	await page.addInitScript(() => {
@@ -35,7 +38,7 @@ test("a watched folder uploads its files, and new ones after a restart @desktop"
 				{ create: true },
 			);
 	});
-	await page.reload();
+	await openSignedIn(page, server, account);
 	await openUploadPage(page);
 	await copyIntoDirectory(page, "live-1.mp3", "first.mp3");
 	await page.getByRole("button", { name: "Watch a folder" }).click();

@@ -4,11 +4,15 @@ import { expect, type Locator, type Page } from "@playwright/test";
 const MIN_TARGET_SIZE = 48;
 /** The A-Z rail has WCAG's minimum width. At 48 px it would cover the rows' menu buttons. */
 const MIN_RAIL_WIDTH = 24;
+const EMPTY_SCRIPT = ";";
 const CONTROL_SELECTOR =
 	"a, button, input, textarea, [role=menuitem], [role=slider], [aria-checked]";
 
 async function findAxeViolations(page: Page) {
-	const { violations } = await new AxeBuilder({ page })
+	// Loading axe takes longer than most audits, so each document loads it once.
+	const isAxeLoaded = await page.evaluate(() => "axe" in window);
+	const axeSource = isAxeLoaded ? EMPTY_SCRIPT : undefined;
+	const { violations } = await new AxeBuilder({ page, axeSource })
 		// The app has no frames, so axe needs no second page to merge their results.
 		.setLegacyMode()
 		.options({ resultTypes: ["violations"] })

@@ -1,12 +1,13 @@
 import type { Page } from "@playwright/test";
 import { test as baseTest } from "./fixtures";
 import { getLink } from "./library";
-import { getMainNavigation, signInOnPage } from "./sign-in";
+import { getMainNavigation } from "./sign-in";
+import { openSignedIn } from "./stored-session";
 
 export const test = baseTest.extend<{ secondDevice: Page }>({
 	secondDevice: async ({ browser, server, account }, use) => {
 		const page = await browser.newPage();
-		await signInOnPage(page, server, account.user.email);
+		await openSignedIn(page, server, account);
 		await use(page);
 		await page.close();
 	},

@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import type { TrackFields } from "@cratewell/models/track";
 import { test } from "@playwright/test";
+import { memoize } from "es-toolkit";
 import type { TestAccount } from "../../support/accounts";
 import { uploadTrack } from "../../support/fixtures";
 import { createWavHeader, uploadContent } from "../../support/uploads";
@@ -9,22 +10,30 @@ import { createWavHeader, uploadContent } from "../../support/uploads";
 const SAMPLE_RATE = 8_000;
 const BYTES_PER_FRAME = 4;
 
+/** One second of a sine tone. With a whole `frequency`, the seconds join without a click. */
+const createToneSecond = memoize((frequency: number) => {
+	const samples = new Int16Array(SAMPLE_RATE * 2);
+	for (let frame = 0; frame < SAMPLE_RATE; frame++) {
+		const phase = (2 * Math.PI * frequency * frame) / SAMPLE_RATE;
+		samples.fill(8_000 * Math.sin(phase), frame * 2, frame * 2 + 2);
+	}
+	return new Uint8Array(samples.buffer);
+});
+
 /** A WAV file of a sine tone whose frequency is `getFrequency(second)` during each second. */
 export function createToneFile(
 	durationSeconds: number,
 	getFrequency: (second: number) => number,
 ) {
-	const frameCount = durationSeconds * SAMPLE_RATE;
-	const samples = new Int16Array(frameCount * 2);
-	for (let frame = 0; frame < frameCount; frame++) {
-		const time = frame / SAMPLE_RATE;
-		const phase = 2 * Math.PI * getFrequency(Math.floor(time)) * time;
-		samples.fill(8_000 * Math.sin(phase), frame * 2, frame * 2 + 2);
-	}
+	const samples = Buffer.concat(
+		Array.from({ length: durationSeconds }, (_, second) =>
+			createToneSecond(getFrequency(second)),
+		),
+	);
 	const header = createWavHeader(44 + samples.byteLength);
 	header.writeUInt32LE(SAMPLE_RATE, 24);
 	header.writeUInt32LE(SAMPLE_RATE * BYTES_PER_FRAME, 28);
-	return Buffer.concat([header, new Uint8Array(samples.buffer)]);
+	return Buffer.concat([header, samples]);
 }
 
 /** Uploads `content` as a track by "Tones", and returns its id. */

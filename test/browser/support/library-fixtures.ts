@@ -1,5 +1,6 @@
 import { test as baseTest } from "./fixtures";
 import { expectTitles, seedTaggedTracks } from "./library";
+import { openSignedIn } from "./stored-session";
 
 interface LibraryFixtures {
 	/** The ids of SAMPLE_TRACKS, which `page` shows under Songs when the test starts. */
@@ -8,9 +9,10 @@ interface LibraryFixtures {
 
 export const test = baseTest.extend<LibraryFixtures>({
 	trackIds: [
-		async ({ signedInPage, server, account }, use) => {
+		async ({ page, server, account }, use) => {
 			const trackIds = await seedTaggedTracks(server, account);
-			await expectTitles(signedInPage, [
+			await openSignedIn(page, server, account);
+			await expectTitles(page, [
 				"Deep End",
 				"Manhã",
 				"Parasol",

@@ -75,3 +75,9 @@ export async function expectTitles(page: Page, titles: string[]) {
 		)
 		.toEqual(titles.map((title) => `More options for ${title}`));
 }
+
+/** Opens the playlist that `createPlaylist` made. */
+export async function openPlaylist(page: Page) {
+	await getLink(page, "Playlists").click();
+	await getLink(page, /^Road trip, /).click();
+}

@@ -5,18 +5,19 @@ import {
 	type ServerResponse,
 	request as sendRequest,
 } from "node:http";
+import type { AddressInfo } from "node:net";
 import { pipeline } from "node:stream";
 import { buffer } from "node:stream/consumers";
 
-/** Sits between the browser and the test's server. Unlike `page.route`, it leaves the HTTP cache on and can cut a body. */
-export async function startNetworkProxy(port: number, serverPort: number) {
+/** An HTTP proxy that leads to the test's server only. Unlike `page.route`, it leaves the HTTP cache on and can cut a body. */
+export async function startNetworkProxy(serverPort: number) {
 	async function relayResponse(
 		upstream: IncomingMessage,
 		response: ServerResponse,
+		path: string,
 	) {
-		const { req: request } = response;
 		response.writeHead(upstream.statusCode ?? 502, upstream.headers);
-		if (!proxy.holdAudio || !request.url?.startsWith("/api/audio/")) {
+		if (!proxy.holdAudio || !path.startsWith("/api/audio/")) {
 			pipeline(upstream, response, () => undefined);
 			return;
 		}
@@ -28,10 +29,13 @@ export async function startNetworkProxy(port: number, serverPort: number) {
 
 	const httpServer = createServer((request, response) => {
 		const { method, url = "", headers } = request;
-		proxy.requests.push({ line: `${method} ${url}`, range: headers.range });
-		const replacement = proxy.replacedFiles.get(
-			new URL(url, "http://proxy").pathname,
-		);
+		const { pathname, search } = new URL(url);
+		const path = pathname + search;
+		proxy.requests.push({
+			line: `${method} ${path}`,
+			range: headers.range,
+		});
+		const replacement = proxy.replacedFiles.get(pathname);
 		if (replacement) {
 			response
 				.writeHead(replacement.status, replacement.headers)
@@ -43,12 +47,12 @@ export async function startNetworkProxy(port: number, serverPort: number) {
 				host: "127.0.0.1",
 				port: serverPort,
 				method,
-				path: url,
+				path,
 				headers,
 				agent: false,
 			},
 			(upstreamResponse) =>
-				relayResponse(upstreamResponse, response).catch(() =>
+				relayResponse(upstreamResponse, response, path).catch(() =>
 					response.destroy(),
 				),
 		);
@@ -57,7 +61,11 @@ export async function startNetworkProxy(port: number, serverPort: number) {
 		request.pipe(upstream);
 	});
 
+	await once(httpServer.listen(0, "127.0.0.1"), "listening");
+	const { port } = httpServer.address() as AddressInfo;
+
 	const proxy = {
+		url: `http://127.0.0.1:${port}`,
 		requests: [] as { line: string; range?: string }[],
 		/** Audio responses send `byteCount` bytes, then stall until `untilCut` resolves and cuts them. */
 		holdAudio: null as {
@@ -71,17 +79,14 @@ export async function startNetworkProxy(port: number, serverPort: number) {
 		>(),
 		listRequests: (prefix: string) =>
 			proxy.requests.filter(({ line }) => line.startsWith(prefix)),
-		reset() {
+		clearRequests() {
 			proxy.requests = [];
-			proxy.holdAudio = null;
-			proxy.replacedFiles.clear();
 		},
 		close() {
 			httpServer.close();
 			httpServer.closeAllConnections();
 		},
 	};
-	await once(httpServer.listen(port, "127.0.0.1"), "listening");
 	return proxy;
 }
 
