@@ -7,7 +7,7 @@ import {
 	runExpoTool,
 } from "./expo-cli";
 
-/** A cold export takes about six CPU-minutes, on cores that other suites share. */
+/** A cold export takes about four CPU-minutes, on cores that other suites share. */
 const EXPORT_TIMEOUT_MS = 2_400_000;
 /** React Native ships no Hermes compiler for Linux on Arm. */
 const hasHermesCompiler =
@@ -34,7 +34,11 @@ beforeAll(async () => {
 			`--output-dir=${outputDirectory}`,
 			...(hasHermesCompiler ? [] : ["--no-bytecode"]),
 		],
-		{ APP_SERVER_URL: "https://music.example.org" },
+		{
+			APP_SERVER_URL: "https://music.example.org",
+			// Lets most of Babel's syntax trees be collected in the young generation.
+			NODE_OPTIONS: "--max-semi-space-size=128",
+		},
 	);
 }, EXPORT_TIMEOUT_MS);
 
