@@ -19,6 +19,7 @@ export interface TouchableProps
 	/** `highlight` fills the background on hover. Use `dim` on parts that have their own background. */
 	feedback?: "highlight" | "dim";
 	style?: StyleProp<ViewStyle>;
+	/** They take no presses of their own. */
 	children?: ReactNode;
 	ref?: Ref<View>;
 }
@@ -57,6 +58,8 @@ export function Touchable({
 		<Pressable
 			role={href ? "link" : "button"}
 			aria-label={label}
+			// A browser drops a click whose target, such as an icon or a spinner, unmounts during the press.
+			pointerEvents="box-only"
 			onPress={handlePress}
 			onLongPress={handleContextMenu}
 			{...webProps}

@@ -28,8 +28,6 @@ export function PlayButton({ discSize }: { discSize?: number }) {
 		<Touchable
 			label={t(`player.${command}`)}
 			aria-busy={isStalled}
-			// A browser drops a click whose target, such as the spinner, unmounts during the press.
-			pointerEvents="box-only"
 			feedback={discSize ? "dim" : "highlight"}
 			onPress={() => player.togglePlayback()}
 			style={styles.button(discSize)}
