@@ -4,6 +4,7 @@ import { millisecondsToHours } from "date-fns/millisecondsToHours";
 import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
 import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
 import { t } from "i18next";
+import { isolateDirection } from "./text-direction";
 
 const BYTE_UNITS = ["B", "kB", "MB", "GB", "TB"];
 const MAX_QUOTED_LENGTH = 36;
@@ -58,11 +59,14 @@ export function formatFacts(
 }
 
 /** Keeps a long title from pushing the rest of its sentence off the screen. */
-export function shortenTitle(title = ""): string {
+export function shortenTitle(
+	title = "",
+	maxLength = MAX_QUOTED_LENGTH,
+): string {
 	const characters = [...title];
-	if (characters.length <= MAX_QUOTED_LENGTH) return title;
-	const start = characters.slice(0, MAX_QUOTED_LENGTH).join("");
-	return `${start.replace(/[\s\p{P}]+$/u, "")}…`;
+	if (characters.length <= maxLength) return isolateDirection(title);
+	const start = characters.slice(0, maxLength).join("");
+	return isolateDirection(`${start.replace(/[\s\p{P}]+$/u, "")}…`);
 }
 
 /** A sentence for users. Only the server's own messages are passed on. */

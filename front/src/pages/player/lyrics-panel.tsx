@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "~/primitives/text";
+import { getNaturalAlignment } from "~/translations/text-direction";
 import { DetailPanel, PanelEmptyState } from "./detail-panel";
 import { PANEL_GUTTER } from "./panel-header";
 import { TimedLyrics } from "./timed-lyrics";
@@ -12,7 +13,12 @@ const CONTENT_STYLE = { padding: PANEL_GUTTER };
 function PlainLyrics({ lyrics }: { lyrics: string }) {
 	return (
 		<ScrollView tabIndex={0} contentContainerStyle={CONTENT_STYLE}>
-			<Text selectable variant="heading" style={styles.plainText}>
+			<Text
+				selectable
+				variant="heading"
+				align={getNaturalAlignment(lyrics)}
+				style={styles.plainText}
+			>
 				{lyrics}
 			</Text>
 		</ScrollView>

@@ -7,6 +7,7 @@ import { useAccount } from "~/hooks/use-client";
 import { Text } from "~/primitives/text";
 import { Touchable } from "~/primitives/touchable";
 import { DURATIONS_MS, RADII, SIZES } from "~/theme/tokens";
+import { getNaturalAlignment } from "~/translations/text-direction";
 import { PANEL_GUTTER } from "./panel-header";
 import { useActiveIndex } from "./use-active-index";
 
@@ -42,7 +43,11 @@ const Line = memo(function Line({
 			onPress={() => player.playFrom(startMs)}
 			style={styles.line}
 		>
-			<Text variant="title" style={styles.text(isActive)}>
+			<Text
+				variant="title"
+				align={getNaturalAlignment(text)}
+				style={styles.text(isActive)}
+			>
 				{shownText}
 			</Text>
 		</Touchable>

@@ -4,7 +4,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { FavoriteButton } from "~/components/player/favorite-button";
 import { useChapters } from "~/components/player/use-chapters";
 import { Text } from "~/primitives/text";
+import { TYPE_SCALE } from "~/theme/tokens";
 import { formatFacts } from "~/translations/format";
+import { getNaturalAlignment } from "~/translations/text-direction";
 import { useActiveIndex } from "./use-active-index";
 import { usePlayerLayout } from "./use-player-layout";
 
@@ -18,6 +20,7 @@ export function TrackHeading({ track }: { track: Track }) {
 	const isTitleLarge =
 		!isShort && track.title.length <= MAX_LARGE_TITLE_LENGTH;
 	const maxTitleLineCount = isShort ? 1 : 2;
+	const align = getNaturalAlignment(track.title);
 	return (
 		<View style={styles.row}>
 			<View style={styles.text}>
@@ -26,12 +29,15 @@ export function TrackHeading({ track }: { track: Track }) {
 					aria-level={2}
 					variant={isTitleLarge ? "title" : "heading"}
 					numberOfLines={isTitleLarge ? undefined : maxTitleLineCount}
+					align={align}
+					style={align === "right" && styles.rightToLeftTitle}
 				>
 					{track.title}
 				</Text>
 				<Text
 					variant={isShort ? "body" : "subheading"}
 					color="secondary"
+					align={align}
 					numberOfLines={1}
 				>
 					{formatFacts(chapter?.title, track.artist)}
@@ -51,4 +57,6 @@ const styles = StyleSheet.create({
 		marginRight: -12,
 	},
 	text: { flexGrow: 1, flexShrink: 1 },
+	// A line limit clips Arabic descenders at the heading's own line height.
+	rightToLeftTitle: { lineHeight: TYPE_SCALE.title.lineHeight },
 });
