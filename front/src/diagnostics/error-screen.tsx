@@ -2,7 +2,7 @@ import { type ErrorBoundaryProps, SplashScreen } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { StyleSheet, UnistylesRuntime } from "react-native-unistyles";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { restartApp } from "~/platform/restart-app";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
@@ -12,13 +12,14 @@ import { reportRenderError } from "./report-error";
 /** Needs no provider, since the failure may be in any of them. Without `onRetry`, the app failed to start. */
 export function ErrorScreen({ onRetry }: { onRetry?(): void }) {
 	const { t } = useTranslation();
+	const { themeName = "light" } = useUnistyles().rt;
 	useEffect(() => SplashScreen.hide(), []);
 	const restartAction = {
 		label: t("account.crash.restart"),
 		onPress: restartApp,
 	};
 	return (
-		<ThemeNameContext value={UnistylesRuntime.themeName ?? "light"}>
+		<ThemeNameContext value={themeName}>
 			<ScrollView
 				role="main"
 				style={styles.screen}

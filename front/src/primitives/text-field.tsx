@@ -85,7 +85,11 @@ const styles = StyleSheet.create((theme) => ({
 		fontFamily: FONT_FAMILY,
 		// Mobile Safari zooms in on smaller input text.
 		fontSize: 16,
+		_web: { textOverflow: "ellipsis" },
 	},
 	multiline: { minHeight: 160, textAlignVertical: "top" },
-	invalid: { borderColor: theme.colors.error },
+	invalid: {
+		borderColor: theme.colors.error,
+		_web: { outlineColor: theme.colors.error },
+	},
 }));

@@ -69,9 +69,10 @@ export function shortenTitle(
 	return isolateDirection(`${start.replace(/[\s\p{P}]+$/u, "")}…`);
 }
 
-/** A sentence for users. Only the server's own messages are passed on. */
+/** A sentence for users. Only the messages that the server writes for them are passed on. */
 export function formatError(error: unknown): string {
-	if (!(error instanceof ApiError)) return t("common.errors.unexpected");
+	if (!(error instanceof ApiError) || error.code === "invalid_request")
+		return t("common.errors.unexpected");
 	return error.code === "unreachable"
 		? t("common.errors.unreachable")
 		: error.message;

@@ -29,7 +29,11 @@ export function useRefusedEditBanner(): BannerProps | null {
 	return {
 		leading: <Icon name="warning" color="error" />,
 		title: describeRefusal(library, edit.operation),
-		message: edit.message,
+		// The message of a validation error names API fields.
+		message:
+			edit.code === "invalid_request"
+				? t("editing.refusal.invalid")
+				: edit.message,
 		onDismiss: () =>
 			runCommand(() => library.outbox.dismissRefusedEdit(edit.id)),
 	};

@@ -28,10 +28,13 @@ function ConfirmationForm() {
 	const { session } = useClient();
 	const { email } = useUser();
 	const formSchema = z.object({
-		email: emailSchema.refine(
-			(typedEmail) => typedEmail === email,
-			t("account.deletion.mismatch"),
-		),
+		email: z
+			.string()
+			.refine(
+				(typedEmail) =>
+					emailSchema.safeParse(typedEmail).data === email,
+				t("account.deletion.mismatch"),
+			),
 	});
 	const { control, formState, handleSubmit, setError } = useForm({
 		resolver: zodResolver(formSchema),

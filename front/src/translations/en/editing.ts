@@ -75,6 +75,7 @@ export const editing = {
 		deleteTracks: "Couldn't delete {{subject}}",
 		playlist: "A playlist change wasn't saved",
 		other: "A change wasn't saved",
+		invalid: "Cratewell couldn't accept the change.",
 		song: "“{{title}}”",
 	},
 	repair: {
