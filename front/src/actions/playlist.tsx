@@ -131,7 +131,7 @@ export function createRemoveEntriesAction(
 			showToast(
 				t("library.playlists.removed", {
 					count: entries.length,
-					name: playlist.name,
+					name: shortenTitle(playlist.name),
 				}),
 				{
 					label: t("editing.undo"),

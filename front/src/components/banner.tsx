@@ -8,6 +8,7 @@ import { Glass } from "~/primitives/glass";
 import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
 import { RADII, SIZES } from "~/theme/tokens";
+import { DockNotice } from "./dock-card";
 
 export interface BannerProps {
 	/** An icon or a small cover. */
@@ -20,7 +21,7 @@ export interface BannerProps {
 	isInline?: boolean;
 }
 
-/** The card of every notice that floats above the player. */
+/** A notice that floats above the player, unless it is inline. */
 export function Banner({
 	leading,
 	title,
@@ -30,15 +31,13 @@ export function Banner({
 	isInline,
 }: BannerProps) {
 	const { t } = useTranslation();
-	const { isWide, isCompact } = useLayout();
-	const isCrowded = isCompact && action && onDismiss;
+	const { isCompact } = useLayout();
+	const isCrowded = isCompact && onDismiss;
+	const Card = isInline ? Glass : DockNotice;
 	return (
-		<Glass
+		<Card
 			role="status"
-			style={[
-				styles.card(Boolean(onDismiss)),
-				isWide && !isInline && styles.corner,
-			]}
+			style={[styles.card(Boolean(onDismiss)), isInline && styles.inline]}
 		>
 			{!isCrowded && <View style={styles.leading}>{leading}</View>}
 			<View style={styles.text}>
@@ -49,7 +48,7 @@ export function Banner({
 					</Text>
 				) : null}
 			</View>
-			{action && <Chip isSelected {...action} />}
+			{action && <Chip isSelected isCompact={isCompact} {...action} />}
 			{onDismiss && (
 				<IconButton
 					icon="close"
@@ -59,7 +58,7 @@ export function Banner({
 					onPress={onDismiss}
 				/>
 			)}
-		</Glass>
+		</Card>
 	);
 }
 
@@ -70,14 +69,11 @@ const styles = StyleSheet.create((theme) => ({
 		alignItems: "center",
 		paddingLeft: 12,
 		paddingRight: isDismissible ? 0 : 12,
+	}),
+	inline: {
 		borderRadius: RADII.card,
 		borderWidth: 1,
 		borderColor: theme.colors.divider,
-	}),
-	corner: {
-		alignSelf: "flex-end",
-		width: SIZES.form,
-		boxShadow: "0 2px 14px rgba(0, 0, 0, 0.18)",
 	},
 	leading: { marginRight: 12 },
 	text: { flex: 1, paddingRight: 8, paddingVertical: 8 },

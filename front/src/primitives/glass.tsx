@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useThemeName } from "~/theme/appearance";
 import { adaptArtworkColor } from "~/theme/artwork-colors";
 
-interface GlassProps extends ViewProps {
+export interface GlassProps extends ViewProps {
 	/** An artwork colour to tint the surface with. */
 	tintColor?: string;
 }

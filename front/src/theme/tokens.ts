@@ -51,6 +51,8 @@ const light = {
 		/** Sheets, menus and toasts. */
 		surface: "#f8f8f8",
 		glass: "rgba(248, 248, 248, 0.72)",
+		/** Opaque, because nothing blurs the content under a border. */
+		glassBorder: "#d4d4d4",
 		button: "#242120",
 		onButton: "#ffffff",
 		error: "#93140f",
@@ -70,6 +72,7 @@ const dark: typeof light = {
 		fill: "rgba(255, 255, 255, 0.07)",
 		surface: "#302c2b",
 		glass: "rgba(44, 40, 39, 0.72)",
+		glassBorder: "#454140",
 		button: "#efefef",
 		onButton: "#000000",
 		error: "#ffb4ab",

@@ -1,11 +1,9 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
 import { useCoverColors } from "~/hooks/use-cover-colors";
 import { useLayout } from "~/hooks/use-layout";
-import { Glass } from "~/primitives/glass";
-import { RADII } from "~/theme/tokens";
+import { DockCard } from "../dock-card";
 import { MiniPlayer } from "./mini-player";
 import { PlayerBar } from "./player-bar";
 
@@ -17,22 +15,12 @@ export function DockedPlayer() {
 	const Controls = useLayout().isWide ? PlayerBar : MiniPlayer;
 	if (!track) return null;
 	return (
-		<Glass
+		<DockCard
 			role="region"
 			aria-label={t("player.region")}
 			tintColor={colors?.[0]}
-			style={styles.card}
 		>
 			<Controls track={track} />
-		</Glass>
+		</DockCard>
 	);
 }
-
-const styles = StyleSheet.create((theme) => ({
-	card: {
-		borderWidth: 1,
-		borderColor: theme.colors.divider,
-		borderRadius: RADII.card,
-		boxShadow: "0 2px 14px rgba(0, 0, 0, 0.18)",
-	},
-}));

@@ -1,9 +1,12 @@
-import { useAtomValue } from "jotai";
+import { atom, useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "~/hooks/use-client";
 import { Icon } from "~/primitives/icon";
 import { formatClockTime, shortenTitle } from "~/translations/format";
 import { Banner, type BannerProps } from "../banner";
+
+/** The position of the resume offer that the user closed. */
+const dismissedPositionMsAtom = atom<number | null>(null);
 
 /** Says why the current track stopped. */
 export function useProblemBanner(): BannerProps | null {
@@ -34,7 +37,11 @@ export function useResumeBanner(): BannerProps | null {
 	const { t } = useTranslation();
 	const { player } = useAccount();
 	const resumePositionMs = useAtomValue(player.resumeOfferMsAtom);
-	if (resumePositionMs === null) return null;
+	const [dismissedPositionMs, setDismissedPositionMs] = useAtom(
+		dismissedPositionMsAtom,
+	);
+	if (resumePositionMs === null || resumePositionMs === dismissedPositionMs)
+		return null;
 	return {
 		leading: <Icon name="recent" />,
 		title: t("player.resume.title", {
@@ -44,6 +51,7 @@ export function useResumeBanner(): BannerProps | null {
 			label: t("player.resume.action"),
 			onPress: () => player.playFrom(resumePositionMs),
 		},
+		onDismiss: () => setDismissedPositionMs(resumePositionMs),
 	};
 }
 
@@ -51,5 +59,5 @@ export function PlaybackBanner() {
 	const problemBanner = useProblemBanner();
 	const resumeBanner = useResumeBanner();
 	const banner = problemBanner ?? resumeBanner;
-	return banner && <Banner {...banner} />;
+	return banner && <Banner {...banner} isInline />;
 }

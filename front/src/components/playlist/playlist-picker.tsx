@@ -10,7 +10,7 @@ import { Icon } from "~/primitives/icon";
 import { closeSheet } from "~/primitives/overlay/sheet-store";
 import { showToast } from "~/primitives/overlay/toast";
 import { RADII, SIZES } from "~/theme/tokens";
-import { formatFacts } from "~/translations/format";
+import { formatFacts, shortenTitle } from "~/translations/format";
 import { Mosaic } from "../mosaic";
 import { Row } from "../row";
 import { PlaylistNameForm } from "./playlist-name-form";
@@ -30,7 +30,10 @@ export function PlaylistPicker({ trackIds, onChoose }: PlaylistPickerProps) {
 
 	function showAddedToast(name: string) {
 		showToast(
-			t("library.playlists.added", { count: trackIds.length, name }),
+			t("library.playlists.added", {
+				count: trackIds.length,
+				name: shortenTitle(name),
+			}),
 		);
 	}
 

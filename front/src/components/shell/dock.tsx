@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -17,8 +18,15 @@ interface DockProps extends BottomTabBarProps {
 export function Dock({ onHeightChange, ...tabBarProps }: DockProps) {
 	const { isWide } = useLayout();
 	const { left, right, bottom } = useSafeAreaInsets();
+	const ref = useRef<View>(null);
+	// The first `onLayout` comes after a frame was drawn, so centred content would jump.
+	useLayoutEffect(
+		() => onHeightChange(ref.current?.offsetHeight ?? 0),
+		[onHeightChange],
+	);
 	return (
 		<View
+			ref={ref}
 			pointerEvents="box-none"
 			style={styles.dock}
 			onLayout={({ nativeEvent: { layout } }) => {

@@ -14,8 +14,9 @@ import { DockHeightContext } from "~/hooks/use-layout";
 import { onDismissRequest } from "~/platform/dismiss-request";
 import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
-import { RADII, SIZES } from "~/theme/tokens";
+import { SIZES } from "~/theme/tokens";
 import { ActionButton } from "../action-button";
+import { DockCard } from "../dock-card";
 import { openMenu } from "../menu";
 import type { SelectionCommands } from "./use-selection";
 
@@ -84,7 +85,7 @@ export function SelectionBar({
 		<View
 			style={styles.position(use(DockHeightContext) ?? 0, trailingInset)}
 		>
-			<View
+			<DockCard
 				role="toolbar"
 				aria-label={t("library.selection.label")}
 				style={styles.bar}
@@ -128,12 +129,12 @@ export function SelectionBar({
 					label={t("common.moreOptions", { name: title })}
 					onPress={openSelectionMenu}
 				/>
-			</View>
+			</DockCard>
 		</View>
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
 	position: (bottom: number, trailingInset: number) => ({
 		position: "absolute",
 		bottom,
@@ -149,11 +150,6 @@ const styles = StyleSheet.create((theme) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		paddingHorizontal: 4,
-		borderRadius: RADII.card,
-		borderWidth: 1,
-		borderColor: theme.colors.divider,
-		backgroundColor: theme.colors.surface,
-		boxShadow: "0 5px 20px rgba(0, 0, 0, 0.25)",
 	},
 	count: { flex: 1 },
-}));
+});

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import Toast, {
 	type ToastConfig,
@@ -11,6 +11,8 @@ import { useBottomInset } from "~/hooks/use-layout";
 import { RADII, SIZES } from "~/theme/tokens";
 import { Button } from "../button";
 import { Text } from "../text";
+
+const WINDOW_MARGIN = 16;
 
 interface ToastAction {
 	label: string;
@@ -43,6 +45,7 @@ function ToastCard({
 	props,
 }: ToastConfigParams<{ action?: ToastAction }>) {
 	const { action } = props;
+	const windowWidth = useWindowDimensions().width;
 	if (!isVisible) return null;
 	function runAction() {
 		hide();
@@ -50,7 +53,11 @@ function ToastCard({
 	}
 	// The toast slides in over the tab bar and the player, so only its button takes presses.
 	return (
-		<View role="alert" pointerEvents="box-none" style={styles.card}>
+		<View
+			role="alert"
+			pointerEvents="box-none"
+			style={styles.card(windowWidth)}
+		>
 			<View pointerEvents="none" style={styles.message}>
 				<Text color="onButton" numberOfLines={4}>
 					{message}
@@ -83,15 +90,18 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	card: {
-		maxWidth: SIZES.form,
+	card: (windowWidth: number) => ({
+		maxWidth: Math.min(SIZES.form, windowWidth - 2 * WINDOW_MARGIN),
 		minHeight: SIZES.touchTarget,
-		marginHorizontal: 16,
 		flexDirection: "row",
 		alignItems: "center",
 		borderRadius: RADII.card,
+		// Sets it apart from a filled button behind it.
+		borderWidth: 1,
+		borderColor: theme.colors.background,
+		overflow: "hidden",
 		backgroundColor: theme.colors.button,
 		boxShadow: "0 5px 15px rgba(0, 0, 0, 0.25)",
-	},
+	}),
 	message: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: 12 },
 }));

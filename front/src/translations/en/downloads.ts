@@ -46,10 +46,8 @@ export const downloads = {
 	offline: {
 		title: "Offline",
 		message: "Only downloaded songs can play.",
-		unsentEdits_one:
-			"{{count, number}} change will sync when you're back online.",
-		unsentEdits_other:
-			"{{count, number}} changes will sync when you're back online.",
+		unsentEdits_one: "{{count, number}} change will sync later.",
+		unsentEdits_other: "{{count, number}} changes will sync later.",
 		emptyTitle: "Nothing downloaded here",
 		emptyMessage:
 			"Your music is safe, and shows again when you're back online. Download it then to play it without a connection.",

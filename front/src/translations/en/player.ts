@@ -47,7 +47,7 @@ export const player = {
 	continue: {
 		title: "Continue {{title}} from {{position}}?",
 		titleAtStart: "Continue with {{title}}?",
-		message: "Last played on {{deviceName}}",
+		message: "Played on {{deviceName}}",
 		action: "Continue",
 	},
 	resume: { title: "Resume from {{position}}?", action: "Resume" },
