@@ -2,8 +2,6 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Locator, type Page } from "@playwright/test";
 
 const MIN_TARGET_SIZE = 48;
-/** The A-Z rail has WCAG's minimum width. At 48 px it would cover the rows' menu buttons. */
-const MIN_RAIL_WIDTH = 24;
 const EMPTY_SCRIPT = ";";
 const CONTROL_SELECTOR =
 	"a, button, input, textarea, [role=menuitem], [role=slider], [aria-checked]";
@@ -39,7 +37,6 @@ function measureElements(page: Page, selector: string) {
 					width: Math.round(width),
 					height: Math.round(height),
 					overflow: Math.round(Math.max(-left, right - innerWidth)),
-					isVertical: element.ariaOrientation === "vertical",
 				};
 			}),
 	);
@@ -48,9 +45,7 @@ function measureElements(page: Page, selector: string) {
 async function findSmallTargets(page: Page) {
 	return (await measureElements(page, CONTROL_SELECTOR))
 		.filter(
-			({ width, height, isVertical }) =>
-				height < MIN_TARGET_SIZE ||
-				width < (isVertical ? MIN_RAIL_WIDTH : MIN_TARGET_SIZE),
+			({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE,
 		)
 		.map(({ name, width, height }) => `"${name}" is ${width}x${height} px`);
 }
