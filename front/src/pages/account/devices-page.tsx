@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { runCommand } from "~/actions/action";
 import { SettingRow, SettingsSection } from "~/components/settings";
+import { SettingsSkeleton } from "~/components/skeleton";
 import { useAccount, useUser } from "~/hooks/use-client";
 import { Chip } from "~/primitives/chip";
 import { requestConfirmation } from "~/primitives/overlay/confirm";
@@ -43,7 +44,6 @@ function DeviceList({ devices, onSignOut }: DeviceListProps) {
 	const otherDevices = devices.filter((device) => !device.isCurrent);
 	return (
 		<>
-			<Text color="secondary">{t("account.devices.introduction")}</Text>
 			{currentDevice && (
 				<SettingsSection title={t("account.devices.current")}>
 					<SettingRow
@@ -106,6 +106,7 @@ export function DevicesPage() {
 
 	return (
 		<AccountSubpage title={t("account.devices.title")}>
+			<Text color="secondary">{t("account.devices.introduction")}</Text>
 			{query.data ? (
 				<DeviceList
 					devices={query.data}
@@ -114,7 +115,10 @@ export function DevicesPage() {
 					}
 				/>
 			) : (
-				<QueryFallback query={query} />
+				<QueryFallback
+					query={query}
+					skeleton={<SettingsSkeleton sectionCount={2} />}
+				/>
 			)}
 		</AccountSubpage>
 	);

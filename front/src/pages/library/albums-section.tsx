@@ -2,6 +2,7 @@ import type { Preference } from "@cratewell/state/device/preferences";
 import type { AlbumSort } from "@cratewell/state/library/albums";
 import { useTranslation } from "react-i18next";
 import { AlbumItem } from "~/components/items/album-item";
+import { GridSkeleton } from "~/components/skeleton";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
@@ -50,7 +51,7 @@ export function AlbumsSection() {
 				getKey={String}
 				renderTile={(id) => <AlbumItem id={id} layout="tile" />}
 				header={ids.length > 0 ? header : null}
-				empty={<EmptyLibrary isGrid />}
+				empty={<EmptyLibrary skeleton={<GridSkeleton />} />}
 			/>
 		</>
 	);

@@ -3,6 +3,7 @@ import type { ArtistSort } from "@cratewell/state/library/artists";
 import { useTranslation } from "react-i18next";
 import { ArtistItem } from "~/components/items/artist-item";
 import { ROW_PADDING } from "~/components/row";
+import { GridSkeleton, ListSkeleton } from "~/components/skeleton";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
@@ -44,12 +45,13 @@ export function ArtistsSection() {
 			}
 		/>
 	);
+	const Skeleton = isGrid ? GridSkeleton : ListSkeleton;
 	const props = {
 		...listProps,
 		items: ids,
 		getKey: String,
 		header: ids.length > 0 ? header : null,
-		empty: <EmptyLibrary isGrid={isGrid} />,
+		empty: <EmptyLibrary skeleton={<Skeleton isCoverRound />} />,
 	};
 	return (
 		<>

@@ -1,14 +1,15 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { OfflineEmptyState } from "~/components/downloads/offline-empty-state";
-import { GridSkeleton, ListSkeleton } from "~/components/skeleton";
 import { useAccount } from "~/hooks/use-client";
 import { useIsOffline } from "~/hooks/use-downloads";
 import { EmptyState } from "~/primitives/empty-state";
 import { SectionHeader } from "./section-header";
 
-export function EmptyLibrary({ isGrid = false }: { isGrid?: boolean }) {
+/** `skeleton` shows until the first sync, in the shape of the section's items. */
+export function EmptyLibrary({ skeleton }: { skeleton: ReactNode }) {
 	const { t } = useTranslation();
 	const { library } = useAccount();
 	const isLoaded = useAtomValue(library.isLoadedAtom);
@@ -18,7 +19,7 @@ export function EmptyLibrary({ isGrid = false }: { isGrid?: boolean }) {
 		return (
 			<>
 				<SectionHeader summary={t("common.loading")} />
-				{isGrid ? <GridSkeleton /> : <ListSkeleton />}
+				{skeleton}
 			</>
 		);
 	return (

@@ -14,6 +14,8 @@ import { EmptyLibrary } from "./empty-library";
 import { useSectionBackdrop } from "./section-backdrop";
 import { SectionHeader } from "./section-header";
 
+const MAX_COLUMN_COUNT = 4;
+
 function MixTile({ mix: { kind, trackIds } }: { mix: Mix }) {
 	const { t } = useTranslation();
 	const account = useAccount();
@@ -49,9 +51,19 @@ export function MixesSection() {
 	const isOffline = useIsOffline();
 	useSectionBackdrop(mixes[0]?.trackIds[0]);
 
+	const header = <SectionHeader summary={t("library.mixes.summary")} />;
+
 	function renderEmptyState() {
-		if (!hasTracks || isOffline) return <EmptyLibrary isGrid />;
-		if (isRefreshing) return <GridSkeleton />;
+		const skeleton = <GridSkeleton maxColumnCount={MAX_COLUMN_COUNT} />;
+		if (!hasTracks || isOffline)
+			return <EmptyLibrary skeleton={skeleton} />;
+		if (isRefreshing)
+			return (
+				<>
+					{header}
+					{skeleton}
+				</>
+			);
 		return (
 			<EmptyState
 				icon="mix"
@@ -70,12 +82,8 @@ export function MixesSection() {
 			items={mixes}
 			getKey={({ kind }) => kind}
 			renderTile={(mix) => <MixTile mix={mix} />}
-			maxColumnCount={4}
-			header={
-				mixes.length > 0 ? (
-					<SectionHeader summary={t("library.mixes.summary")} />
-				) : null
-			}
+			maxColumnCount={MAX_COLUMN_COUNT}
+			header={mixes.length > 0 ? header : null}
 			empty={renderEmptyState()}
 		/>
 	);

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { openNewPlaylistSheet } from "~/actions/playlist";
 import { PlaylistItem } from "~/components/items/playlist-item";
+import { GridSkeleton } from "~/components/skeleton";
 import { TileGrid } from "~/components/tile-grid";
 import { useAccount } from "~/hooks/use-client";
 import { useAvailableItems } from "~/hooks/use-downloads";
@@ -49,7 +50,7 @@ export function PlaylistsSection() {
 				hasSynced && allPlaylists.length === 0 ? (
 					emptyState
 				) : (
-					<EmptyLibrary isGrid />
+					<EmptyLibrary skeleton={<GridSkeleton />} />
 				)
 			}
 		/>

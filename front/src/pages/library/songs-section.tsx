@@ -8,6 +8,7 @@ import { ActionButton } from "~/components/action-button";
 import { PlayButtons } from "~/components/collection/play-buttons";
 import { selectHeadedRowLayout } from "~/components/items/track-row-layout";
 import { ROW_PADDING } from "~/components/row";
+import { ListSkeleton } from "~/components/skeleton";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
@@ -54,6 +55,21 @@ export function SongsSection() {
 	const isHeaderFixed = isTable && height >= MIN_FIXED_HEADER_WINDOW_HEIGHT;
 	useSectionBackdrop(ids[0]);
 
+	const tableHeader = isTable && (
+		<View style={styles.tableHeader(listProps.trailingInset)}>
+			<SongTableHeader
+				columns={columns}
+				order={order}
+				onChange={setOrder}
+			/>
+		</View>
+	);
+	const skeleton = (
+		<>
+			{tableHeader}
+			<ListSkeleton layout={rowLayout} />
+		</>
+	);
 	const header =
 		ids.length === 0 ? null : (
 			<>
@@ -80,15 +96,7 @@ export function SongsSection() {
 						</View>
 					)}
 				</SectionHeader>
-				{isTable && (
-					<View style={styles.tableHeader(listProps.trailingInset)}>
-						<SongTableHeader
-							columns={columns}
-							order={order}
-							onChange={setOrder}
-						/>
-					</View>
-				)}
+				{tableHeader}
 			</>
 		);
 	return (
@@ -106,7 +114,7 @@ export function SongsSection() {
 				header={isHeaderFixed ? null : header}
 				reservesScrollBar={isHeaderFixed}
 				scrollResetKey={`${order.sort} ${order.isReversed}`}
-				empty={<EmptyLibrary />}
+				empty={<EmptyLibrary skeleton={skeleton} />}
 			/>
 		</>
 	);

@@ -8,6 +8,7 @@ import { createRemoveEntriesAction } from "~/actions/playlist";
 import { TrackRow } from "~/components/items/track-row";
 import { selectRowLayout } from "~/components/items/track-row-layout";
 import { ROW_PADDING } from "~/components/row";
+import { ListSkeleton } from "~/components/skeleton";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
 import { SearchField } from "~/primitives/search-field";
@@ -64,7 +65,15 @@ function AddSongsScreen({ playlist }: PlaylistScreenProps) {
 						onPress={() => runCommand(() => toggleTrack(trackId))}
 					/>
 				)}
-				empty={isSearching ? <NoResults /> : <EmptyLibrary />}
+				empty={
+					isSearching ? (
+						<NoResults />
+					) : (
+						<EmptyLibrary
+							skeleton={<ListSkeleton layout={layout} />}
+						/>
+					)
+				}
 			/>
 		</PlaylistTaskScreen>
 	);

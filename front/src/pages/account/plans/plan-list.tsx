@@ -1,4 +1,8 @@
-import { PLAN_QUOTA_BYTES, planSchema } from "@cratewell/models/plan";
+import {
+	PLAN_QUOTA_BYTES,
+	type Plan,
+	planSchema,
+} from "@cratewell/models/plan";
 import type { StoreProduct } from "@cratewell/state/billing/billing-service";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,8 +15,13 @@ import { useScreenQuery } from "../queries";
 import { PlanCard } from "./plan-card";
 import { usePurchase } from "./use-purchases";
 
-/** `products` are those of one billing period. A plan without one is shown but not offered. */
-export function PlanList({ products }: { products: StoreProduct[] }) {
+interface PlanListProps {
+	/** Those of one billing period. A plan without one is shown but not offered. */
+	products: StoreProduct[];
+	areProductsLoading: boolean;
+}
+
+export function PlanList({ products, areProductsLoading }: PlanListProps) {
 	const { t } = useTranslation();
 	const { api } = useAccount();
 	const user = useUser();
@@ -31,6 +40,20 @@ export function PlanList({ products }: { products: StoreProduct[] }) {
 			PLAN_QUOTA_BYTES[plan] > Math.max(user.quotaBytes, user.usedBytes),
 	);
 
+	const formatBuyLabel = (plan: Plan) =>
+		t("account.plans.buy", { plan: t(`account.plans.names.${plan}`) });
+
+	/** Takes the button's space, so that the cards stay still when the prices arrive. */
+	function buildLoadingAction(plan: Plan): ButtonProps | undefined {
+		return areProductsLoading && PLAN_QUOTA_BYTES[plan] > user.quotaBytes
+			? {
+					label: formatBuyLabel(plan),
+					variant: "outlined",
+					disabled: true,
+				}
+			: undefined;
+	}
+
 	function buildAction({
 		id,
 		tier,
@@ -45,9 +68,7 @@ export function PlanList({ products }: { products: StoreProduct[] }) {
 			// An operator's grant has no period to switch from.
 			label:
 				isUpgrade || !subscription?.period
-					? t("account.plans.buy", {
-							plan: t(`account.plans.names.${tier}`),
-						})
+					? formatBuyLabel(tier)
 					: t(`account.plans.switchTo.${period}`),
 			variant: tier === suggestedPlan ? "filled" : "outlined",
 			isBusy,
@@ -74,7 +95,11 @@ export function PlanList({ products }: { products: StoreProduct[] }) {
 								isCurrent ? subscription?.expiresAt : undefined
 							}
 							product={product}
-							action={product && buildAction(product)}
+							action={
+								product
+									? buildAction(product)
+									: buildLoadingAction(plan)
+							}
 						/>
 					</View>
 				);

@@ -25,6 +25,7 @@ export function PlansPage() {
 	const {
 		data: products = [],
 		isError,
+		isLoading,
 		refetch,
 	} = useScreenQuery(["products"], async () => billing?.getProducts() ?? []);
 	return (
@@ -75,6 +76,7 @@ export function PlansPage() {
 				</View>
 			)}
 			<PlanList
+				areProductsLoading={Boolean(billing) && isLoading}
 				products={products.filter(
 					(product) => product.period === period,
 				)}
