@@ -1,10 +1,13 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { RADII } from "~/theme/tokens";
 import { Button, type ButtonProps } from "./button";
 import { Icon } from "./icon";
 import type { IconName } from "./icons";
 import { Text } from "./text";
+
+/** In a shorter window, the icon and the spacing shrink so that the button clears the dock. */
+const MIN_REGULAR_HEIGHT = 660;
 
 interface EmptyStateProps {
 	icon: IconName;
@@ -15,10 +18,15 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+	const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 	return (
-		<View style={styles.container}>
-			<View style={styles.iconDisc}>
-				<Icon name={icon} size={36} color="secondary" />
+		<View style={styles.container(isCompact)}>
+			<View style={styles.iconDisc(isCompact)}>
+				<Icon
+					name={icon}
+					size={isCompact ? 28 : 36}
+					color="secondary"
+				/>
 			</View>
 			<View style={styles.text}>
 				<Text
@@ -41,17 +49,17 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	container: {
+	container: (isCompact: boolean) => ({
 		flexGrow: 1,
 		alignItems: "center",
 		justifyContent: "center",
-		gap: 16,
-		padding: 24,
-	},
-	iconDisc: {
-		padding: 22,
+		gap: isCompact ? 12 : 16,
+		padding: isCompact ? 16 : 24,
+	}),
+	iconDisc: (isCompact: boolean) => ({
+		padding: isCompact ? 16 : 22,
 		borderRadius: RADII.pill,
 		backgroundColor: theme.colors.fill,
-	},
+	}),
 	text: { width: "100%", maxWidth: 340, gap: 6 },
 }));

@@ -8,8 +8,11 @@ import { ROW_PADDING } from "../row";
 import { PlayButtons } from "./play-buttons";
 
 /** From this content width, the cover moves to the left of the text. */
-export const MIN_SIDE_BY_SIDE_WIDTH = 660;
+const MIN_SIDE_BY_SIDE_WIDTH = 660;
+const MIN_COVER_SIZE = 96;
 const MAX_COVER_SIZE = 240;
+/** A cover above the text shrinks to leave this much, so that Play clears the mini player. */
+const RESERVED_HEIGHTS = { shortTitle: 436, longTitle: 464 };
 /** Longer titles use the next smaller type. */
 const MAX_SHORT_TITLE_LENGTH = 32;
 
@@ -25,6 +28,24 @@ export interface CollectionHeaderProps {
 	buttons?: ReactNode;
 }
 
+export function useHeaderLayout(title: string, isCoverRound = false) {
+	const { contentWidth } = useLayout();
+	const windowHeight = useWindowDimensions().height;
+	const isSideBySide = contentWidth >= MIN_SIDE_BY_SIDE_WIDTH;
+	const isTitleLong = title.length > MAX_SHORT_TITLE_LENGTH;
+	const reservedHeight = isSideBySide
+		? 0
+		: RESERVED_HEIGHTS[isTitleLong ? "longTitle" : "shortTitle"];
+	const fittingSize = Math.min(
+		MAX_COVER_SIZE,
+		contentWidth * (isCoverRound ? 0.42 : 0.6),
+		windowHeight * 0.3,
+		windowHeight - reservedHeight,
+	);
+	const coverSize = Math.round(Math.max(MIN_COVER_SIZE, fittingSize));
+	return { isSideBySide, isTitleLong, coverSize };
+}
+
 export function CollectionHeader({
 	title,
 	byline,
@@ -34,18 +55,11 @@ export function CollectionHeader({
 	isCoverRound = false,
 	buttons,
 }: CollectionHeaderProps) {
-	const { contentWidth } = useLayout();
-	const windowHeight = useWindowDimensions().height;
-	const isSideBySide = contentWidth >= MIN_SIDE_BY_SIDE_WIDTH;
-	const align = isSideBySide ? "left" : "center";
-	const coverSize = Math.round(
-		Math.min(
-			MAX_COVER_SIZE,
-			contentWidth * (isCoverRound ? 0.42 : 0.6),
-			windowHeight * 0.3,
-		),
+	const { isSideBySide, isTitleLong, coverSize } = useHeaderLayout(
+		title,
+		isCoverRound,
 	);
-	const isTitleLong = title.length > MAX_SHORT_TITLE_LENGTH;
+	const align = isSideBySide ? "left" : "center";
 	const [shortVariant, longVariant] = isSideBySide
 		? (["display", "title"] as const)
 		: (["title", "heading"] as const);

@@ -3,18 +3,19 @@ import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useCoverColors } from "~/hooks/use-cover-colors";
-import { useLayout } from "~/hooks/use-layout";
 import { IconButton } from "~/primitives/icon-button";
 import type { ListFrameProps } from "~/primitives/virtual-list-props";
 import { Screen, ScreenHeader } from "../screen";
 import {
 	CollectionHeader,
 	type CollectionHeaderProps,
-	MIN_SIDE_BY_SIDE_WIDTH,
+	useHeaderLayout,
 } from "./collection-header";
 
-/** The scroll offsets at which the large title has left the screen. */
-const TITLE_OFFSETS = { sideBySide: 140, stacked: 280 };
+/** The scroll offset at which a large title beside the cover has left the screen. */
+const SIDE_TITLE_OFFSET = 140;
+/** The same for a title under the cover, less the cover's size. */
+const STACKED_TITLE_OFFSET = 48;
 
 interface CollectionScreenProps extends CollectionHeaderProps {
 	onOpenMenu(event: GestureResponderEvent): void;
@@ -30,9 +31,11 @@ export function CollectionScreen({
 	...headerProps
 }: CollectionScreenProps) {
 	const { t } = useTranslation();
-	const { title, trackIds } = headerProps;
-	const isSideBySide = useLayout().contentWidth >= MIN_SIDE_BY_SIDE_WIDTH;
-	const titleOffset = TITLE_OFFSETS[isSideBySide ? "sideBySide" : "stacked"];
+	const { title, trackIds, isCoverRound } = headerProps;
+	const { isSideBySide, coverSize } = useHeaderLayout(title, isCoverRound);
+	const titleOffset = isSideBySide
+		? SIDE_TITLE_OFFSET
+		: coverSize + STACKED_TITLE_OFFSET;
 	const [isScrolledPastTitle, setIsScrolledPastTitle] = useState(false);
 	const allButtons = (
 		<>

@@ -29,16 +29,6 @@ export function ExportPage() {
 	return (
 		<AccountSubpage title={t("account.export.title")}>
 			<Text color="secondary">{t("account.export.introduction")}</Text>
-			<SettingsSection title={t("account.export.contents")}>
-				{CONTENTS.map(({ key, icon }) => (
-					<SettingRow
-						key={key}
-						icon={icon}
-						label={t(`account.export.${key}`)}
-						description={t(`account.export.${key}Message`)}
-					/>
-				))}
-			</SettingsSection>
 			{!isEmpty && (
 				<Button
 					icon="saveFile"
@@ -53,6 +43,16 @@ export function ExportPage() {
 			<Text color="secondary">
 				{t(isEmpty ? "account.export.empty" : "account.export.advice")}
 			</Text>
+			<SettingsSection title={t("account.export.contents")}>
+				{CONTENTS.map(({ key, icon }) => (
+					<SettingRow
+						key={key}
+						icon={icon}
+						label={t(`account.export.${key}`)}
+						description={t(`account.export.${key}Message`)}
+					/>
+				))}
+			</SettingsSection>
 		</AccountSubpage>
 	);
 }
