@@ -9,7 +9,7 @@ import { closeSheet, openSheet } from "~/primitives/overlay/sheet-store";
 import { Text } from "~/primitives/text";
 import { Touchable, type TouchableProps } from "~/primitives/touchable";
 import { RADII, SIZES } from "~/theme/tokens";
-import { RowContent } from "./row";
+import { getNaturalAlignment } from "~/translations/text-direction";
 
 interface Menu {
 	title: string;
@@ -81,6 +81,7 @@ function MenuContent({
 		.map((group) => group.filter((action) => action !== false))
 		.filter((group) => group.length > 0);
 	const actions = [titleAction ?? [], shortcuts, ...actionGroups].flat();
+	const align = getNaturalAlignment(title);
 
 	function focusItem(index: number) {
 		itemRefs.current.at(index % actions.length)?.focus();
@@ -115,7 +116,17 @@ function MenuContent({
 			})}
 		>
 			<View style={styles.header}>
-				<RowContent leading={cover} title={title} subtitle={subtitle} />
+				{cover}
+				<View style={styles.headerText}>
+					<Text variant="item" align={align} numberOfLines={2}>
+						{title}
+					</Text>
+					{subtitle ? (
+						<Text color="secondary" align={align} numberOfLines={1}>
+							{subtitle}
+						</Text>
+					) : null}
+				</View>
 				{titleAction && renderItem(titleAction, "icon")}
 			</View>
 			{shortcuts.length > 0 && (
@@ -158,6 +169,7 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: 16,
 		paddingVertical: 8,
 	},
+	headerText: { flex: 1 },
 	shortcuts: {
 		flexDirection: "row",
 		gap: 8,

@@ -13,7 +13,7 @@ const TEXT_BY_ROUTE = {
 	"/albums": "Off Season",
 	"/artists": "1 artist",
 	"/playlists": "Road Trip",
-	"/mixes": "Recently Added Mix",
+	"/mixes": "Recent Mix",
 	"/search": "Find any song, album, artist or playlist you have.",
 	"/albums/[id]": "Vacancy",
 	"/artists/[id]": "Off Season",

@@ -60,7 +60,7 @@ const styles = StyleSheet.create((theme) => ({
 	label: {
 		flexGrow: 1,
 		flexShrink: 1,
-		flexBasis: 180,
+		flexBasis: 168,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 16,

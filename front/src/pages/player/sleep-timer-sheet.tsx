@@ -4,6 +4,7 @@ import { useAtomValue } from "jotai";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
+import { useLayout } from "~/hooks/use-layout";
 import { Button } from "~/primitives/button";
 import { closeSheet, openSheet } from "~/primitives/overlay/sheet-store";
 import { Text } from "~/primitives/text";
@@ -50,6 +51,7 @@ function SleepTimerOptions() {
 	const { sleepTimer } = useAccount().player;
 	const setting = useAtomValue(sleepTimer.settingAtom);
 	const status = useSleepStatus();
+	const { isCompact } = useLayout();
 	const isCountdown = setting?.mode === "minutes";
 	return (
 		<View style={styles.body}>
@@ -57,7 +59,7 @@ function SleepTimerOptions() {
 				<View style={styles.statusRow}>
 					<Text
 						role="timer"
-						variant="title"
+						variant={isCompact ? "heading" : "title"}
 						isTabular
 						style={styles.status}
 					>

@@ -26,6 +26,7 @@ function PlaylistEditor({ playlist }: PlaylistScreenProps) {
 	const { t } = useTranslation();
 	const account = useAccount();
 	const { library } = account;
+	const { gutter, isCompact } = useLayout();
 	const { id, entries } = playlist;
 	const playlistActions = [
 		createAddSongsAction(id),
@@ -66,7 +67,8 @@ function PlaylistEditor({ playlist }: PlaylistScreenProps) {
 						trackId={entry.trackId}
 						index={index}
 						onPress={openEntryMenu}
-						onOpenMenu={openEntryMenu}
+						// The row opens the same menu, so a small phone gives the button's space to the title.
+						onOpenMenu={isCompact ? undefined : openEntryMenu}
 					/>
 				)}
 				onMove={moveEntry}
@@ -75,14 +77,14 @@ function PlaylistEditor({ playlist }: PlaylistScreenProps) {
 						createRemoveEntriesAction(account, id, [entry.id]).run,
 					)
 				}
-				paddingHorizontal={useLayout().gutter - ROW_PADDING}
+				paddingHorizontal={gutter - ROW_PADDING}
 				paddingBottom={useBottomInset()}
 				header={
 					<View style={styles.header}>
 						<Text
 							role="heading"
 							aria-level={2}
-							variant="title"
+							variant={isCompact ? "heading" : "title"}
 							numberOfLines={2}
 						>
 							{playlist.name}
@@ -92,6 +94,7 @@ function PlaylistEditor({ playlist }: PlaylistScreenProps) {
 								<Chip
 									key={label}
 									label={label}
+									isCompact={isCompact}
 									onPress={() => runCommand(run)}
 								/>
 							))}

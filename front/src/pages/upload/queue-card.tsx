@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useLayout } from "~/hooks/use-layout";
 import { Glass } from "~/primitives/glass";
 import { Icon } from "~/primitives/icon";
 import type { IconName } from "~/primitives/icons";
@@ -21,10 +22,11 @@ export function QueueCard({
 	controls,
 	children,
 }: PropsWithChildren<QueueCardProps>) {
+	const isCrowded = useLayout().isCompact && Boolean(controls);
 	return (
 		<Glass style={styles.card}>
 			<View style={styles.heading}>
-				<Icon name={icon} size={22} />
+				{!isCrowded && <Icon name={icon} size={22} />}
 				<Text
 					role="heading"
 					aria-level={2}
@@ -52,5 +54,5 @@ const styles = StyleSheet.create((theme) => ({
 	heading: { flexDirection: "row", alignItems: "center", gap: 16 },
 	title: { flex: 1 },
 	// The touch targets reach into the card's padding.
-	controls: { flexDirection: "row", margin: -12, marginLeft: 0 },
+	controls: { flexDirection: "row", margin: -12 },
 }));

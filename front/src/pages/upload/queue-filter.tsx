@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "~/hooks/use-client";
+import { useLayout } from "~/hooks/use-layout";
 import { Chip } from "~/primitives/chip";
 
 /** `extra` is a sidecar that was imported. */
@@ -75,6 +76,7 @@ export function QueueFilterChips({
 }: QueueFilterChipsProps) {
 	const { t } = useTranslation();
 	const { uploads } = useAccount();
+	const { isCompact } = useLayout();
 	const outcomes = OUTCOMES.filter(
 		(outcome) => countOutcome(queue, outcome) > 0,
 	);
@@ -87,6 +89,7 @@ export function QueueFilterChips({
 			{outcomes.map((outcome) => (
 				<Chip
 					key={outcome}
+					isCompact={isCompact}
 					role="checkbox"
 					aria-checked={outcome === filter}
 					isSelected={outcome === filter}
@@ -100,6 +103,7 @@ export function QueueFilterChips({
 			))}
 			{retryableJobs.length > 1 && (
 				<Chip
+					isCompact={isCompact}
 					icon="retry"
 					label={t("uploads.batch.retryAll")}
 					onPress={() => uploads.retryJobs(retryableJobs)}

@@ -11,6 +11,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Cover } from "~/components/cover";
 import { ROW_PADDING } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
+import { useLayout } from "~/hooks/use-layout";
 import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { CAN_HOVER } from "~/platform/hover";
 import { Icon } from "~/primitives/icon";
@@ -72,6 +73,10 @@ export const UploadRow = memo(function UploadRow({
 	const status = formatStatus(job, hold);
 	const isActive = ACTIVE_STATES.includes(state);
 	const hasFailed = state === "failed";
+	const hasExplanation =
+		hasFailed || state === "skipped" || Boolean(job.unmatchedLines?.length);
+	// Between a tile and two buttons, a small phone has no room for the reason.
+	const isCrowded = useLayout().isCompact && hasFailed;
 	return (
 		<View role="group" aria-label={name} style={styles.row}>
 			<Touchable
@@ -83,16 +88,16 @@ export const UploadRow = memo(function UploadRow({
 				{state === "done" && uploadId ? (
 					<TrackTile job={job} trackId={uploadId} />
 				) : (
-					<KindTile job={job} />
+					!isCrowded && <KindTile job={job} />
 				)}
 				<View style={styles.text}>
 					<Text variant="item" numberOfLines={1}>
 						{name}
 					</Text>
 					<Text
-						variant={hasFailed ? "caption" : "body"}
+						variant={hasExplanation ? "caption" : "body"}
 						color={hasFailed ? "error" : "secondary"}
-						numberOfLines={hasFailed ? 2 : 1}
+						numberOfLines={hasExplanation ? 2 : 1}
 						isTabular={state === "uploading"}
 					>
 						{status}

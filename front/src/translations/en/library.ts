@@ -58,15 +58,15 @@ export const library = {
 		summary: "Made from your library",
 		favorites: {
 			title: "Favorites Mix",
-			description: "Favorites, shuffled",
+			description: "Your favorites",
 		},
 		mostPlayed: {
 			title: "Most Played Mix",
 			description: "Your top songs",
 		},
 		recentlyAdded: {
-			title: "Recently Added Mix",
-			description: "Your newest uploads",
+			title: "Recent Mix",
+			description: "New uploads",
 		},
 		artistShuffle: {
 			title: "Artist Shuffle",

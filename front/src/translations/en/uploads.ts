@@ -77,7 +77,7 @@ export const uploads = {
 	status: {
 		pending: "Pending",
 		paused: "Paused",
-		offline: "Waiting for a connection",
+		offline: "Waiting",
 		checking: "Checking the file",
 		uploading: "Uploading",
 		processing: "Processing",
