@@ -9,6 +9,8 @@ import { CrateIllustration } from "./crate-illustration";
 
 /** The illustration shrinks to leave this much, so that both buttons show on a small phone. */
 const FORM_HEIGHT = 450;
+/** Includes an error under the email field, which would otherwise move the centred page. */
+const RESERVED_FORM_HEIGHTS = { narrow: 484, wide: 540 };
 const MIN_ILLUSTRATION_WIDTH = 96;
 
 interface SignInLayoutProps {
@@ -43,7 +45,14 @@ export function SignInLayout({
 						}
 					/>
 				)}
-				<View style={styles.form}>{children}</View>
+				<View
+					style={[
+						styles.form,
+						isFirstStep && styles.firstForm(isWide),
+					]}
+				>
+					{children}
+				</View>
 			</ScrollColumn>
 		</Screen>
 	);
@@ -58,4 +67,7 @@ const styles = StyleSheet.create({
 		paddingVertical: 16,
 	}),
 	form: { width: "100%", maxWidth: SIZES.form, gap: 16 },
+	firstForm: (isWide: boolean) => ({
+		minHeight: RESERVED_FORM_HEIGHTS[isWide ? "wide" : "narrow"],
+	}),
 });
