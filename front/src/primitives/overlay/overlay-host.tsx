@@ -36,8 +36,8 @@ function SheetHost() {
 	);
 	return (
 		<SheetWindow
-			// Browsers move the focus into a modal only when it mounts.
-			key={Platform.OS === "web" ? sheet.id : undefined}
+			// Browsers move the focus into a modal only when it mounts, and a change of frame drops it.
+			key={Platform.OS === "web" ? `${sheet.id} ${isWide}` : undefined}
 			title={sheet.title}
 		>
 			<GestureHandlerRootView>
