@@ -78,12 +78,13 @@ export function WelcomePage() {
 			/>
 			<Button
 				label={t("auth.signUp")}
+				variant={expiredEmail ? "outlined" : "filled"}
 				isBusy={pendingIntent === "signUp"}
 				onPress={submitSignUp}
 			/>
 			<Button
 				label={t("auth.signIn")}
-				variant="outlined"
+				variant={expiredEmail ? "filled" : "outlined"}
 				isBusy={pendingIntent === "signIn"}
 				onPress={submitSignIn}
 			/>
