@@ -45,7 +45,7 @@ export function MixesSection() {
 		mixes: allMixes,
 		hasTracks,
 		isRefreshing,
-		refreshMixes,
+		retryRefresh,
 	} = useMixes();
 	const mixes = useAvailableItems(allMixes);
 	const isOffline = useIsOffline();
@@ -71,7 +71,7 @@ export function MixesSection() {
 				message={t("library.mixes.unavailable.message")}
 				action={{
 					label: t("common.tryAgain"),
-					onPress: refreshMixes,
+					onPress: retryRefresh,
 				}}
 			/>
 		);

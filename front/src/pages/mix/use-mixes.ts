@@ -11,7 +11,6 @@ export function useMixes() {
 	const canRefresh = useIsOnline() && hasTracks;
 	const [isRefreshing, setIsRefreshing] = useState(true);
 	const refreshMixes = useCallback(async () => {
-		setIsRefreshing(true);
 		await library.mixes.refreshMixes();
 		setIsRefreshing(false);
 	}, [library]);
@@ -20,6 +19,11 @@ export function useMixes() {
 			if (canRefresh) refreshMixes();
 		}, [canRefresh, refreshMixes]),
 	);
+	// Automatic retries leave `isRefreshing` alone, or the error and the skeleton would alternate.
+	function retryRefresh() {
+		setIsRefreshing(true);
+		refreshMixes();
+	}
 	const mixes = useMemo(
 		() => storedMixes?.filter((mix) => mix.trackIds.length > 0) ?? [],
 		[storedMixes],
@@ -28,6 +32,6 @@ export function useMixes() {
 		mixes,
 		hasTracks,
 		isRefreshing: isRefreshing && canRefresh,
-		refreshMixes,
+		retryRefresh,
 	};
 }
