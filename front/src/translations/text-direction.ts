@@ -1,7 +1,7 @@
 /** Matches text whose first letter is in the blocks from Hebrew to Arabic Extended-A. */
 const RIGHT_TO_LEFT_START = /^\P{L}*(?=\p{L})[\u0590-\u08ff]/u;
 
-export function isRightToLeft(text: string): boolean {
+function isRightToLeft(text: string): boolean {
 	return RIGHT_TO_LEFT_START.test(text);
 }
 

@@ -20,7 +20,7 @@ export const player = {
 	volume: "Volume",
 	mute: "Mute",
 	unmute: "Unmute",
-	waitingForNetwork: "Waiting for connection…",
+	waitingForNetwork: "Reconnecting…",
 	empty: {
 		title: "Nothing is playing",
 		message: "Pick a song, an album or a playlist.",
