@@ -14,42 +14,6 @@ import { useColors } from "~/theme/appearance";
 import { RADII, SIZES } from "~/theme/tokens";
 import { formatMenuLabel } from "~/translations/row-text";
 
-interface RowContentProps {
-	leading?: ReactNode;
-	title: string;
-	subtitle?: string;
-	/** For something that cannot be used right now. */
-	isDimmed?: boolean;
-	/** Not interactive: it is inside the row's own touch target. */
-	trailing?: ReactNode;
-}
-
-export function RowContent({
-	leading,
-	title,
-	subtitle,
-	isDimmed,
-	trailing,
-}: RowContentProps) {
-	return (
-		<>
-			{leading}
-			<ItemView style={STYLES.text}>
-				<ItemText
-					variant="item"
-					color={isDimmed ? "secondary" : "text"}
-				>
-					{title}
-				</ItemText>
-				{subtitle ? (
-					<ItemText color="secondary">{subtitle}</ItemText>
-				) : null}
-			</ItemView>
-			{trailing}
-		</>
-	);
-}
-
 interface MenuButtonProps
 	extends Pick<ItemTouchableProps, "style" | "onPress"> {
 	/** What the menu is about. */
@@ -68,17 +32,26 @@ export function MenuButton({ name, style, onPress }: MenuButtonProps) {
 	);
 }
 
-type RowProps = RowContentProps &
-	Partial<Omit<ItemTouchableProps, "style">> & {
-		minHeight?: number;
-		isHighlighted?: boolean;
-	};
+interface RowProps extends Partial<Omit<ItemTouchableProps, "style">> {
+	leading?: ReactNode;
+	title: string;
+	subtitle?: string;
+	/** Small icons. They precede the subtitle if there is one, which leaves the title its width. */
+	marks?: ReactNode;
+	/** Not interactive: it is inside the row's own touch target. */
+	trailing?: ReactNode;
+	/** For something that cannot be used right now. */
+	isDimmed?: boolean;
+	isHighlighted?: boolean;
+	minHeight?: number;
+}
 
 /** The list row of every resource. `onContextMenu` also adds the dots button, unless `children` are other buttons. */
 export function Row({
 	leading,
 	title,
 	subtitle,
+	marks,
 	isDimmed,
 	trailing,
 	minHeight = SIZES.row,
@@ -96,13 +69,25 @@ export function Row({
 				feedback="dim"
 				style={{ ...STYLES.main, minHeight }}
 			>
-				<RowContent
-					leading={leading}
-					title={title}
-					subtitle={subtitle}
-					isDimmed={isDimmed}
-					trailing={trailing}
-				/>
+				{leading}
+				<ItemView style={STYLES.text}>
+					<ItemText
+						variant="item"
+						color={isDimmed ? "secondary" : "text"}
+					>
+						{title}
+					</ItemText>
+					{subtitle ? (
+						<ItemView style={STYLES.subtitleLine}>
+							{marks}
+							<ItemText color="secondary" style={STYLES.text}>
+								{subtitle}
+							</ItemText>
+						</ItemView>
+					) : null}
+				</ItemView>
+				{subtitle ? null : marks}
+				{trailing}
 			</ItemTouchable>
 			{children ??
 				(props.onContextMenu && (
@@ -131,4 +116,5 @@ const STYLES = {
 		borderRadius: RADII.card,
 	},
 	text: { flex: 1 },
+	subtitleLine: { flexDirection: "row", alignItems: "center", gap: 4 },
 } satisfies Record<string, ItemStyle>;

@@ -6,9 +6,11 @@ import { Cover } from "../cover";
 export function TrackCover({
 	trackId,
 	size,
+	hasInitials,
 }: {
 	trackId: string;
 	size?: number;
+	hasInitials?: boolean;
 }) {
 	const { library } = useAccount();
 	const artworkKey = useLibrarySelector(({ covers }) =>
@@ -19,6 +21,7 @@ export function TrackCover({
 			artworkKey={artworkKey}
 			name={library.getTrack(trackId)?.album ?? ""}
 			size={size}
+			hasInitials={hasInitials}
 		/>
 	);
 }

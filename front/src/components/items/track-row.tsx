@@ -63,7 +63,13 @@ function Leading({
 				)}
 			</ItemView>
 		);
-	const cover = <TrackCover trackId={track.id} size={coverSize} />;
+	const cover = (
+		<TrackCover
+			trackId={track.id}
+			size={coverSize}
+			hasInitials={!isCurrent}
+		/>
+	);
 	if (isSelected !== undefined)
 		return (
 			<>
@@ -119,7 +125,7 @@ export const TrackRow = memo(function TrackRow({
 					isSelected={isSelected}
 				/>
 			}
-			trailing={
+			marks={
 				<>
 					{track.isFavorite && (
 						<Icon
@@ -130,15 +136,11 @@ export const TrackRow = memo(function TrackRow({
 						/>
 					)}
 					<DownloadMark trackId={trackId} />
-					{layout.columns.map((column) => (
-						<TrackCell
-							key={column.sort}
-							track={track}
-							column={column}
-						/>
-					))}
 				</>
 			}
+			trailing={layout.columns.map((column) => (
+				<TrackCell key={column.sort} track={track} column={column} />
+			))}
 			onPress={(event) => onPress(index, event)}
 			onContextMenu={onOpenMenu && ((event) => onOpenMenu(index, event))}
 		/>

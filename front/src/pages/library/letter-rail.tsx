@@ -145,7 +145,6 @@ const styles = StyleSheet.create((theme) => ({
 		top: TOP_OFFSET,
 		bottom,
 		right,
-		justifyContent: "center",
 	}),
 	rail: (maxHeight: number) => ({
 		flex: 1,
@@ -163,6 +162,7 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	bubble: {
 		position: "absolute",
+		top: "40%",
 		right: 72,
 		width: 64,
 		height: 64,
