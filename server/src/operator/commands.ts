@@ -63,10 +63,14 @@ export function createVerifyCommand(): OperatorCommand {
 export function createRecoverCommand(): OperatorCommand {
 	return async (app, printLine) => {
 		await app.get(DeletedTrackService).restartRetention();
-		const fileCount = await app.get(RecoveryService).recoverOriginals();
+		const { fileCount, failureCount } = await app
+			.get(RecoveryService)
+			.recoverOriginals(printLine);
 		printLine(
 			`Originals without a record: ${fileCount}. The server adds them to their libraries.`,
 		);
+		if (failureCount > 0)
+			throw new OperatorError("Some originals were not recovered.");
 	};
 }
 

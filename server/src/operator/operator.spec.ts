@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import { waitUntilProcessed } from "@cratewell/dev-server/upload-file";
 import { waitUntil } from "@cratewell/dev-server/wait-until";
 import type { Track } from "@cratewell/models/track";
@@ -255,6 +256,37 @@ describe("recover", () => {
 		expect((await waitUntilProcessed(account.api, track.id)).status).toBe(
 			"ready",
 		);
+	});
+
+	it("keeps an original whose content the database lists under another id", async () => {
+		const storage = server.app.get(Storage);
+		const copyId = randomUUID();
+		const copyKey = track.fileKey.replace(track.id, copyId);
+		await storage.writeObject(
+			copyKey,
+			await storage.withLocalFile(track.fileKey, readFile),
+		);
+		await runOperator("recover");
+		await waitUntilProcessed(account.api, copyId);
+		await waitUntilJobsFinish();
+		expect(await listKeys(storage, `${account.user.id}/`)).toContain(
+			copyKey,
+		);
+	});
+
+	it("names a file that cannot be read, and recovers the others", async () => {
+		await uploadContent(account, createNoiseFile());
+		await server.runQuery("DELETE FROM tracks; DELETE FROM uploads");
+		vi.spyOn(
+			server.app.get(Storage),
+			"withLocalFile",
+		).mockRejectedValueOnce(new Error("EIO"));
+		expect(await runOperator("recover")).toEqual({
+			output: expect.stringMatching(
+				/original was not recovered: Error: EIO\n.*record: 1\./,
+			),
+			errorMessage: "Some originals were not recovered.",
+		});
 	});
 
 	it("restarts the 30 days of a track in Recently deleted", async () => {

@@ -26,19 +26,26 @@ export class RecoveryService {
 		private readonly storage: Storage,
 	) {}
 
-	/** Returns the number of files that were enqueued for ingest. */
-	async recoverOriginals(): Promise<number> {
+	/** Enqueues each file for ingest. One that fails goes to `reportFailure`, and does not stop the rest. */
+	async recoverOriginals(reportFailure: (description: string) => void) {
 		const accounts = await this.database.orm
 			.select({ id: users.id })
 			.from(users);
-		let fileCount = 0;
+		const counts = { fileCount: 0, failureCount: 0 };
 		for (const { id } of accounts) {
 			for (const original of await this.findOriginalsWithoutTrack(id)) {
-				await this.enqueueIngest(id, original);
-				fileCount += 1;
+				try {
+					await this.enqueueIngest(id, original);
+					counts.fileCount += 1;
+				} catch (error) {
+					reportFailure(
+						`${original.key} was not recovered: ${error}`,
+					);
+					counts.failureCount += 1;
+				}
 			}
 		}
-		return fileCount;
+		return counts;
 	}
 
 	private async findOriginalsWithoutTrack(

@@ -74,6 +74,38 @@ describe("retention", () => {
 			trackIds[1],
 		]);
 	});
+
+	it("drops only enough for a new deletion when a larger plan filled it", async () => {
+		const account = await signUp(server);
+		const earlierIds = await seedTracks(
+			server,
+			account.user.id,
+			6,
+			QUOTA_BYTES / 2,
+		);
+		await server.runQuery(
+			"UPDATE tracks SET deleted_at = now() - interval '1 day' WHERE id = ANY($1)",
+			[earlierIds],
+		);
+		const trackIds = await seedTracks(server, account.user.id, 1);
+		await account.api.library.deleteTracks({ trackIds });
+		expect(await listDeletedIds(account)).toHaveLength(6);
+	});
+
+	it("drops no track whose retention was restarted", async () => {
+		const account = await signUp(server);
+		const [firstId, secondId] = await seedTracks(
+			server,
+			account.user.id,
+			2,
+			QUOTA_BYTES,
+		);
+		await account.api.library.deleteTracks({ trackIds: [firstId] });
+		await purgeAfter("1 day", firstId);
+		await server.app.get(DeletedTrackService).restartRetention();
+		await account.api.library.deleteTracks({ trackIds: [secondId] });
+		expect(await listDeletedIds(account)).toEqual([secondId, firstId]);
+	});
 });
 
 describe("restoring", () => {

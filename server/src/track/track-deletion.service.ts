@@ -52,18 +52,20 @@ export class TrackDeletionService implements OnModuleInit {
 	/** Moves a track to Recently deleted. Succeeds if the account has deleted it before. */
 	deleteTrack(userId: string, trackId: string): Promise<void> {
 		return this.accountLockService.writeRevision(userId, async (locked) => {
-			await this.removeFromLibrary(locked, [trackId]);
+			const deletedBytes = await this.removeFromLibrary(locked, [
+				trackId,
+			]);
 			if (!(await hasTombstone(locked, "track", trackId)))
 				throw new RecordNotFoundException("Track");
-			await this.purgeOverflow(locked);
+			await this.purgeOverflow(locked, deletedBytes);
 		});
 	}
 
 	/** Moves tracks to Recently deleted. Ignores deleted and unknown ids. */
 	deleteTracks(userId: string, trackIds: readonly string[]): Promise<void> {
 		return this.accountLockService.writeRevision(userId, async (locked) => {
-			await this.removeFromLibrary(locked, trackIds);
-			await this.purgeOverflow(locked);
+			const deletedBytes = await this.removeFromLibrary(locked, trackIds);
+			await this.purgeOverflow(locked, deletedBytes);
 		});
 	}
 
@@ -92,10 +94,11 @@ export class TrackDeletionService implements OnModuleInit {
 		});
 	}
 
+	/** Returns the size in bytes of the tracks that were removed. */
 	private async removeFromLibrary(
 		locked: LockedAccount,
 		trackIds: readonly string[],
-	): Promise<void> {
+	): Promise<number> {
 		const rows = await locked.transaction
 			.update(tracks)
 			.set({ deletedAt: new Date() })
@@ -105,30 +108,44 @@ export class TrackDeletionService implements OnModuleInit {
 				sizeBytes: tracks.sizeBytes,
 				artworkKey: tracks.artworkKey,
 			});
-		if (rows.length === 0) return;
+		if (rows.length === 0) return 0;
+		const deletedBytes = sumSizeBytes(rows);
 		const deletedIds = rows.map((row) => row.id);
 		await insertTombstones(locked, "track", deletedIds);
 		await setEntriesHidden(locked, deletedIds, true);
-		await adjustUsage(locked, -sumSizeBytes(rows), -rows.length);
+		await adjustUsage(locked, -deletedBytes, -rows.length);
 		await updateArtworkUsage(
 			locked,
 			rows.map((row) => row.artworkKey),
 		);
+		return deletedBytes;
 	}
 
-	/** Keeps one quota's worth of the most recently deleted files. */
-	private async purgeOverflow(locked: LockedAccount): Promise<void> {
+	/**
+	 * Keeps one quota's worth of the most recently deleted files. A list that was filled under a larger
+	 * plan only makes room for `deletedBytes`, and tracks whose retention `recover` restarted are exempt.
+	 */
+	private async purgeOverflow(
+		locked: LockedAccount,
+		deletedBytes: number,
+	): Promise<void> {
 		const { transaction, account } = locked;
 		const { quotaBytes } = await this.userService.getUser(
 			account.id,
 			transaction,
 		);
+		const isEvictable = and(
+			matchesDeletedTracks(account.id),
+			sql`(${tracks.retentionRestartedAt} > ${tracks.deletedAt}) IS NOT TRUE`,
+		);
 		// A plain sum is several times cheaper than the running total below, and usually fits.
 		const [total] = await transaction
 			.select({ sizeBytes: sum(tracks.sizeBytes) })
 			.from(tracks)
-			.where(matchesDeletedTracks(account.id));
-		if (Number(total?.sizeBytes) <= quotaBytes) return;
+			.where(isEvictable);
+		const totalBytes = Number(total?.sizeBytes);
+		const maxBytes = Math.max(quotaBytes, totalBytes - deletedBytes);
+		if (totalBytes <= maxBytes) return;
 		const deletedTracks = transaction
 			.select({
 				id: tracks.id,
@@ -138,12 +155,12 @@ export class TrackDeletionService implements OnModuleInit {
 					),
 			})
 			.from(tracks)
-			.where(matchesDeletedTracks(account.id))
+			.where(isEvictable)
 			.as("deleted_tracks");
 		const overflow = await transaction
 			.select({ id: deletedTracks.id })
 			.from(deletedTracks)
-			.where(gt(deletedTracks.cumulativeBytes, quotaBytes));
+			.where(gt(deletedTracks.cumulativeBytes, maxBytes));
 		if (overflow.length > 0)
 			await this.purgeTracks(
 				locked,

@@ -123,7 +123,7 @@ export class UploadStateService {
 				.where(and(eq(uploads.id, id), eq(uploads.status, status)))
 				.returning({ isRecovered: uploads.isRecovered });
 			if (!upload) return false;
-			if (!upload.isRecovered || error.code === "already_in_library")
+			if (!upload.isRecovered)
 				await this.jobService.enqueueJob(transaction, deletePrefixJob, {
 					prefix: getTrackPrefix(userId, id),
 				});
