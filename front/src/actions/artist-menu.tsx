@@ -5,6 +5,7 @@ import type { GestureResponderEvent } from "react-native";
 import { Cover } from "~/components/cover";
 import { openMenu } from "~/components/menu";
 import { SIZES } from "~/theme/tokens";
+import { formatSongCount } from "~/translations/cached-text";
 import { createDownloadAction } from "./download";
 import { createPlayActions, createShortcuts } from "./menu-shortcuts";
 import { createEditAction } from "./track-editing";
@@ -18,7 +19,7 @@ export function openArtistMenu(
 	openMenu(
 		{
 			title: name,
-			subtitle: t("common.songCount", { count }),
+			subtitle: formatSongCount(count),
 			cover: (
 				<Cover
 					shape="circle"

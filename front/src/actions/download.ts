@@ -21,7 +21,7 @@ async function startDownload(
 
 function confirmRemoval(
 	{ library }: Account,
-	trackIds: readonly string[],
+	{ trackIds, listId }: DownloadTarget,
 ): Promise<boolean> {
 	const count = new Set(trackIds).size;
 	const onlyCopyCount = trackIds.filter((id) => !library.getTrack(id)).length;
@@ -30,7 +30,9 @@ function confirmRemoval(
 		message:
 			onlyCopyCount > 0
 				? t("downloads.removal.onlyCopies", { count: onlyCopyCount })
-				: t("downloads.removal.message", { count }),
+				: t(`downloads.removal.${listId ? "listMessage" : "message"}`, {
+						count,
+					}),
 		confirmLabel: t("downloads.removal.confirm"),
 		isDestructive: onlyCopyCount > 0,
 	});
@@ -47,14 +49,14 @@ async function removeDownload(
 		trackIds.length <= 1 &&
 		trackIds.every((id) => library.getTrack(id)) &&
 		!store.get(downloads.isOfflineAtom);
-	if (isReversible || (await confirmRemoval(account, trackIds)))
+	if (isReversible || (await confirmRemoval(account, target)))
 		await downloads.removeDownload(target);
 }
 
 export async function removeAllDownloads(account: Account): Promise<void> {
 	const { downloads, store } = account;
 	const trackIds = [...store.get(downloads.downloadedIdsAtom).keys()];
-	if (await confirmRemoval(account, trackIds))
+	if (await confirmRemoval(account, { trackIds }))
 		await downloads.removeAllDownloads();
 }
 

@@ -1,11 +1,11 @@
 import type { Account } from "@cratewell/state/client";
 import type { DownloadTarget } from "@cratewell/state/downloads/download-requests";
 import type { LibraryPlaylist } from "@cratewell/state/library/playlist-index";
-import { t } from "i18next";
 import type { GestureResponderEvent } from "react-native";
 import { openMenu } from "~/components/menu";
 import { Mosaic } from "~/components/mosaic";
 import { SIZES } from "~/theme/tokens";
+import { formatSongCount } from "~/translations/cached-text";
 import type { Action } from "./action";
 import { createDownloadAction } from "./download";
 import { createExportPlaylistAction } from "./export-playlist";
@@ -32,7 +32,7 @@ export function openListMenu(
 	openMenu(
 		{
 			title: name,
-			subtitle: t("common.songCount", { count: trackIds.length }),
+			subtitle: formatSongCount(trackIds.length),
 			cover: (
 				<Mosaic
 					trackIds={trackIds}

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useAnnouncement } from "~/hooks/use-announcement";
 import { useLayout } from "~/hooks/use-layout";
 import { Chip } from "~/primitives/chip";
 import { Glass } from "~/primitives/glass";
@@ -9,6 +10,9 @@ import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
 import { RADII, SIZES } from "~/theme/tokens";
 import { DockNotice } from "./dock-card";
+
+/** The dock does not scroll, so larger text would cover the screen. */
+const MAX_FONT_SCALE = 1.3;
 
 export interface BannerProps {
 	/** An icon or a small cover. */
@@ -32,18 +36,26 @@ export function Banner({
 }: BannerProps) {
 	const { t } = useTranslation();
 	const { isCompact } = useLayout();
-	const isCrowded = isCompact && onDismiss;
+	const isTextLarge = useWindowDimensions().fontScale >= MAX_FONT_SCALE;
+	const hasLeading = !isTextLarge && !(isCompact && onDismiss);
+	useAnnouncement(title);
 	const Card = isInline ? Glass : DockNotice;
 	return (
 		<Card
 			role="status"
 			style={[styles.card(Boolean(onDismiss)), isInline && styles.inline]}
 		>
-			{!isCrowded && <View style={styles.leading}>{leading}</View>}
+			{hasLeading && <View style={styles.leading}>{leading}</View>}
 			<View style={styles.text}>
-				<Text variant="label">{title}</Text>
+				<Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+					{title}
+				</Text>
 				{message ? (
-					<Text variant="caption" color="secondary">
+					<Text
+						variant="caption"
+						maxFontSizeMultiplier={MAX_FONT_SCALE}
+						color="secondary"
+					>
 						{message}
 					</Text>
 				) : null}

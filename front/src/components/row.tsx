@@ -12,7 +12,7 @@ import type {
 } from "~/primitives/item-parts/item-parts-props";
 import { useColors } from "~/theme/appearance";
 import { RADII, SIZES } from "~/theme/tokens";
-import { formatMenuLabel } from "~/translations/row-text";
+import { formatMenuLabel } from "~/translations/cached-text";
 
 interface MenuButtonProps
 	extends Pick<ItemTouchableProps, "style" | "onPress"> {

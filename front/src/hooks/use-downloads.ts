@@ -21,6 +21,13 @@ export function useIsUnavailable(trackId: string): boolean {
 	);
 }
 
+export function useIsDownloaded(trackId: string): boolean {
+	return useAtomSelector(
+		useAccount().downloads.downloadedIdsAtom,
+		(downloads) => downloads.has(trackId),
+	);
+}
+
 export function useDownloadProgress({ trackIds, listId }: DownloadTarget) {
 	const { progress } = useAccount().downloads;
 	return useAtomValue(

@@ -24,6 +24,7 @@ export function useLayout() {
 		isShort: width >= MIN_LANDSCAPE_WIDTH && height < MIN_WIDE_HEIGHT,
 		contentWidth:
 			width - insets.left - insets.right - (isWide ? SIZES.sidebar : 0),
+		contentHeight: height - insets.top - insets.bottom,
 		/** Space between a screen's edge and its content. */
 		gutter: isWide ? 32 : 16,
 		headerHeight: isWide ? 100 : 64,

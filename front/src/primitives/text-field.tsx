@@ -10,6 +10,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { FONT_FAMILY } from "~/platform/fonts";
 import { useColors, useThemeName } from "~/theme/appearance";
 import { RADII, SIZES } from "~/theme/tokens";
+import { FieldError } from "./field-error";
 import { Text } from "./text";
 
 interface TextFieldProps extends TextInputProps {
@@ -37,11 +38,7 @@ function TextField({ label, error, style, ...props }: TextFieldProps) {
 					style,
 				]}
 			/>
-			{error ? (
-				<Text role="alert" color="error">
-					{error}
-				</Text>
-			) : null}
+			{error ? <FieldError message={error} /> : null}
 		</View>
 	);
 }

@@ -16,10 +16,12 @@ export interface TouchableProps
 		PressProps {
 	/** Read by screen readers. */
 	label: string;
+	/** Phones read it as selected. */
+	"aria-current"?: boolean | "page";
 	/** `highlight` fills the background on hover. Use `dim` on parts that have their own background. */
 	feedback?: "highlight" | "dim";
 	style?: StyleProp<ViewStyle>;
-	/** They take no presses of their own. */
+	/** They receive no pointer events, so they must contain no controls. */
 	children?: ReactNode;
 	ref?: Ref<View>;
 }
@@ -58,6 +60,7 @@ export function Touchable({
 		<Pressable
 			role={href ? "link" : "button"}
 			aria-label={label}
+			accessibilityState={{ selected: Boolean(props["aria-current"]) }}
 			// A browser drops a click whose target, such as an icon or a spinner, unmounts during the press.
 			pointerEvents="box-only"
 			onPress={handlePress}

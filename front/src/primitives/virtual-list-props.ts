@@ -15,10 +15,9 @@ export interface VirtualListProps<Item> {
 	/** Rows of one type are recycled into each other on phones. */
 	getItemType?(item: Item): string;
 	header?: ReactElement | null;
-	/**
-	 * The least distance from the window's top to the first row, for a list that changes with each
-	 * keystroke. Browsers then recycle its rows, and render only those that show until it is scrolled.
-	 */
+	/** For a list that changes with each keystroke. Browsers reuse its rows, and render only those that show until it is scrolled. */
+	recyclesRows?: boolean;
+	/** The least distance from the window's top to the first row, which spares browsers some rows. */
 	minRowsTop?: number;
 	footer?: ReactElement | null;
 	/** Shown when `items` is empty. */
@@ -38,6 +37,7 @@ export interface VirtualListProps<Item> {
 export type ListFrameProps = Pick<
 	VirtualListProps<unknown>,
 	| "header"
+	| "recyclesRows"
 	| "minRowsTop"
 	| "footer"
 	| "empty"

@@ -47,6 +47,7 @@ export function VirtualList<Item>({
 	renderItem,
 	itemHeight,
 	header,
+	recyclesRows,
 	minRowsTop = 0,
 	footer,
 	empty,
@@ -62,9 +63,8 @@ export function VirtualList<Item>({
 	const paddingBottom = useBottomInset();
 	// No list is taller than the window, so the first render needs no measurement.
 	const windowHeight = useWindowDimensions().height;
-	const isSearchResult = minRowsTop > 0;
 	const { range, isInitial, followOffset, resetRange } = useScrollRange({
-		prerendersWhenIdle: !isSearchResult,
+		prerendersWhenIdle: !recyclesRows,
 	});
 	const { getOffset, findIndex } = useMemo(
 		() => createRowOffsets(items, itemHeight),
@@ -109,7 +109,7 @@ export function VirtualList<Item>({
 		const top = getOffset(index);
 		return (
 			<div
-				key={isSearchResult ? index : getKey(item, index)}
+				key={recyclesRows ? index : getKey(item, index)}
 				style={{
 					...ROW_STYLE,
 					top,

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { formatMenuLabel } from "./cached-text";
 import { configureTranslations } from "./configure-translations";
-import { formatMenuLabel } from "./row-text";
 
 configureTranslations();
 

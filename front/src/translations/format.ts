@@ -1,4 +1,5 @@
 import { ApiError } from "@cratewell/api/api-error";
+import type { Track } from "@cratewell/models/track";
 import { intlFormat } from "date-fns/intlFormat";
 import { millisecondsToHours } from "date-fns/millisecondsToHours";
 import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
@@ -76,4 +77,16 @@ export function formatError(error: unknown): string {
 	return error.code === "unreachable"
 		? t("common.errors.unreachable")
 		: error.message;
+}
+
+/** "24-bit", "96 kHz" and "320 kbps", each falsy where the track has no such value. */
+export function formatAudioQuality({ bitDepth, sampleRate, bitrate }: Track) {
+	return {
+		bitDepth: bitDepth && t("common.bitDepth", { value: bitDepth }),
+		sampleRate:
+			sampleRate && t("common.sampleRate", { value: sampleRate / 1_000 }),
+		bitrate:
+			bitrate &&
+			t("common.bitrate", { value: Math.round(bitrate / 1_000) }),
+	};
 }

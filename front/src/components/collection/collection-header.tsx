@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayout } from "~/hooks/use-layout";
 import { Text } from "~/primitives/text";
@@ -29,8 +29,7 @@ export interface CollectionHeaderProps {
 }
 
 export function useHeaderLayout(title: string, isCoverRound = false) {
-	const { contentWidth } = useLayout();
-	const windowHeight = useWindowDimensions().height;
+	const { contentWidth, contentHeight } = useLayout();
 	const isSideBySide = contentWidth >= MIN_SIDE_BY_SIDE_WIDTH;
 	const isTitleLong = title.length > MAX_SHORT_TITLE_LENGTH;
 	const reservedHeight = isSideBySide
@@ -39,8 +38,8 @@ export function useHeaderLayout(title: string, isCoverRound = false) {
 	const fittingSize = Math.min(
 		MAX_COVER_SIZE,
 		contentWidth * (isCoverRound ? 0.42 : 0.6),
-		windowHeight * 0.3,
-		windowHeight - reservedHeight,
+		contentHeight * 0.3,
+		contentHeight - reservedHeight,
 	);
 	const coverSize = Math.round(Math.max(MIN_COVER_SIZE, fittingSize));
 	return { isSideBySide, isTitleLong, coverSize };

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useCoverColors } from "~/hooks/use-cover-colors";
 import { IconButton } from "~/primitives/icon-button";
 import type { ListFrameProps } from "~/primitives/virtual-list-props";
+import { formatMenuLabel } from "~/translations/cached-text";
 import { Screen, ScreenHeader } from "../screen";
 import {
 	CollectionHeader,
@@ -30,7 +30,6 @@ export function CollectionScreen({
 	buttons,
 	...headerProps
 }: CollectionScreenProps) {
-	const { t } = useTranslation();
 	const { title, trackIds, isCoverRound } = headerProps;
 	const { isSideBySide, coverSize } = useHeaderLayout(title, isCoverRound);
 	const titleOffset = isSideBySide
@@ -42,7 +41,7 @@ export function CollectionScreen({
 			{buttons}
 			<IconButton
 				icon="more"
-				label={t("common.moreOptions", { name: title })}
+				label={formatMenuLabel(title)}
 				onPress={onOpenMenu}
 			/>
 		</>

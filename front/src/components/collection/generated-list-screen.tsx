@@ -1,9 +1,9 @@
 import type { MixKind } from "@cratewell/models/mix";
-import { useTranslation } from "react-i18next";
 import { createAddToPlaylistAction } from "~/actions/playlist";
 import { openListMenu } from "~/actions/playlist-menu";
 import { useAccount } from "~/hooks/use-client";
 import type { IconName } from "~/primitives/icons";
+import { formatSongCount } from "~/translations/cached-text";
 import { formatDuration, formatFacts } from "~/translations/format";
 import { ActionButton } from "../action-button";
 import { DownloadButton } from "../downloads/download-button";
@@ -35,7 +35,6 @@ export function GeneratedListScreen({
 	trackIds,
 	listId,
 }: GeneratedListScreenProps) {
-	const { t } = useTranslation();
 	const account = useAccount();
 	const durationMs = trackIds.reduce(
 		(sum, id) => sum + (account.library.getTrack(id)?.durationMs ?? 0),
@@ -46,7 +45,7 @@ export function GeneratedListScreen({
 			title={name}
 			facts={formatFacts(
 				description,
-				t("common.songCount", { count: trackIds.length }),
+				formatSongCount(trackIds.length),
 				formatDuration(durationMs),
 			)}
 			trackIds={trackIds}

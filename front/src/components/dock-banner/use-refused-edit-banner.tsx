@@ -5,6 +5,7 @@ import { useAtomValue } from "jotai";
 import { runCommand } from "~/actions/action";
 import { useAccount } from "~/hooks/use-client";
 import { Icon } from "~/primitives/icon";
+import { formatSongCount } from "~/translations/cached-text";
 import { shortenTitle } from "~/translations/format";
 import type { BannerProps } from "../banner";
 
@@ -17,7 +18,7 @@ function describeRefusal(library: LibraryEngine, operation: Operation): string {
 		trackIds.length === 1 ? library.getTrack(trackIds[0] ?? "") : undefined;
 	const subject = track
 		? t("editing.refusal.song", { title: shortenTitle(track.title) })
-		: t("common.songCount", { count: trackIds.length });
+		: formatSongCount(trackIds.length);
 	return t(`editing.refusal.${kind}`, { subject });
 }
 

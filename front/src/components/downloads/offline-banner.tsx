@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { useAnnouncement } from "~/hooks/use-announcement";
 import { useAccount } from "~/hooks/use-client";
 import { useIsOffline } from "~/hooks/use-downloads";
 import { Icon } from "~/primitives/icon";
@@ -11,7 +12,9 @@ import { DockNotice } from "../dock-card";
 export function OfflineBanner() {
 	const { t } = useTranslation();
 	const count = useAtomValue(useAccount().library.outbox.pendingCountAtom);
-	if (!useIsOffline()) return null;
+	const isOffline = useIsOffline();
+	useAnnouncement(isOffline ? t("downloads.offline.title") : undefined);
+	if (!isOffline) return null;
 	return (
 		<DockNotice role="status" style={styles.strip}>
 			<Icon name="offline" size={16} />

@@ -2,8 +2,8 @@ import { memo } from "react";
 import { openAlbumMenu } from "~/actions/album-menu";
 import { useAccount } from "~/hooks/use-client";
 import { useLibrarySelector } from "~/hooks/use-library-selector";
+import { formatSongCount } from "~/translations/cached-text";
 import { formatFacts } from "~/translations/format";
-import { formatSongCount } from "~/translations/row-text";
 import { Cover } from "../cover";
 import { Item, type ItemOptions } from "./item";
 

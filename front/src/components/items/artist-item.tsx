@@ -2,7 +2,7 @@ import { memo } from "react";
 import { openArtistMenu } from "~/actions/artist-menu";
 import { useAccount } from "~/hooks/use-client";
 import { useLibrarySelector } from "~/hooks/use-library-selector";
-import { formatSongCount } from "~/translations/row-text";
+import { formatSongCount } from "~/translations/cached-text";
 import { Cover } from "../cover";
 import { Item, type ItemOptions } from "./item";
 

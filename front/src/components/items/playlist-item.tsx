@@ -2,7 +2,7 @@ import { memo } from "react";
 import { openPlaylistMenu } from "~/actions/playlist-menu";
 import { useAccount } from "~/hooks/use-client";
 import { useLibrarySelector } from "~/hooks/use-library-selector";
-import { formatSongCount } from "~/translations/row-text";
+import { formatSongCount } from "~/translations/cached-text";
 import { Mosaic } from "../mosaic";
 import { Item, type ItemOptions } from "./item";
 

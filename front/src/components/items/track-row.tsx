@@ -3,12 +3,13 @@ import { t } from "i18next";
 import { memo } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsUnavailable } from "~/hooks/use-downloads";
+import { useIsDownloaded, useIsUnavailable } from "~/hooks/use-downloads";
 import { useIsCurrentTrack } from "~/hooks/use-is-current-track";
 import { useLibrarySelector } from "~/hooks/use-library-selector";
 import { Icon } from "~/primitives/icon";
 import { ItemText, ItemView } from "~/primitives/item-parts/item-parts";
 import { RADII } from "~/theme/tokens";
+import { formatFacts } from "~/translations/format";
 import { DownloadMark } from "../downloads/download-mark";
 import { ROW_PADDING, Row } from "../row";
 import { TrackCell } from "./track-columns";
@@ -100,6 +101,7 @@ export const TrackRow = memo(function TrackRow({
 	const isCurrentTrack = useIsCurrentTrack(trackId);
 	const isCurrent = isCurrentRow ?? isCurrentTrack;
 	const isUnavailable = useIsUnavailable(trackId);
+	const isDownloaded = useIsDownloaded(trackId);
 	if (!track) return null;
 	const subtitle = isUnavailable ? t("downloads.unavailable") : track.artist;
 	return (
@@ -107,8 +109,11 @@ export const TrackRow = memo(function TrackRow({
 			role={isSelected === undefined ? "button" : "checkbox"}
 			aria-checked={isSelected}
 			aria-current={isCurrent}
-			accessibilityState={{ selected: isCurrent }}
 			label={`${track.title}, ${subtitle}`}
+			accessibilityHint={formatFacts(
+				track.isFavorite && t("library.isFavorite"),
+				isDownloaded && t("downloads.status.downloaded"),
+			)}
 			title={track.title}
 			subtitle={
 				layout.hasArtistSubtitle || isUnavailable ? subtitle : undefined

@@ -1,10 +1,8 @@
-import { dequal } from "dequal/lite";
-import { useAtomValue } from "jotai";
-import { selectAtom } from "jotai/vanilla/utils";
-import { memo, useMemo } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useAtomSelector } from "~/hooks/use-atom-selector";
 import { useAccount } from "~/hooks/use-client";
 import { IconButton } from "~/primitives/icon-button";
 import type { IconName } from "~/primitives/icons";
@@ -53,25 +51,6 @@ export function NextButton({ iconSize }: { iconSize?: number }) {
 	);
 }
 
-/** Unlike the queue, its modes do not change with each track. */
-function useQueueModes() {
-	const { queueAtom } = useAccount().player;
-	return useAtomValue(
-		useMemo(
-			() =>
-				selectAtom(
-					queueAtom,
-					({ repeat, originalOrder }) => ({
-						repeat,
-						isShuffled: originalOrder !== null,
-					}),
-					dequal,
-				),
-			[queueAtom],
-		),
-	);
-}
-
 export const TransportControls = memo(function TransportControls({
 	size,
 }: {
@@ -79,7 +58,11 @@ export const TransportControls = memo(function TransportControls({
 }) {
 	const { t } = useTranslation();
 	const { player } = useAccount();
-	const { repeat, isShuffled } = useQueueModes();
+	const repeat = useAtomSelector(player.queueAtom, (queue) => queue.repeat);
+	const isShuffled = useAtomSelector(
+		player.queueAtom,
+		(queue) => queue.originalOrder !== null,
+	);
 	const { disc, skipIcon, modeIcon } = CONTROL_SIZES[size];
 	return (
 		<View style={styles.row}>

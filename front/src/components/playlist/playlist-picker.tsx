@@ -10,6 +10,7 @@ import { Icon } from "~/primitives/icon";
 import { closeSheet } from "~/primitives/overlay/sheet-store";
 import { showToast } from "~/primitives/overlay/toast";
 import { RADII, SIZES } from "~/theme/tokens";
+import { formatSongCount } from "~/translations/cached-text";
 import { formatFacts, shortenTitle } from "~/translations/format";
 import { Mosaic } from "../mosaic";
 import { Row } from "../row";
@@ -53,7 +54,7 @@ export function PlaylistPicker({ trackIds, onChoose }: PlaylistPickerProps) {
 	function describePlaylist(playlist: LibraryPlaylist): string {
 		const memberIds = new Set(playlist.trackIds);
 		return formatFacts(
-			t("common.songCount", { count: playlist.trackIds.length }),
+			formatSongCount(playlist.trackIds.length),
 			trackIds.every((id) => memberIds.has(id)) &&
 				t("library.playlists.alreadyAdded"),
 		);

@@ -26,7 +26,6 @@ function SidebarLink({ destination }: { destination: SidebarDestination }) {
 			label={t(labelKey)}
 			href={href}
 			aria-current={isActive && "page"}
-			accessibilityState={{ selected: isActive }}
 			style={[styles.link, isActive && styles.activeLink]}
 		>
 			<Icon name={icon} color={color} isFilled={isActive} />

@@ -42,7 +42,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 						href={href}
 						onPress={selectTab}
 						aria-current={isActive && "page"}
-						accessibilityState={{ selected: isActive }}
 						feedback="dim"
 						style={[
 							styles.tab(insets.bottom),

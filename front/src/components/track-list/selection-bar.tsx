@@ -15,6 +15,7 @@ import { onDismissRequest } from "~/platform/dismiss-request";
 import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
 import { SIZES } from "~/theme/tokens";
+import { formatMenuLabel } from "~/translations/cached-text";
 import { ActionButton } from "../action-button";
 import { DockCard } from "../dock-card";
 import { openMenu } from "../menu";
@@ -126,7 +127,7 @@ export function SelectionBar({
 				<IconButton
 					icon="more"
 					disabled={isEmpty}
-					label={t("common.moreOptions", { name: title })}
+					label={formatMenuLabel(title)}
 					onPress={openSelectionMenu}
 				/>
 			</DockCard>

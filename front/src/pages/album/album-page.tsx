@@ -20,6 +20,7 @@ import { useLeaveWhenRemoved } from "~/hooks/use-leave-when-removed";
 import { Text } from "~/primitives/text";
 import { Touchable } from "~/primitives/touchable";
 import { RADII, SIZES } from "~/theme/tokens";
+import { formatSongCount } from "~/translations/cached-text";
 import { formatDuration, formatFacts } from "~/translations/format";
 import { useRouteAlbum } from "./use-route-album";
 
@@ -66,7 +67,7 @@ function AlbumScreen({ album }: { album: Album }) {
 			byline={<ArtistLink album={album} />}
 			facts={formatFacts(
 				album.year,
-				t("common.songCount", { count: trackIds.length }),
+				formatSongCount(trackIds.length),
 				formatDuration(album.durationMs),
 				[...formats].join(", "),
 			)}

@@ -10,6 +10,7 @@ import { TileGrid } from "~/components/tile-grid";
 import { useAccount } from "~/hooks/use-client";
 import { useLeaveWhenRemoved } from "~/hooks/use-leave-when-removed";
 import { useLibrarySelector } from "~/hooks/use-library-selector";
+import { formatSongCount } from "~/translations/cached-text";
 import { formatFacts } from "~/translations/format";
 
 function ArtistScreen({ artist }: { artist: Artist }) {
@@ -27,7 +28,7 @@ function ArtistScreen({ artist }: { artist: Artist }) {
 			facts={formatFacts(
 				albumIds.length > 0 &&
 					t("common.albumCount", { count: albumIds.length }),
-				t("common.songCount", { count: trackIds.length }),
+				formatSongCount(trackIds.length),
 			)}
 			trackIds={trackIds}
 			isCoverRound

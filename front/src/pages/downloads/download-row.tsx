@@ -49,13 +49,13 @@ function RemoveButton({ trackId, title }: { trackId: string; title: string }) {
 
 interface DownloadedRowProps {
 	download: Download;
-	isSpacious: boolean;
+	isWideLayout: boolean;
 	onPlay(trackId: string): void;
 }
 
 export const DownloadedRow = memo(function DownloadedRow({
 	download: { trackId, sizeBytes },
-	isSpacious,
+	isWideLayout,
 	onPlay,
 }: DownloadedRowProps) {
 	const account = useAccount();
@@ -70,13 +70,13 @@ export const DownloadedRow = memo(function DownloadedRow({
 			label={`${track.title}, ${track.artist}, ${size}`}
 			title={track.title}
 			subtitle={
-				isSpacious
+				isWideLayout
 					? formatFacts(track.artist, track.album)
 					: formatFacts(size, track.artist)
 			}
 			leading={<TrackCover trackId={trackId} size={SIZES.rowArtwork} />}
 			trailing={
-				isSpacious && (
+				isWideLayout && (
 					<Text color="secondary" isTabular>
 						{size}
 					</Text>
@@ -88,7 +88,9 @@ export const DownloadedRow = memo(function DownloadedRow({
 			onContextMenu={showMenu}
 		>
 			<RemoveButton trackId={trackId} title={track.title} />
-			{isSpacious && <MenuButton name={track.title} onPress={showMenu} />}
+			{isWideLayout && (
+				<MenuButton name={track.title} onPress={showMenu} />
+			)}
 		</Row>
 	);
 });

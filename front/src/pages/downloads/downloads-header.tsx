@@ -14,21 +14,21 @@ import { StatusCard } from "./status-card";
 interface DownloadsHeaderProps {
 	trackIds: readonly string[];
 	/** Puts the buttons beside the summary. */
-	isSpacious: boolean;
+	isWideLayout: boolean;
 }
 
-function Summary({ trackIds, isSpacious }: DownloadsHeaderProps) {
+function Summary({ trackIds, isWideLayout }: DownloadsHeaderProps) {
 	const { t } = useTranslation();
 	const { downloads } = useAccount();
 	const usedBytes = useFocusedAtomValue(downloads.lists.usedBytesAtom);
 	const count = useFocusedAtomValue(downloads.downloadedIdsAtom).size;
 	return (
-		<View style={isSpacious ? styles.row : styles.column}>
-			<View style={[styles.row, isSpacious && styles.fill]}>
+		<View style={isWideLayout ? styles.row : styles.column}>
+			<View style={[styles.row, isWideLayout && styles.fill]}>
 				<Mosaic
 					trackIds={trackIds}
 					name={t("common.navigation.downloads")}
-					size={isSpacious ? 120 : 96}
+					size={isWideLayout ? 120 : 96}
 					icon="download"
 				/>
 				<View style={styles.fill}>
@@ -39,7 +39,7 @@ function Summary({ trackIds, isSpacious }: DownloadsHeaderProps) {
 				</View>
 			</View>
 			<View style={styles.buttons}>
-				<PlayButtons trackIds={trackIds} isStretched={!isSpacious} />
+				<PlayButtons trackIds={trackIds} isStretched={!isWideLayout} />
 			</View>
 		</View>
 	);

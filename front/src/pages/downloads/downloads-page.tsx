@@ -103,7 +103,7 @@ export function DownloadsPage() {
 			player.playTracks(trackIds, trackIds.indexOf(trackId)),
 		[player, trackIds],
 	);
-	const isSpacious = contentWidth >= BREAKPOINTS.sm;
+	const isWideLayout = contentWidth >= BREAKPOINTS.sm;
 	const title = t("common.navigation.downloads");
 
 	function renderItem(item: ListItem) {
@@ -122,7 +122,7 @@ export function DownloadsPage() {
 				return (
 					<DownloadedRow
 						download={item.download}
-						isSpacious={isSpacious}
+						isWideLayout={isWideLayout}
 						onPlay={playFromTrack}
 					/>
 				);
@@ -152,7 +152,7 @@ export function DownloadsPage() {
 					items.length > 0 ? (
 						<DownloadsHeader
 							trackIds={trackIds}
-							isSpacious={isSpacious}
+							isWideLayout={isWideLayout}
 						/>
 					) : null
 				}

@@ -10,7 +10,7 @@ import { useLayout } from "~/hooks/use-layout";
 import { pickImage } from "~/platform/image-picker";
 import type { PickedImage } from "~/platform/picked-image";
 import { Button } from "~/primitives/button";
-import { Text } from "~/primitives/text";
+import { FieldError } from "~/primitives/field-error";
 import { RADII } from "~/theme/tokens";
 import { formatBytes } from "~/translations/format";
 
@@ -70,11 +70,12 @@ export function ArtworkField({
 				/>
 			</View>
 			{isTooLarge && (
-				<Text role="alert" color="error" style={styles.error}>
-					{t("editing.artwork.tooLarge", {
+				<FieldError
+					style={styles.error}
+					message={t("editing.artwork.tooLarge", {
 						limit: formatBytes(LIMITS.artworkBytes),
 					})}
-				</Text>
+				/>
 			)}
 			{children}
 		</View>

@@ -72,7 +72,7 @@ export function EditForm({
 	const hasChanges =
 		image !== null || Object.keys(formState.dirtyFields).length > 0;
 
-	const dropDraft = useDraft(form, trackIds);
+	const dropDraft = useDraft(form, [...tags, ...trackIds].join());
 	useDiscardGuard(hasChanges && !isSaved, dropDraft);
 	useEffect(() => image?.release, [image]);
 	useEffect(() => {

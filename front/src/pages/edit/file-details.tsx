@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "~/primitives/text";
 import {
+	formatAudioQuality,
 	formatBytes,
 	formatClockTime,
 	formatFacts,
@@ -11,14 +12,12 @@ import {
 
 export function FileDetails({ track }: { track: Track }) {
 	const { t } = useTranslation();
-	const { bitDepth, sampleRate, bitrate } = track;
+	const { bitDepth, sampleRate, bitrate } = formatAudioQuality(track);
 	const format = formatFacts(
 		track.format.toUpperCase(),
-		bitDepth && t("editing.file.bitDepth", { value: bitDepth }),
-		sampleRate &&
-			t("editing.file.sampleRate", { value: sampleRate / 1000 }),
-		bitrate &&
-			t("editing.file.bitrate", { value: Math.round(bitrate / 1000) }),
+		bitDepth,
+		sampleRate,
+		bitrate,
 	);
 	const details = [
 		["name", track.fileName],

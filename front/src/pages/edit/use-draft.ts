@@ -13,7 +13,7 @@ type Form = Pick<
 	"formState" | "getValues" | "setValue"
 >;
 
-/** By the ids of the edited tracks. An account's drafts end with its session. */
+/** An account's drafts end with its session. */
 const draftsByAccount = new WeakMap<Account, Map<string, Draft>>();
 
 function getDrafts(account: Account): Map<string, Draft> {
@@ -23,31 +23,28 @@ function getDrafts(account: Account): Map<string, Draft> {
 }
 
 /**
- * Keeps the form's changed text for the next time it opens, since a browser does not let a page
+ * Keeps the form's changed text for the next form with its `key`, since a browser does not let a page
  * cancel every Back. Call the returned function when the user saves or discards the changes.
  */
 export function useDraft(
 	{ formState, getValues, setValue }: Form,
-	trackIds: readonly string[],
+	key: string,
 ): () => void {
 	const drafts = getDrafts(useAccount());
-	const isSettledRef = useRef(false);
+	const shouldStoreDraftRef = useRef(true);
 
 	const restoreDraft = useEffectEvent(() => {
-		const draft = drafts.get(trackIds.join());
+		const draft = drafts.get(key);
 		if (!draft) return;
-		drafts.delete(trackIds.join());
+		drafts.delete(key);
 		for (const [name, text] of draft)
 			setValue(name, text, { shouldDirty: true });
 		showToast(t("editing.draftRestored"));
 	});
 	const storeDraft = useEffectEvent(() => {
 		const names = Object.keys(formState.dirtyFields) as FieldName[];
-		if (isSettledRef.current || names.length === 0) return;
-		drafts.set(
-			trackIds.join(),
-			new Map(names.map((name) => [name, getValues(name)])),
-		);
+		if (!shouldStoreDraftRef.current || names.length === 0) return;
+		drafts.set(key, new Map(names.map((name) => [name, getValues(name)])));
 	});
 	useEffect(() => {
 		restoreDraft();
@@ -55,6 +52,6 @@ export function useDraft(
 	}, []);
 
 	return () => {
-		isSettledRef.current = true;
+		shouldStoreDraftRef.current = false;
 	};
 }

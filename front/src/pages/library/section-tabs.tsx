@@ -29,7 +29,6 @@ export function SectionTabs({ activeHref }: { activeHref: string }) {
 							href={href}
 							label={t(labelKey)}
 							aria-current={isActive && "page"}
-							accessibilityState={{ selected: isActive }}
 							feedback="dim"
 							style={styles.tab(isActive)}
 						>

@@ -24,7 +24,6 @@ function ColumnHeading({ sort, order, onChange, style }: ColumnHeadingProps) {
 		<Touchable
 			label={name}
 			aria-current={isActive}
-			accessibilityState={{ selected: isActive }}
 			feedback="dim"
 			onPress={() =>
 				onChange({ sort, isReversed: isActive && !order.isReversed })

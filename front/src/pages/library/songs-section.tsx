@@ -1,6 +1,5 @@
 import type { Preference } from "@cratewell/state/device/preferences";
 import type { SongSort } from "@cratewell/state/library/songs";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { createPlayActions } from "~/actions/menu-shortcuts";
@@ -14,6 +13,7 @@ import { useAccount, usePreference } from "~/hooks/use-client";
 import { useAvailableList } from "~/hooks/use-downloads";
 import { useFocusedAtomValue } from "~/hooks/use-focused-atom-value";
 import { useLayout } from "~/hooks/use-layout";
+import { formatSongCount } from "~/translations/cached-text";
 import { EmptyLibrary } from "./empty-library";
 import { useSectionBackdrop } from "./section-backdrop";
 import { SectionHeader } from "./section-header";
@@ -38,7 +38,6 @@ const SONG_ORDER: Preference<SortOrder<SongSort>> = {
 const MIN_FIXED_HEADER_WINDOW_HEIGHT = 700;
 
 export function SongsSection() {
-	const { t } = useTranslation();
 	const account = useAccount();
 	const [order, setOrder] = usePreference(SONG_ORDER);
 	const fullList = useFocusedAtomValue(
@@ -74,7 +73,7 @@ export function SongsSection() {
 		ids.length === 0 ? null : (
 			<>
 				<SectionHeader
-					summary={t("common.songCount", { count: ids.length })}
+					summary={formatSongCount(ids.length)}
 					sortButton={
 						<SortButton
 							sorts={SORTS}

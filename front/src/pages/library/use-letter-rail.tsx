@@ -6,49 +6,33 @@ import { useBottomInset, useLayout } from "~/hooks/use-layout";
 import type { VirtualListHandle } from "~/primitives/virtual-list-props";
 import { SIZES } from "~/theme/tokens";
 import { LetterRail } from "./letter-rail";
-import { TransientRail, type TransientRailHandle } from "./transient-rail";
 
 const MIN_ITEM_COUNT = 40;
 /** With less height above the dock, the headers leave the rail too short to aim at. */
 const MIN_FREE_HEIGHT = 360;
-/** In a narrower list, a column for the rail would cut most titles short, so it shows only during a scroll. */
-const MIN_PERMANENT_RAIL_WIDTH = 360;
 const SCROLL_BAR_WIDTH = 10;
 
 /** Gives a long alphabetical list its A-Z jump. Render `rail` before the list, which takes `listProps`. */
 export function useLetterRail({ ids, sections }: IdList) {
 	const ref = useRef<VirtualListHandle>(null);
-	const transientRailRef = useRef<TransientRailHandle>(null);
 	const freeHeight = useWindowDimensions().height - useBottomInset();
 	const hasRail =
 		ids.length >= MIN_ITEM_COUNT &&
 		sections.length > 1 &&
 		freeHeight >= MIN_FREE_HEIGHT;
-	const { isWide, contentWidth, gutter } = useLayout();
-	const isTransient = contentWidth < MIN_PERMANENT_RAIL_WIDTH;
+	const { isWide, gutter } = useLayout();
 	const right = isWide ? SCROLL_BAR_WIDTH : 0;
 	const listPadding = gutter - ROW_PADDING;
 	const railInset = right + SIZES.touchTarget - listPadding;
-	const rail = (
-		<LetterRail
-			sections={sections}
-			right={right}
-			onJump={(index) => ref.current?.scrollToIndex(index)}
-			onEnterList={() => ref.current?.focusVisibleRow?.()}
-		/>
-	);
 	return {
-		listProps: {
-			ref,
-			trailingInset: hasRail && !isTransient ? railInset : 0,
-			onScroll: () => transientRailRef.current?.showRail(),
-		},
-		rail:
-			hasRail &&
-			(isTransient ? (
-				<TransientRail ref={transientRailRef}>{rail}</TransientRail>
-			) : (
-				rail
-			)),
+		listProps: { ref, trailingInset: hasRail ? railInset : 0 },
+		rail: hasRail && (
+			<LetterRail
+				sections={sections}
+				right={right}
+				onJump={(index) => ref.current?.scrollToIndex(index)}
+				onEnterList={() => ref.current?.focusVisibleRow?.()}
+			/>
+		),
 	};
 }

@@ -45,7 +45,6 @@ function ChapterList({ track }: { track: Track }) {
 							title={title}
 							label={`${title}, ${startTime}`}
 							aria-current={isActive}
-							accessibilityState={{ selected: isActive }}
 							isHighlighted={isActive}
 							minHeight={ROW_HEIGHT}
 							leading={

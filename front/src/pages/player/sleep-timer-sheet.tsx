@@ -29,7 +29,6 @@ function Preset({ label, value, unit, isSelected, onSelect }: PresetProps) {
 		<Touchable
 			label={label}
 			aria-current={isSelected}
-			accessibilityState={{ selected: isSelected }}
 			feedback="dim"
 			onPress={selectPreset}
 			style={styles.preset(isSelected)}

@@ -38,7 +38,6 @@ const Line = memo(function Line({
 		<Touchable
 			label={shownText}
 			aria-current={isActive}
-			accessibilityState={{ selected: isActive }}
 			onLayout={(event) => onMeasure(index, event.nativeEvent.layout.y)}
 			onPress={() => player.playFrom(startMs)}
 			style={styles.line}

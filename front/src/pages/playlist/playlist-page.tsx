@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent } from "react-native";
 import {
 	createEditPlaylistAction,
@@ -15,12 +14,12 @@ import { Screen, ScreenHeader } from "~/components/screen";
 import { TrackList } from "~/components/track-list/track-list";
 import { useAccount } from "~/hooks/use-client";
 import { ScrollColumn } from "~/primitives/scroll-column";
+import { formatSongCount } from "~/translations/cached-text";
 import { formatDuration, formatFacts } from "~/translations/format";
 import { EmptyPlaylist } from "./empty-playlist";
 import { PlaylistRoute, type PlaylistScreenProps } from "./playlist-route";
 
 function PlaylistScreen({ playlist }: PlaylistScreenProps) {
-	const { t } = useTranslation();
 	const account = useAccount();
 	const { id, name, trackIds, entries } = playlist;
 	const entryIds = useMemo(() => entries.map((entry) => entry.id), [entries]);
@@ -47,7 +46,7 @@ function PlaylistScreen({ playlist }: PlaylistScreenProps) {
 		<CollectionScreen
 			title={name}
 			facts={formatFacts(
-				t("common.songCount", { count: trackIds.length }),
+				formatSongCount(trackIds.length),
 				formatDuration(playlist.durationMs),
 			)}
 			trackIds={trackIds}

@@ -10,6 +10,7 @@ import { Cover } from "~/components/cover";
 import { useAccount } from "~/hooks/use-client";
 import { Text } from "~/primitives/text";
 import { RADII } from "~/theme/tokens";
+import { formatSongCount } from "~/translations/cached-text";
 import { formatFacts } from "~/translations/format";
 
 const MAX_LISTED_ALBUM_COUNT = 3;
@@ -20,7 +21,6 @@ function AlbumPreview({
 }: {
 	album: RepairSuggestion["after"];
 }) {
-	const { t } = useTranslation();
 	const [artworkKey = null] =
 		useAccount().library.covers.listMosaicKeys(trackIds);
 	return (
@@ -30,10 +30,7 @@ function AlbumPreview({
 			<View style={styles.names}>
 				<Text variant="item">{title}</Text>
 				<Text color="secondary">
-					{formatFacts(
-						t("common.songCount", { count: trackIds.length }),
-						artist,
-					)}
+					{formatFacts(formatSongCount(trackIds.length), artist)}
 				</Text>
 			</View>
 		</View>

@@ -38,7 +38,7 @@ export const SearchResults = memo(function SearchResults({
 	const queryAtom = use(SearchQueryContext);
 	const { searchHistory } = useAccount().library;
 	const matches = useSearchResults(query);
-	const warmUpResults = useWarmUpResults();
+	const warmUpResults = useWarmUpResults(query);
 	const results = query ? matches : warmUpResults;
 	const [expansion, setExpansion] = useState<{
 		query: string;
@@ -118,6 +118,7 @@ export const SearchResults = memo(function SearchResults({
 					)}
 				</>
 			}
+			recyclesRows
 			minRowsTop={groups.reduce(
 				(height, { field }) =>
 					height + getPreviewHeight(results[field]),

@@ -23,8 +23,8 @@ export function SignInLayout({
 	isFirstStep = false,
 	children,
 }: PropsWithChildren<SignInLayoutProps>) {
-	const { isWide } = useLayout();
-	const { width, height } = useWindowDimensions();
+	const { isWide, contentHeight } = useLayout();
+	const { width } = useWindowDimensions();
 	return (
 		<Screen title={title}>
 			{!isFirstStep && <ScreenHeader hasBackButton />}
@@ -39,7 +39,7 @@ export function SignInLayout({
 										340,
 										Math.max(
 											MIN_ILLUSTRATION_WIDTH,
-											height - FORM_HEIGHT,
+											contentHeight - FORM_HEIGHT,
 										),
 									)
 						}

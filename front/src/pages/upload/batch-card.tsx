@@ -12,20 +12,23 @@ import { requestConfirmation } from "~/primitives/overlay/confirm";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
 import { formatDuration, formatFacts } from "~/translations/format";
-import { formatByteProgress, type QueueHold } from "./format-status";
+import { formatByteProgress, type PauseReason } from "./format-status";
 import { QueueCard } from "./queue-card";
 
 const MIN_SHOWN_REMAINING_MS = 1_000;
 
-type BatchProps = PropsWithChildren<{ queue: UploadQueue; hold: QueueHold }>;
+type BatchProps = PropsWithChildren<{
+	queue: UploadQueue;
+	pauseReason: PauseReason;
+}>;
 
-function RunningBatch({ queue, hold, children }: BatchProps) {
+function RunningBatch({ queue, pauseReason, children }: BatchProps) {
 	const { t } = useTranslation();
 	const { uploads } = useAccount();
 	const { completedCount, remainingMs, totalBytes } = queue;
 	const totalCount = completedCount + queue.activeCount;
 	const sentBytes = totalBytes - queue.remainingBytes;
-	const isPaused = hold === "paused";
+	const isPaused = pauseReason === "paused";
 
 	async function cancelBatch() {
 		const isConfirmed = await requestConfirmation({
@@ -40,10 +43,10 @@ function RunningBatch({ queue, hold, children }: BatchProps) {
 
 	return (
 		<QueueCard
-			icon={hold === "offline" ? "offline" : "upload"}
+			icon={pauseReason === "offline" ? "offline" : "upload"}
 			title={
-				hold
-					? t(`uploads.batch.${hold}`)
+				pauseReason
+					? t(`uploads.batch.${pauseReason}`)
 					: t("uploads.batch.uploading", { count: totalCount })
 			}
 			controls={
@@ -86,7 +89,7 @@ function RunningBatch({ queue, hold, children }: BatchProps) {
 						formatByteProgress(sentBytes, totalBytes),
 					)}
 				</Text>
-				{!hold && remainingMs !== null && (
+				{!pauseReason && remainingMs !== null && (
 					<Text color="secondary" isTabular>
 						{t("uploads.batch.timeLeft", {
 							duration: formatDuration(

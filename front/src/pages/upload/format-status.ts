@@ -3,7 +3,7 @@ import { t } from "i18next";
 import { formatBytes, formatFacts } from "~/translations/format";
 
 /** Why no bytes are moving, if they are not. */
-export type QueueHold = "paused" | "offline" | null;
+export type PauseReason = "paused" | "offline" | null;
 
 export function formatByteProgress(sentBytes: number, totalBytes: number) {
 	return t("uploads.batch.bytes", {
@@ -12,7 +12,10 @@ export function formatByteProgress(sentBytes: number, totalBytes: number) {
 	});
 }
 
-export function formatStatus(job: UploadJob, hold: QueueHold = null): string {
+export function formatStatus(
+	job: UploadJob,
+	pauseReason: PauseReason = null,
+): string {
 	const { state, reason, sentBytes, sizeBytes } = job;
 	const size = formatBytes(sizeBytes);
 	const unmatchedCount = job.unmatchedLines?.length;
@@ -33,7 +36,9 @@ export function formatStatus(job: UploadJob, hold: QueueHold = null): string {
 		case "uploading": {
 			const isHashing = state === "uploading" && !job.contentHash;
 			return formatFacts(
-				t(`uploads.status.${hold ?? (isHashing ? "checking" : state)}`),
+				t(
+					`uploads.status.${pauseReason ?? (isHashing ? "checking" : state)}`,
+				),
 				sentBytes > 0 ? formatByteProgress(sentBytes, sizeBytes) : size,
 			);
 		}

@@ -22,11 +22,11 @@ export function QueueCard({
 	controls,
 	children,
 }: PropsWithChildren<QueueCardProps>) {
-	const isCrowded = useLayout().isCompact && Boolean(controls);
+	const hidesIcon = useLayout().isCompact && Boolean(controls);
 	return (
 		<Glass style={styles.card}>
 			<View style={styles.heading}>
-				{!isCrowded && <Icon name={icon} size={22} />}
+				{!hidesIcon && <Icon name={icon} size={22} />}
 				<Text
 					role="heading"
 					aria-level={2}

@@ -16,7 +16,7 @@ import { VirtualList } from "~/primitives/virtual-list";
 import { SIZES } from "~/theme/tokens";
 import { BatchCard } from "./batch-card";
 import { ExtrasSection } from "./extras-section";
-import type { QueueHold } from "./format-status";
+import type { PauseReason } from "./format-status";
 import { PickerButtons, PickerCard } from "./picker-card";
 import {
 	countOutcome,
@@ -31,7 +31,7 @@ import { WatchedDirectorySection } from "./watched-directory-section";
 
 const SIDE_PANEL_WIDTH = 372;
 
-function useQueueHold(): QueueHold {
+function usePauseReason(): PauseReason {
 	const isPaused = useAtomValue(useAccount().uploads.isPausedAtom);
 	const isOnline = useIsOnline();
 	if (isPaused) return "paused";
@@ -46,7 +46,7 @@ interface QueueListProps {
 
 function QueueList({ queue, header, footer }: QueueListProps) {
 	const { gutter } = useLayout();
-	const hold = useQueueHold();
+	const pauseReason = usePauseReason();
 	const isFocused = useIsFocused();
 	const [chosenFilter, setFilter] = useState<QueueFilter>(null);
 	if (chosenFilter && countOutcome(queue, chosenFilter) === 0)
@@ -58,13 +58,15 @@ function QueueList({ queue, header, footer }: QueueListProps) {
 			getKey={(job) => job.id}
 			itemHeight={SIZES.row}
 			paddingHorizontal={gutter - ROW_PADDING}
-			renderItem={(job) => <UploadRow job={job} hold={hold} />}
+			renderItem={(job) => (
+				<UploadRow job={job} pauseReason={pauseReason} />
+			)}
 			header={
 				<View style={styles.cards}>
 					{header}
 					<OverQuotaNotice queue={queue} />
 					<NeedsFileNotice queue={queue} />
-					<BatchCard queue={queue} hold={hold}>
+					<BatchCard queue={queue} pauseReason={pauseReason}>
 						<QueueFilterChips
 							queue={queue}
 							filter={chosenFilter}

@@ -8,7 +8,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Cover } from "~/components/cover";
+import { TrackCover } from "~/components/items/track-cover";
 import { ROW_PADDING } from "~/components/row";
 import { useAccount } from "~/hooks/use-client";
 import { useLayout } from "~/hooks/use-layout";
@@ -21,7 +21,7 @@ import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
 import { Touchable } from "~/primitives/touchable";
 import { RADII, SIZES } from "~/theme/tokens";
-import { formatStatus, type QueueHold } from "./format-status";
+import { formatStatus, type PauseReason } from "./format-status";
 import { openJobDetails } from "./job-details";
 
 export const KIND_ICONS: Record<UploadJob["kind"], IconName> = {
@@ -47,36 +47,27 @@ function KindTile({ job }: { job: UploadJob }) {
 
 function TrackTile({ job, trackId }: { job: UploadJob; trackId: string }) {
 	const track = useLibrarySelector((library) => library.getTrack(trackId));
-	const artworkKey = useLibrarySelector(({ covers }) =>
-		covers.getCoverKey(trackId),
-	);
 	if (!track) return <KindTile job={job} />;
-	return (
-		<Cover
-			artworkKey={artworkKey}
-			name={track.album}
-			size={SIZES.rowArtwork}
-		/>
-	);
+	return <TrackCover trackId={trackId} size={SIZES.rowArtwork} />;
 }
 
 export const UploadRow = memo(function UploadRow({
 	job,
-	hold,
+	pauseReason,
 }: {
 	job: UploadJob;
-	hold: QueueHold;
+	pauseReason: PauseReason;
 }) {
 	const { t } = useTranslation();
 	const { uploads } = useAccount();
 	const { fileName: name, state, uploadId } = job;
-	const status = formatStatus(job, hold);
+	const status = formatStatus(job, pauseReason);
 	const isActive = ACTIVE_STATES.includes(state);
 	const hasFailed = state === "failed";
 	const hasExplanation =
 		hasFailed || state === "skipped" || Boolean(job.unmatchedLines?.length);
 	// Between a tile and two buttons, a small phone has no room for the reason.
-	const isCrowded = useLayout().isCompact && hasFailed;
+	const hidesTile = useLayout().isCompact && hasFailed;
 	return (
 		<View role="group" aria-label={name} style={styles.row}>
 			<Touchable
@@ -88,7 +79,7 @@ export const UploadRow = memo(function UploadRow({
 				{state === "done" && uploadId ? (
 					<TrackTile job={job} trackId={uploadId} />
 				) : (
-					!isCrowded && <KindTile job={job} />
+					!hidesTile && <KindTile job={job} />
 				)}
 				<View style={styles.text}>
 					<Text variant="item" numberOfLines={1}>

@@ -1,9 +1,10 @@
 import type { CarLabels } from "@cratewell/state/car/browse-item";
 import { t } from "i18next";
+import { formatSongCount } from "~/translations/cached-text";
 
 export function createCarLabels(): CarLabels {
 	return {
 		...t("car", { returnObjects: true }),
-		formatSongCount: (count) => t("common.songCount", { count }),
+		formatSongCount,
 	};
 }

@@ -33,8 +33,10 @@ export type ItemTextProps = PartProps &
 
 export type ItemTouchableProps = PartProps &
 	PressProps &
-	Pick<TouchableProps, "label" | "feedback" | "accessibilityState"> & {
+	Pick<
+		TouchableProps,
+		"label" | "feedback" | "aria-current" | "accessibilityHint"
+	> & {
 		role?: "button" | "checkbox";
 		"aria-checked"?: boolean;
-		"aria-current"?: boolean;
 	};

@@ -73,6 +73,7 @@ export function ItemTouchable(props: ItemTouchableProps) {
 			href={href}
 			role={role ?? (href ? "link" : "button")}
 			aria-label={label}
+			aria-description={props.accessibilityHint || undefined}
 			aria-checked={props["aria-checked"]}
 			aria-current={props["aria-current"]}
 			className={`${classes.touchable} ${hoverClass} ${getStyleClass(style)}`}

@@ -14,6 +14,9 @@ export const common = {
 	hours: "{{value, number}} hr",
 	minutes: "{{value}} min",
 	seconds: "{{value}} sec",
+	bitDepth: "{{value}}-bit",
+	sampleRate: "{{value}} kHz",
+	bitrate: "{{value}} kbps",
 	storage: "Storage",
 	storageUsed: "{{used}} of {{quota}} used",
 	navigation: {

@@ -35,6 +35,8 @@ export const downloads = {
 			"The song stays in your library, but needs a connection to play.",
 		message_other:
 			"The songs stay in your library, but need a connection to play.",
+		listMessage:
+			"The songs stay in your library, but need a connection to play. Those that you also downloaded another way stay on this device.",
 		onlyCopies_one:
 			"{{count, number}} song is no longer in your library. Its download may be the only copy, and can't be downloaded again.",
 		onlyCopies_other:

@@ -48,9 +48,6 @@ export const editing = {
 		added: "Added",
 		date: "{{date, datetime(dateStyle: long)}}",
 		plays: "Plays",
-		bitDepth: "{{value}}-bit",
-		sampleRate: "{{value}} kHz",
-		bitrate: "{{value}} kbps",
 		note: "Edits never change your original file.",
 	},
 	deletion: {

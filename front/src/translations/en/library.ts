@@ -6,6 +6,7 @@ export const library = {
 		playlists: "Playlists",
 		mixes: "Mixes",
 	},
+	isFavorite: "Favorite",
 	favorite: "Add to Favorites",
 	unfavorite: "Remove from Favorites",
 	goToAlbum: "Go to album",

@@ -33,9 +33,6 @@ export const player = {
 		slowed: "Fine scrubbing",
 	},
 	format: {
-		bitrate: "{{value}} kbps",
-		bitDepth: "{{value}}-bit",
-		sampleRate: "{{value}} kHz",
 		dataSaver: "Data saver",
 	},
 	problem: {
