@@ -1,6 +1,7 @@
 import type { FileChooser, Page, Route } from "@playwright/test";
 import { createStamp } from "../support/library";
 import { seedTracks } from "../support/seed-tracks";
+import { test as signedOutTest } from "./support/fixtures";
 import {
 	chooseFromMenu,
 	expectTitles,
@@ -11,6 +12,7 @@ import {
 	seedTaggedTracks,
 } from "./support/library";
 import { expect, test } from "./support/library-fixtures";
+import { signInOnPage } from "./support/sign-in";
 
 async function replaceArtwork(
 	page: Page,
@@ -60,16 +62,20 @@ test("leaving an edit asks before it discards typed text", async ({ page }) => {
 	await expect(page).toHaveURL("/");
 });
 
-test("typed text returns after a Back that the page cannot cancel", async ({
-	page,
-}) => {
-	await page.evaluate("window.navigation = undefined");
-	await chooseFromMenu(page, "Vacancy", "Edit");
-	await getField(page, "Lyrics").fill("Neon on the water");
-	await page.goBack();
-	await chooseFromMenu(page, "Vacancy", "Edit");
-	await expect(getField(page, "Lyrics")).toHaveValue("Neon on the water");
-});
+signedOutTest(
+	"typed text returns after a Back that the page cannot cancel",
+	async ({ page, server, account }) => {
+		await seedTaggedTracks(server, account);
+		// In an app that was launched signed in, the router itself would ask before this Back.
+		await signInOnPage(page, server, account.user.email);
+		await page.evaluate("window.navigation = undefined");
+		await chooseFromMenu(page, "Vacancy", "Edit");
+		await getField(page, "Lyrics").fill("Neon on the water");
+		await page.goBack();
+		await chooseFromMenu(page, "Vacancy", "Edit");
+		await expect(getField(page, "Lyrics")).toHaveValue("Neon on the water");
+	},
+);
 
 test("discarded text does not return", async ({ page }) => {
 	await chooseFromMenu(page, "Vacancy", "Edit");
