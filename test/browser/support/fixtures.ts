@@ -72,7 +72,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 				project.use,
 			);
 			await use(sharedContext);
-			await sharedContext.context.close();
+			await sharedContext.close();
 		},
 		{ scope: "worker" },
 	],
@@ -83,12 +83,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 	context: async (
 		{ context, hasOwnContext, sharedContext, actionTimeout },
 		use,
+		testInfo,
 	) => {
 		if (hasOwnContext) return use(context);
 		sharedContext.context.setDefaultTimeout(actionTimeout);
 		sharedContext.context.setDefaultNavigationTimeout(0);
 		await use(sharedContext.context);
-		await sharedContext.resetState();
+		// Playwright replaces the worker after a failure.
+		if (testInfo.errors.length > 0) await sharedContext.close();
+		else await sharedContext.resetState();
 	},
 	page: async (
 		{ context, hasOwnContext, sharedContext, reducedMotion },

@@ -42,6 +42,11 @@ export async function createSharedContext(
 				storageTypes: "all",
 			});
 		},
+		async close() {
+			// A failure's report describes the context's first page, which must be the test's.
+			await openerPage.close();
+			await context.close();
+		},
 	};
 }
 
