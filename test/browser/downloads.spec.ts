@@ -10,6 +10,8 @@ import {
 	openPlaylist,
 } from "./support/library";
 import {
+	addAlacAlbum,
+	downloadAlbum,
 	expectDownloads,
 	getOfflineBanner,
 	listStoredFiles,
@@ -117,4 +119,28 @@ test("a file that the browser evicted is noticed and downloaded again", async ({
 	await expect(page.getByText("1 download went missing")).toBeVisible();
 	await expectDownloads(page, ["Song 1"]);
 	expect(await listStoredFiles(page)).toHaveLength(1);
+});
+
+test("sign-out warns of a download that may be the only copy", async ({
+	signedInPage: page,
+	account,
+	server,
+}) => {
+	const [trackId] = await addAlacAlbum(account);
+	await downloadAlbum(page);
+	// A restored backup has neither the track nor the checkpoint of the page's cursor.
+	await server.runQuery("DELETE FROM tracks WHERE id = $1", [trackId]);
+	await server.runQuery("DELETE FROM sync_checkpoints WHERE user_id = $1", [
+		account.user.id,
+	]);
+	await page.goto("/downloads");
+	await expect(getHeading(page, "Only on this device")).toBeVisible();
+
+	await openTab(page, "Account");
+	await getButton(page, "Sign out").click();
+
+	await expect(page.getByRole("dialog")).toContainText(
+		"1 song is no longer in your library",
+	);
+	await expect(getButton(page, "Sign out anyway")).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { getButton, getField, getHeading } from "./support/library";
+import { getButton, getField } from "./support/library";
 import {
 	addAlacAlbum,
 	downloadAlbum,
@@ -102,28 +102,4 @@ test("after a sign-out offline, cached covers are erased once the server is reac
 	await signOut(page);
 	await context.setOffline(false);
 	await expect.poll(() => isInHttpCache(page, coverUrl)).toBe(false);
-});
-
-test("sign-out warns of a download that may be the only copy", async ({
-	signedInPage: page,
-	account,
-	server,
-}) => {
-	const [trackId] = await addAlacAlbum(account);
-	await downloadAlbum(page);
-	// A restored backup has neither the track nor the checkpoint of the page's cursor.
-	await server.runQuery("DELETE FROM tracks WHERE id = $1", [trackId]);
-	await server.runQuery("DELETE FROM sync_checkpoints WHERE user_id = $1", [
-		account.user.id,
-	]);
-	await page.goto("/downloads");
-	await expect(getHeading(page, "Only on this device")).toBeVisible();
-
-	await openTab(page, "Account");
-	await getButton(page, "Sign out").click();
-
-	await expect(page.getByRole("dialog")).toContainText(
-		"1 song is no longer in your library",
-	);
-	await expect(getButton(page, "Sign out anyway")).toBeVisible();
 });
