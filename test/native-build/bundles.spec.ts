@@ -34,11 +34,7 @@ beforeAll(async () => {
 			`--output-dir=${outputDirectory}`,
 			...(hasHermesCompiler ? [] : ["--no-bytecode"]),
 		],
-		{
-			APP_SERVER_URL: "https://music.example.org",
-			// Lets most of Babel's syntax trees be collected in the young generation.
-			NODE_OPTIONS: "--max-semi-space-size=128",
-		},
+		{ APP_SERVER_URL: "https://music.example.org" },
 	);
 }, EXPORT_TIMEOUT_MS);
 
