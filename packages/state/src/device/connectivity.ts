@@ -14,6 +14,7 @@ export class Connectivity {
 	private readonly store: Store;
 	private readonly signal: AbortSignal;
 	private readonly api;
+	private isConnected = true;
 	private probeTimer?: ReturnType<typeof setTimeout>;
 	private probeDelayMs = FIRST_PROBE_DELAY_MS;
 
@@ -26,13 +27,12 @@ export class Connectivity {
 			onReachabilityChange: (isReachable) =>
 				this.setReachability(isReachable),
 		});
-		let wasConnected = true;
 		const unsubscribeNetwork = platform.onNetworkChange(
 			({ isConnected, isCellular }) => {
 				store.set(this.isCellularAtom, isCellular);
 				// The probe decides: a server on this machine is reachable without a network.
-				if (isConnected !== wasConnected) this.probeServer();
-				wasConnected = isConnected;
+				if (isConnected !== this.isConnected) this.probeServer();
+				this.isConnected = isConnected;
 			},
 		);
 		const unsubscribeForeground = platform.onForeground(() => {
@@ -47,8 +47,10 @@ export class Connectivity {
 
 	setReachability(isReachable: boolean): void {
 		this.store.set(this.isOnlineAtom, isReachable);
-		if (isReachable) this.probeDelayMs = FIRST_PROBE_DELAY_MS;
-		if (isReachable || this.probeTimer !== undefined || this.signal.aborted)
+		// A request can still succeed just after the network is reported lost, so probing goes on without one.
+		const isConfirmed = isReachable && this.isConnected;
+		if (isConfirmed) this.probeDelayMs = FIRST_PROBE_DELAY_MS;
+		if (isConfirmed || this.probeTimer !== undefined || this.signal.aborted)
 			return;
 		this.probeTimer = setTimeout(() => {
 			this.probeTimer = undefined;
